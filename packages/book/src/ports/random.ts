@@ -1,0 +1,2 @@
+/** Bytes from the device's cryptographic generator. */
+export type RandomBytes = (count: number) => Uint8Array;

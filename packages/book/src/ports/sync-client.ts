@@ -1,0 +1,44 @@
+import type {
+  PullReply,
+  PullRequest,
+  PushReply,
+  PushRequest,
+  RestoreReply,
+  RestoreRequest,
+  SyncEvent,
+} from '@dealbook/domain/wire/sync';
+import type { Invite, InviteRedemption, NewWorkspace } from '@dealbook/domain/wire/workspaces';
+import type { Membership } from '@dealbook/domain/workspaces/workspace';
+
+/** Whose book a call is about. */
+export interface Scope {
+  userId: string;
+  workspaceId: string;
+}
+
+export interface SyncListener {
+  onEvent: (event: SyncEvent) => void;
+  /** Called once when the connection fails or ends, unless the caller closed it. */
+  onClose: () => void;
+}
+
+/** The shared database, as a device sees it. Calls fail with a `ServiceError`. */
+export interface SyncClient {
+  membership: (userId: string) => Promise<Membership | null>;
+  createWorkspace: (userId: string, workspace: NewWorkspace) => Promise<Membership>;
+  redeemInvite: (userId: string, redemption: InviteRedemption) => Promise<Membership>;
+  createInvite: (scope: Scope) => Promise<Invite>;
+  removeMember: (scope: Scope, memberId: string) => Promise<void>;
+  /** Deletes the workspace and its owner's account. */
+  deleteWorkspace: (scope: Scope) => Promise<void>;
+  /** Deletes the account of someone who owns no workspace. Staff leave theirs by it. */
+  deleteAccount: (userId: string) => Promise<void>;
+  /** Needs no sign-in, so that a device whose token was refused can still learn of a deletion. */
+  isWorkspaceDeleted: (workspaceId: string) => Promise<boolean>;
+
+  push: (scope: Scope, request: PushRequest) => Promise<PushReply>;
+  pull: (scope: Scope, request: PullRequest) => Promise<PullReply>;
+  restore: (scope: Scope, request: RestoreRequest) => Promise<RestoreReply>;
+  /** Opens one connection for change events, and returns the function that closes it. */
+  listen: (scope: Scope, listener: SyncListener) => () => void;
+}

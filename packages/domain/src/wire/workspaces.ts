@@ -1,0 +1,21 @@
+import { z } from 'zod';
+import { phoneSchema } from '../contacts/phone';
+import { instantSchema, requiredText } from '../text/fields';
+import { tradeRoles } from '../workspaces/workspace';
+
+const personSchema = z.object({ displayName: requiredText(60), phone: phoneSchema });
+
+export const newWorkspaceSchema = personSchema.extend({
+  name: requiredText(100),
+  ownerRole: z.enum(tradeRoles),
+});
+
+export type NewWorkspace = z.infer<typeof newWorkspaceSchema>;
+
+export const inviteRedemptionSchema = personSchema.extend({ code: requiredText(20) });
+
+export type InviteRedemption = z.infer<typeof inviteRedemptionSchema>;
+
+export const inviteSchema = z.object({ code: z.string(), expiresAt: instantSchema });
+
+export type Invite = z.infer<typeof inviteSchema>;
