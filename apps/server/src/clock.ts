@@ -1,0 +1,8 @@
+export interface Clock {
+  /** Milliseconds since 1970. */
+  now: () => number;
+}
+
+export const MINUTE = 60_000;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
