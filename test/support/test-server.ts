@@ -5,12 +5,9 @@ import { deriveKeys } from '@dealbook/server/auth/keys';
 import { startSignIn } from '@dealbook/server/auth/sign-ins';
 import { findOrCreateUser } from '@dealbook/server/auth/users';
 import type { Clock } from '@dealbook/server/clock';
-import type { ServerContext } from '@dealbook/server/context';
-import { openDatabase } from '@dealbook/server/db/database';
-import { migrate } from '@dealbook/server/db/migrate';
 import { createLogger } from '@dealbook/server/operating/logger';
-import { buildServer, type ServerParts } from '@dealbook/server/server';
-import type { FastifyInstance } from 'fastify';
+import type { ServerParts } from '@dealbook/server/server';
+import { startServer, type RunningServer } from '@dealbook/server/start';
 import { createTestDatabase } from './test-database';
 
 interface Sending {
@@ -24,9 +21,7 @@ interface Answer {
   body: Record<string, unknown>;
 }
 
-export interface TestServer extends ServerContext {
-  url: string;
-  app: FastifyInstance;
+export interface TestServer extends RunningServer {
   /** Every code sent and every line logged so far. */
   codes: CodeMessage[];
   logs: string[];
@@ -34,7 +29,6 @@ export interface TestServer extends ServerContext {
   /** Signs in without a code, so that no rate limit is spent. */
   signIn: (email: string) => Promise<Grant>;
   request: (method: string, path: string, sending?: Sending) => Promise<Answer>;
-  stop: () => Promise<void>;
 }
 
 /**
@@ -54,30 +48,31 @@ export async function startTestServer({
   const logger = createLogger('debug', { write: (line) => void logs.push(line) });
   let clockOffset = 0;
   const clock: Clock = { now: () => baseClock.now() + clockOffset };
-  const db = openDatabase(database.url, (err) => {
-    logger.warn({ err }, 'database connection lost');
-  });
-  const context = { db, databaseUrl: database.url, clock, keys: deriveKeys('a secret for tests') };
-
-  await migrate(db);
-  const codeDelivery = {
-    send: (message: CodeMessage) => Promise.resolve(void codes.push(message)),
-  };
-  const app = await buildServer({ ...context, logger, codeDelivery, ...overrides });
-  const url = await app.listen({ host: '127.0.0.1', port });
+  const server = await startServer(
+    {
+      clock,
+      logger,
+      keys: deriveKeys('a secret for tests'),
+      codeDelivery: { send: (message) => Promise.resolve(void codes.push(message)) },
+      socialProviders: {},
+      publicUrl: 'http://localhost',
+      webOrigin: 'http://localhost',
+      ...overrides,
+      databaseUrl: database.url,
+    },
+    { host: '127.0.0.1', port },
+  );
 
   return {
-    ...context,
-    url,
-    app,
+    ...server,
     codes,
     logs,
     advanceClock: (ms) => void (clockOffset += ms),
-    signIn: async (email) => startSignIn(context, await findOrCreateUser(db, email, clock.now())),
-    request: (method, path, sending = {}) => request(method, url + path, sending),
+    signIn: async (email) =>
+      startSignIn(server, await findOrCreateUser(server.db, email, clock.now())),
+    request: (method, path, sending = {}) => request(method, server.url + path, sending),
     stop: async () => {
-      await app.close();
-      await db.destroy();
+      await server.stop();
       await database.drop();
     },
   };
@@ -98,5 +93,9 @@ async function request(
       ...headers,
     },
   });
-  return { status: response.status, body: (await response.json()) as Answer['body'] };
+  const isJson = response.headers.get('content-type')?.includes('json') && method !== 'HEAD';
+  const answer = isJson
+    ? ((await response.json()) as Answer['body'])
+    : { text: await response.text() };
+  return { status: response.status, body: answer };
 }

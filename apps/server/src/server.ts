@@ -1,47 +1,77 @@
 import { constants as zlib } from 'node:zlib';
 import compress from '@fastify/compress';
 import websocket from '@fastify/websocket';
-import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { CodeDelivery } from './auth/code-delivery';
 import { authRoutes } from './auth/routes';
+import type { SocialContext } from './auth/social/flow';
+import { socialRoutes } from './auth/social/routes';
+import { MINUTE } from './clock';
 import type { ServerContext } from './context';
 import { answerError, notFound } from './http/errors';
 import { requireFormat } from './http/format';
+import { serveOpenApi } from './http/openapi';
+import { drainOnClose } from './operating/drain';
+import { serveHealth } from './operating/health';
 import { logRequests } from './operating/logger';
+import { serveAccountDeletionPage } from './web/account-deletion';
+import { serveBrowserApp } from './web/browser-app';
+import { addSecurityHeaders } from './web/security-headers';
 
 /** A route that takes more, such as a push, sets its own limit. */
 const MAX_BODY_BYTES = 64 * 1024;
 const MAX_SOCKET_MESSAGE_BYTES = 4096;
 
-export interface ServerParts extends ServerContext {
-  logger: FastifyBaseLogger;
+export interface ServerParts extends SocialContext {
   codeDelivery: CodeDelivery;
+  /** The folder of the browser app's export. */
+  webRoot?: string;
+  /** Addresses and ranges whose `X-Forwarded-For` is believed. */
+  trustedProxies?: string[];
+  tls?: { cert: string; key: string };
 }
 
 export async function buildServer(parts: ServerParts): Promise<FastifyInstance> {
   const { db, databaseUrl, clock, keys } = parts;
   const context: ServerContext = { db, databaseUrl, clock, keys };
+  const app = await createApp(parts);
+
+  await serveOpenApi(app, parts.publicUrl);
+  serveHealth(app, db);
+  serveAccountDeletionPage(app, parts.webOrigin);
+  if (parts.webRoot === undefined) app.setNotFoundHandler(notFound);
+  else await serveBrowserApp(app, parts.webRoot);
+
+  await app.register(socialRoutes, { context: parts });
+  await app.register(authRoutes, { context, codeDelivery: parts.codeDelivery });
+
+  return app;
+}
+
+/** What every route has in common. */
+async function createApp(parts: ServerParts): Promise<FastifyInstance> {
   const app = Fastify({
     loggerInstance: parts.logger,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_BODY_BYTES,
     frameworkErrors: answerError,
+    requestTimeout: MINUTE,
+    trustProxy: parts.trustedProxies,
+    https: parts.tls ?? null,
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(answerError);
-  app.setNotFoundHandler(notFound);
   logRequests(app);
+  drainOnClose(app);
   await app.register(websocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });
   await app.register(compress, {
     globalDecompression: false,
     encodings: ['br', 'gzip'],
     brotliOptions: { params: { [zlib.BROTLI_PARAM_QUALITY]: 4 } },
   });
+  await addSecurityHeaders(app, parts.publicUrl, parts.webOrigin);
   requireFormat(app);
-
-  await app.register(authRoutes, { context, codeDelivery: parts.codeDelivery });
-
   return app;
 }

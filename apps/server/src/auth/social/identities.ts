@@ -1,0 +1,33 @@
+import type { SocialProviderName } from '@dealbook/domain/wire/auth';
+import { sql } from 'kysely';
+import type { ServerContext } from '../../context';
+import { findOrCreateUser } from '../users';
+import type { Identity } from './oidc';
+
+/** The account of this identity. A new identity joins the account of its proven address. */
+export async function userForIdentity(
+  { db, clock, keys }: ServerContext,
+  provider: SocialProviderName,
+  { issuer, subject, provenEmail, revocableToken }: Identity,
+): Promise<string> {
+  const sealedToken = revocableToken === null ? null : await keys.seal(revocableToken);
+  return db.transaction().execute(async (trx) => {
+    // Two first sign-ins at once must not make two accounts.
+    await sql`select pg_advisory_xact_lock(hashtext(${issuer}), hashtext(${subject}))`.execute(trx);
+    const known = await trx
+      .selectFrom('identities')
+      .select('userId')
+      .where('issuer', '=', issuer)
+      .where('subject', '=', subject)
+      .executeTakeFirst();
+    const userId = known?.userId ?? (await findOrCreateUser(trx, provenEmail, clock.now()));
+    await trx
+      .insertInto('identities')
+      .values({ issuer, subject, provider, userId, sealedToken })
+      .onConflict((conflict) =>
+        conflict.columns(['issuer', 'subject']).doUpdateSet({ sealedToken }),
+      )
+      .execute();
+    return userId;
+  });
+}
