@@ -1,8 +1,9 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { pino, type DestinationStream, type Level, type Logger } from 'pino';
+import { pino, type DestinationStream, type Level, type LogFn, type Logger } from 'pino';
 
 export function createLogger(level: Level, destination?: DestinationStream): Logger {
-  return pino({ level, serializers: { req: describeRequest, err: describeError } }, destination);
+  const serializers = { req: describeRequest, err: describeError };
+  return pino({ level, serializers, hooks: { logMethod: logWithoutErrorMessage } }, destination);
 }
 
 export function logRequests(app: FastifyInstance): void {
@@ -30,4 +31,13 @@ function describeError(error: unknown): object {
     stack: error.stack?.replace(error.message, '').match(/(?<=^ {4}at ).+$/gm),
     cause: error.cause instanceof Error ? describeError(error.cause) : undefined,
   };
+}
+
+/** pino and Fastify make an error's message the line's own when they have no other. */
+function logWithoutErrorMessage(this: Logger, args: Parameters<LogFn>, log: LogFn): void {
+  const [subject, message]: unknown[] = args;
+  const fields = subject instanceof Error ? { err: subject } : subject;
+  const error = fields instanceof Object && 'err' in fields ? fields.err : null;
+  const quotesError = error instanceof Error && (message ?? error.message) === error.message;
+  log.apply(this, quotesError ? [fields, 'failed'] : args);
 }
