@@ -1,9 +1,75 @@
 import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
+
+const APP_ID = 'com.dealbook.app';
+const LEDGER_GREEN = '#0B4F3C';
+
+/** Expo's template and the libraries ask for these, and the app uses none of them. */
+const UNUSED_PERMISSIONS = [
+  'ACCESS_WIFI_STATE',
+  'READ_EXTERNAL_STORAGE',
+  'SYSTEM_ALERT_WINDOW',
+  'USE_BIOMETRIC',
+  'USE_FINGERPRINT',
+  'VIBRATE',
+  'WRITE_CONTACTS',
+  'WRITE_EXTERNAL_STORAGE',
+];
 
 export default {
   name: 'Deal Book',
   slug: 'deal-book',
+  version,
   scheme: 'dealbook',
+  icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
-  web: { output: 'single' },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: LEDGER_GREEN,
+    },
+    blockedPermissions: UNUSED_PERMISSIONS.map((name) => `android.permission.${name}`),
+  },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      LSApplicationQueriesSchemes: ['whatsapp', 'whatsapp-consumer', 'whatsapp-smb'],
+      // Local networking lets a development build reach a server on the same Wi-Fi.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+  },
+  web: { output: 'single', favicon: './assets/favicon.png', themeColor: LEDGER_GREEN },
+  plugins: [
+    'expo-router',
+    'expo-localization',
+    '@react-native-community/datetimepicker',
+    ['expo-dev-client', { addGeneratedScheme: false }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-contacts',
+      {
+        contactsPermission:
+          'Deal Book shows your phonebook so that you can add parties without typing. ' +
+          'It saves only the ones that you pick.',
+      },
+    ],
+    [
+      'expo-splash-screen',
+      { image: './assets/adaptive-icon.png', imageWidth: 240, backgroundColor: LEDGER_GREEN },
+    ],
+    [
+      'expo-build-properties',
+      {
+        android: {
+          // A development build's own manifest overrides this.
+          usesCleartextTraffic: false,
+          manifestQueries: { package: ['com.whatsapp', 'com.whatsapp.w4b'] },
+        },
+      },
+    ],
+  ],
 } satisfies ExpoConfig;

@@ -1,10 +1,8 @@
 import '@expo/metro-runtime';
-import { registerRootComponent } from 'expo';
-import { createElement } from 'react';
 import { browserDevice } from './platform/browser/browser-device';
+import { mountInBrowser } from './platform/browser/mount';
 import { connect } from './platform/connect';
-import { App } from './src/root';
 
-const services = connect(browserDevice(), location.origin);
+mountInBrowser(connect(browserDevice(), location.origin));
 
-registerRootComponent(() => createElement(App, { services }));
+void navigator.serviceWorker.register('/service-worker.js');

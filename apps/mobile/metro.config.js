@@ -1,6 +1,1 @@
-const { getDefaultConfig } = require('expo/metro-config');
-const buildSqliteWorker = require('./scripts/build-sqlite-worker');
-
-buildSqliteWorker(__dirname);
-
-module.exports = getDefaultConfig(__dirname);
+module.exports = require('./scripts/metro-config')(__dirname);

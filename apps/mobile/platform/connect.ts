@@ -1,8 +1,16 @@
+import { createHttpAuthProvider } from '@dealbook/api-client/auth-provider';
+import type { Connection } from '@dealbook/api-client/http';
 import type { Services } from '../src/services/services';
 import type { Device } from './device';
 
 /** Points a device at the server at `address`. */
-export function connect(device: Device, address: string): Services {
+export function connect({ secrets, ...device }: Device, address: string): Services {
   const serverUrl = address.replace(/\/+$/, '');
-  return { ...device, serverUrl } as Device & Services;
+  const connection: Connection = {
+    serverUrl,
+    clock: device.clock,
+    fetch: (url, init) => fetch(url, init),
+  };
+  const auth = createHttpAuthProvider({ ...connection, secrets });
+  return { ...device, serverUrl, auth } as Services;
 }

@@ -9,6 +9,8 @@ const FILE_SUFFIXES = ['', '-journal', '-wal'];
 const connections = new Map<string, Database>();
 
 async function openPool(): Promise<SAHPoolUtil> {
+  // At each start it warns that its other file system, which is not used here, is unavailable.
+  Object.assign(globalThis, { sqlite3ApiConfig: { warn: console.debug } });
   const [sqlite] = await Promise.all([initSqlite(), filesReleased(DIRECTORY)]);
   return sqlite.installOpfsSAHPoolVfs({ directory: DIRECTORY });
 }
