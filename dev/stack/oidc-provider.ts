@@ -8,9 +8,10 @@ import {
   type SocialProviders,
 } from '@dealbook/server/auth/social/providers';
 import { jwtVerify } from 'jose';
-import Provider, { type Configuration } from 'oidc-provider';
+import Provider, { type Adapter, type Configuration } from 'oidc-provider';
 import { allowInsecureRequests, discovery } from 'openid-client';
 import { alwaysAskPolicy, findAccount, serveLogin } from './oidc-login';
+import { createOidcStore } from './oidc-store';
 import { closeHttp, listen, LOOPBACK } from './ports';
 
 const HOUR_IN_SECONDS = 3600;
@@ -72,6 +73,7 @@ function configuration(publicUrl: string, clientSecret: string): Configuration {
       grant_types: ['authorization_code', 'refresh_token'],
       redirect_uris: [`${publicUrl}/auth/${name}/callback`],
     })),
+    adapter: (): Adapter => createOidcStore(),
     jwks: { keys: [privateKey.export({ format: 'jwk' })] },
     cookies: { keys: [randomUUID()], long: { sameSite: 'lax' } },
     claims: { email: ['email', 'email_verified'] },
