@@ -1,19 +1,7 @@
 import { describe, expect, it, jest } from '@jest/globals';
 import { Linking, Platform } from 'react-native';
+import { phone } from '../../test/fake-native-share';
 import { phoneWhatsApp } from './whatsapp';
-
-const mockPhone = { packages: [] as string[], opened: [] as unknown[] };
-
-// The library's JavaScript runs as it is, over this stand-in for its native half.
-jest.mock('react-native-share/src/codegenSpec/NativeRNShare', () => ({
-  getConstants: () => ({}),
-  isPackageInstalled: async (name: string) => mockPhone.packages.includes(name),
-  shareSingle: async (options: { social: string }) => {
-    const name = options.social === 'whatsapp' ? 'com.whatsapp' : 'com.whatsapp.w4b';
-    mockPhone.opened.push(mockPhone.packages.includes(name) ? options : 'the store');
-    return { success: true };
-  },
-}));
 
 const WHATSAPP = { name: 'com.whatsapp', schemes: ['whatsapp', 'whatsapp-consumer'] };
 const BUSINESS = { name: 'com.whatsapp.w4b', schemes: ['whatsapp', 'whatsapp-smb'] };
@@ -22,12 +10,12 @@ const QUERY = 'phone=919826011201&text=Chana%20%26%20dal%20%2B5%25';
 
 function install(...apps: (typeof WHATSAPP)[]) {
   const answers = (url: string) => apps.some((app) => app.schemes.includes(url.split(':')[0]));
-  mockPhone.packages = apps.map((app) => app.name);
-  mockPhone.opened = [];
+  phone.packages = apps.map((app) => app.name);
+  phone.opened = [];
   jest.mocked(Linking.canOpenURL).mockImplementation(async (url) => answers(url));
   jest.mocked(Linking.openURL).mockImplementation(async (url) => {
     if (!answers(url)) throw new Error(`Unable to open URL: ${url}`);
-    mockPhone.opened.push(url);
+    phone.opened.push(url);
   });
 }
 
@@ -38,13 +26,13 @@ it.each([
 ] as const)('opens nothing, not even the store, when %s is missing', async (variant, apps) => {
   install(...apps);
   expect(await phoneWhatsApp.send(variant, message)).toBe('not_installed');
-  expect(mockPhone.opened).toEqual([]);
+  expect(phone.opened).toEqual([]);
 });
 
 it('reaches any number by the shared link, and fails if no app answers it', async () => {
   install(WHATSAPP, BUSINESS);
   await phoneWhatsApp.sendByLink(message);
-  expect(mockPhone.opened).toEqual([`whatsapp://send?${QUERY}`]);
+  expect(phone.opened).toEqual([`whatsapp://send?${QUERY}`]);
 
   install();
   await expect(phoneWhatsApp.sendByLink(message)).rejects.toThrow('Unable to open');
@@ -53,7 +41,7 @@ it('reaches any number by the shared link, and fails if no app answers it', asyn
 it('keeps line breaks, Devanagari and emoji, and survives half an emoji', async () => {
   install(WHATSAPP);
   await phoneWhatsApp.sendByLink({ text: 'चना 🌾\n#1 \uD83C', phone: null });
-  expect(decodeURIComponent(String(mockPhone.opened[0]))).toBe(
+  expect(decodeURIComponent(String(phone.opened[0]))).toBe(
     'whatsapp://send?text=चना 🌾\n#1 \uFFFD',
   );
 });
@@ -63,13 +51,13 @@ if (Platform.OS === 'android') {
     it('uses the link when the chosen app is the only one', async () => {
       install(BUSINESS);
       expect(await phoneWhatsApp.send('business', message)).toBe('handed_over');
-      expect(mockPhone.opened).toEqual([`whatsapp://send?${QUERY}`]);
+      expect(phone.opened).toEqual([`whatsapp://send?${QUERY}`]);
     });
 
     it('names the app when there are two, and admits that the number may be missed', async () => {
       install(WHATSAPP, BUSINESS);
       expect(await phoneWhatsApp.send('business', message)).toBe('handed_over_unsure');
-      expect(mockPhone.opened).toEqual([
+      expect(phone.opened).toEqual([
         { social: 'whatsappbusiness', message: message.text, whatsAppNumber: '919826011201' },
       ]);
     });
@@ -77,7 +65,7 @@ if (Platform.OS === 'android') {
     it('leaves the number out altogether when there is none', async () => {
       install(WHATSAPP, BUSINESS);
       expect(await phoneWhatsApp.send('whatsapp', { ...message, phone: null })).toBe('handed_over');
-      expect(mockPhone.opened).toStrictEqual([{ social: 'whatsapp', message: message.text }]);
+      expect(phone.opened).toStrictEqual([{ social: 'whatsapp', message: message.text }]);
     });
   });
 } else {
@@ -86,7 +74,7 @@ if (Platform.OS === 'android') {
       install(WHATSAPP, BUSINESS);
       expect(await phoneWhatsApp.send('business', message)).toBe('handed_over');
       expect(await phoneWhatsApp.send('whatsapp', message)).toBe('handed_over');
-      expect(mockPhone.opened).toEqual([
+      expect(phone.opened).toEqual([
         `whatsapp-smb://send?${QUERY}`,
         `whatsapp-consumer://send?${QUERY}`,
       ]);
@@ -96,7 +84,7 @@ if (Platform.OS === 'android') {
       install({ ...WHATSAPP, schemes: ['whatsapp'] });
       expect(await phoneWhatsApp.send('business', message)).toBe('not_installed');
       expect(await phoneWhatsApp.send('whatsapp', message)).toBe('handed_over');
-      expect(mockPhone.opened).toEqual([`whatsapp://send?${QUERY}`]);
+      expect(phone.opened).toEqual([`whatsapp://send?${QUERY}`]);
     });
   });
 }
