@@ -51,6 +51,7 @@ export async function startOidcProvider(publicUrl: string): Promise<LocalOidcPro
   });
 
   const discover: Discover = (_realIssuer, clientId, secret) =>
+    // eslint-disable-next-line @typescript-eslint/no-deprecated -- marked so only to keep it out of production
     discovery(new URL(issuer), clientId, secret, undefined, { execute: [allowInsecureRequests] });
   return {
     socialProviders: {

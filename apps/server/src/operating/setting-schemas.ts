@@ -12,16 +12,18 @@ function parsed<Value>(
   message: string,
   read: (text: string) => Value | null,
 ): z.ZodType<Value, string> {
-  return z.string(message).transform((text, context) => {
+  function readOrNull(text: string): Value | null {
     try {
-      const value = read(text);
-      if (value !== null) return value;
+      return read(text);
     } catch {
       // The cause is not shown, because it may quote a password.
+      return null;
     }
-    context.addIssue(message);
-    return z.NEVER;
-  });
+  }
+  return z
+    .string(message)
+    .transform<unknown>(readOrNull)
+    .pipe(z.custom<Value>((value) => value !== null, message));
 }
 
 export const originSetting = parsed(
