@@ -27,8 +27,8 @@ export const changeSchema = z.object({
   at: instantSchema,
   /** Every field of each group that the user changed. */
   values: z.record(z.string(), z.unknown()),
-  /** For each changed group, the row version whose values the form showed, if it was the server's. */
-  bases: z.record(nameSchema, versionSchema),
+  /** For each group, the `savedAt` of the server's row, if the form showed that row's values. */
+  bases: z.record(nameSchema, instantSchema),
 });
 
 export type Change = z.infer<typeof changeSchema>;

@@ -1,0 +1,21 @@
+import { z } from 'zod';
+
+export const brokerageBases = ['per_unit', 'per_quintal', 'per_tonne', 'percent', 'flat'] as const;
+
+const brokerageRateSchema = z.object({
+  basis: z.enum(brokerageBases),
+  /** Thousandths of a rupee, or of a percent. Zero means "does not pay". */
+  rateMilli: z.int().min(0).max(10_000_000_000),
+});
+
+export type BrokerageRate = z.infer<typeof brokerageRateSchema>;
+
+/** The rate for each side. Null is "no rate", which is never taken as zero. */
+export const brokerageRatesSchema = z.object({
+  buyer: brokerageRateSchema.nullable(),
+  seller: brokerageRateSchema.nullable(),
+});
+
+export type BrokerageRates = z.infer<typeof brokerageRatesSchema>;
+
+export const NO_BROKERAGE: BrokerageRates = { buyer: null, seller: null };

@@ -1,0 +1,33 @@
+import { addDays, type CalendarDate } from '../dates/calendar-date';
+import type { TradeRole } from '../workspaces/workspace';
+import { partySlots, type Parties, type PartyField } from './parties';
+import { isCounted } from './units';
+import { dealValue, type Load, type Quantity, type Rate } from './value';
+
+/** ₹10 lakh crore. Below it, every value is an exact JavaScript and SQLite integer. */
+const VALUE_LIMIT_PAISE = 1e15;
+
+export function latestDealDate(today: CalendarDate): CalendarDate {
+  return addDays(today, 30);
+}
+
+export function isWholeWhereCounted({ quantityMilli, quantityUnit }: Quantity): boolean {
+  return !isCounted(quantityUnit) || quantityMilli % 1000 === 0;
+}
+
+export function isValueTooLarge(deal: Load & Rate): boolean {
+  return (dealValue(deal) ?? 0) >= VALUE_LIMIT_PAISE;
+}
+
+export function partyProblems(
+  parties: Parties,
+  ownerRole: TradeRole,
+): { field: PartyField; message: string }[] {
+  const slots = partySlots(ownerRole);
+  return slots.flatMap(({ field, required }, index) => {
+    const id = parties[field];
+    if (id === null) return required ? [{ field, message: 'party.required' }] : [];
+    const isRepeated = slots.slice(0, index).some((earlier) => parties[earlier.field] === id);
+    return isRepeated ? [{ field, message: 'party.repeated' }] : [];
+  });
+}

@@ -1,0 +1,63 @@
+import { addDays, utcDate } from '../dates/calendar-date';
+import type { Proposal, Ruling, SyncedTable } from '../sync/synced-table';
+import { memberRoles } from '../workspaces/workspace';
+import { dealSchema, type Deal, type NewDeal } from './deal';
+import { isValueTooLarge, isWholeWhereCounted, latestDealDate, partyProblems } from './deal-rules';
+import { isStatusStep, maySetStatus } from './status';
+import { isCounted } from './units';
+
+function isValid({ current, next, membership, now }: Proposal<Deal>): boolean {
+  const { ownerRole } = membership.workspace;
+  // The device's today may be a day ahead of ours.
+  const latest = latestDealDate(addDays(utcDate(now), 1));
+  return (
+    (next.dealDate === current?.dealDate || next.dealDate <= latest) &&
+    isWholeWhereCounted(next) &&
+    (isCounted(next.quantityUnit) || next.unitWeightGrams === null) &&
+    !isValueTooLarge(next) &&
+    next[`${ownerRole}Id`] === null &&
+    partyProblems(next, ownerRole).length === 0
+  );
+}
+
+function ruleOnStatus({ current, next, op, membership }: Proposal<Deal>): Ruling {
+  if (current === null || current.status === next.status) return {};
+  const isAllowed = maySetStatus(membership.role, next.status);
+  if (op === 'offer') {
+    // An offered row may be several steps ahead of the backup.
+    return isAllowed && current.status !== 'delivered' ? {} : { loses: ['status'] };
+  }
+  if (!isAllowed) return { refusal: 'not_allowed' };
+  if (!isStatusStep(current.status, next.status)) return { loses: ['status'] };
+  return next.status === 'delivered' ? { wins: ['status'] } : {};
+}
+
+export const dealsTable: SyncedTable<Deal, NewDeal> = {
+  name: 'deals',
+  kind: 'merged',
+  schema: dealSchema,
+  groups: {
+    date: ['dealDate'],
+    // Merged one by one, these could come out as cotton at wheat's price.
+    goods: [
+      'item',
+      'quality',
+      'quantityMilli',
+      'quantityUnit',
+      'unitWeightGrams',
+      'ratePaise',
+      'rateUnit',
+    ],
+    parties: ['buyerId', 'sellerId', 'brokerId', 'brokerage'],
+    delivery: ['deliveryTerms'],
+    payment: ['paymentTerms'],
+    notes: ['notes'],
+    status: ['status'],
+    origin: ['imported', 'reference'],
+  },
+  access: { read: memberRoles, create: memberRoles, update: memberRoles, delete: ['owner'] },
+  references: { buyerId: 'contacts', sellerId: 'contacts', brokerId: 'contacts' },
+  numberField: 'dealNo',
+  dateField: 'dealDate',
+  rule: (proposal) => (isValid(proposal) ? ruleOnStatus(proposal) : { refusal: 'invalid' }),
+};

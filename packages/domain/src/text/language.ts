@@ -1,0 +1,3 @@
+export const languages = ['en', 'hi', 'gu'] as const;
+
+export type Language = (typeof languages)[number];
