@@ -16,6 +16,17 @@ const UNUSED_PERMISSIONS = [
   'WRITE_EXTERNAL_STORAGE',
 ];
 
+const INTER = [
+  {
+    weight: 400,
+    path: require.resolve('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf'),
+  },
+  {
+    weight: 600,
+    path: require.resolve('@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf'),
+  },
+];
+
 export default {
   name: 'Deal Book',
   slug: 'deal-book',
@@ -48,6 +59,13 @@ export default {
     'expo-localization',
     '@react-native-community/datetimepicker',
     ['expo-dev-client', { addGeneratedScheme: false }],
+    [
+      'expo-font',
+      {
+        android: { fonts: [{ fontFamily: 'Inter', fontDefinitions: INTER }] },
+        ios: { fonts: INTER.map((font) => font.path) },
+      },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-contacts',

@@ -68,6 +68,7 @@ test('one reload brings a new release, which then opens offline', async ({
   await expect.poll(() => keptReleases(page), { timeout: 60_000 }).toEqual(['release-next']);
 
   await device.context.setOffline(true);
+  await edit(path.join(backend.webRoot, 'index.html'), (html) => html.replace('"next"', '"later"'));
   await page.reload();
   await expect(page.locator('body')).toHaveAttribute('data-release', 'next');
   await expect(firstScreen(page)).toBeVisible();

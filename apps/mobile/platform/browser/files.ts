@@ -33,9 +33,9 @@ async function printDocument({ name, html }: { name: string; html: string }): Pr
   if (!page) throw new Error('The document could not be laid out for printing');
   // "Save as PDF" takes its file name from the title of the tab.
   const appTitle = document.title;
-  page.addEventListener('afterprint', () => (document.title = appTitle));
   document.title = page.document.title = name.replace(/\.pdf$/, '');
   page.print();
+  document.title = appTitle;
 }
 
 function pick(): Promise<PickedFile | null> {
