@@ -25,7 +25,8 @@ async function printDocument({ name, html }: { name: string; html: string }): Pr
   frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0; visibility: hidden';
   frame.srcdoc = html;
   await new Promise((resolve) => {
-    frame.addEventListener('load', resolve);
+    // A print() inside the load event is put off, and would miss the title set below.
+    frame.addEventListener('load', () => setTimeout(resolve));
     document.body.append(frame);
   });
 
