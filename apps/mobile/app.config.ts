@@ -34,6 +34,7 @@ export default {
   scheme: 'dealbook',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
+  updates: { enabled: false },
   android: {
     package: APP_ID,
     adaptiveIcon: {
