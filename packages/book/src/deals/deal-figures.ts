@@ -1,0 +1,26 @@
+import type { Deal } from '@dealbook/domain/deals/deal';
+import { dealsTable } from '@dealbook/domain/deals/deals-table';
+import { dealValue, weightGrams } from '@dealbook/domain/deals/value';
+import { nameKey } from '@dealbook/domain/text/name-key';
+import type { Derivation } from '../store/derivation';
+
+export interface DealFigures {
+  itemKey: string;
+  weightGrams: number | null;
+  /** The contract value. */
+  valuePaise: number | null;
+}
+
+export const dealFigures: Derivation<Deal, DealFigures> = {
+  table: dealsTable,
+  columns: ['itemKey', 'weightGrams', 'valuePaise'],
+  compute: (deals) =>
+    deals.map((deal) => {
+      const grams = weightGrams(deal);
+      return {
+        itemKey: nameKey(deal.item),
+        weightGrams: grams,
+        valuePaise: dealValue(deal, grams),
+      };
+    }),
+};

@@ -1,0 +1,143 @@
+import { errorCode } from '@dealbook/domain/wire/errors';
+import type { Membership } from '@dealbook/domain/workspaces/workspace';
+import { Mutex } from 'async-mutex';
+import { openBook, type Book } from '../book';
+import { unsentDeals } from '../deals/named-deals';
+import type { Account, AuthProvider } from '../ports/auth-provider';
+import type { Clock } from '../ports/clock';
+import type { RandomBytes } from '../ports/random';
+import type { SqlDatabases } from '../ports/sql-database';
+import type { SyncClient } from '../ports/sync-client';
+import { startSync, type SyncEnding } from '../sync/sync';
+import { watched, type Watched } from '../watched';
+import type { OpenState, SessionState } from './session-state';
+import { openShelf, type Removal, type Shelf } from './shelf';
+
+export interface SessionOptions {
+  auth: AuthProvider;
+  syncClient: SyncClient;
+  databases: SqlDatabases;
+  clock: Clock;
+  randomBytes: RandomBytes;
+}
+
+/** Opens, closes and wipes books so that the state always follows from the sign-in and the shelf. */
+interface SessionKeeper {
+  state: Watched<SessionState>;
+  /** Runs one action at a time, and then works the state out afresh. */
+  step: (action?: () => Promise<void>) => Promise<void>;
+  /** For use within a step. */
+  wipeBook: () => Promise<void>;
+  close: () => Promise<void>;
+}
+
+export function createSessionKeeper(options: SessionOptions): SessionKeeper {
+  const { auth, syncClient, databases, clock, randomBytes } = options;
+  const state = watched<SessionState>({ name: 'starting' });
+  const turn = new Mutex();
+  let openedShelf: Shelf | undefined;
+  let closed = false;
+
+  async function shelf(): Promise<Shelf> {
+    return (openedShelf ??= await openShelf(databases));
+  }
+
+  async function closeBook(): Promise<void> {
+    const current = state.get();
+    if (current.name !== 'open') return;
+    state.set({ name: 'starting' });
+    current.sync.stop();
+    await current.book.close();
+  }
+
+  async function wipeBook(removal?: Removal): Promise<void> {
+    const current = state.get();
+    await closeBook();
+    if (current.name === 'open') await (await shelf()).wipe(current.book.membership, removal);
+    if (current.name === 'removed') await (await shelf()).wipe(current.membership);
+  }
+
+  async function endBook(book: Book, reason: SyncEnding): Promise<void> {
+    const current = state.get();
+    if (current.name !== 'open' || current.book !== book) return;
+    if (reason === 'unauthenticated') {
+      // The book and its queue are kept for when the same user signs in again.
+      await closeBook();
+      if ((await auth.account())?.userId === book.scope.userId) await auth.signOut();
+    } else {
+      await wipeBook({
+        reason,
+        unsentDeals: reason === 'member_removed' ? await unsentDeals(book) : [],
+      });
+    }
+  }
+
+  async function open(account: Account, membership: Membership): Promise<OpenState> {
+    const database = await (await shelf()).open(membership);
+    const book = await openBook({ database, membership, clock, randomBytes });
+    const sync = await startSync(book, syncClient, (ending) => {
+      step(() => endBook(book, ending)).catch(fail);
+    });
+    return { name: 'open', account, book, sync };
+  }
+
+  /** A deleted workspace takes its owner's account along, so its books can only ask by its id. */
+  async function wipeIfDeleted(membership: Membership): Promise<void> {
+    if (!(await syncClient.isWorkspaceDeleted(membership.workspace.id))) return;
+    await turn.runExclusive(async () => {
+      const isInUse = (await auth.account())?.userId === membership.userId;
+      if (!closed && !isInUse) await (await shelf()).wipe(membership);
+    });
+  }
+
+  async function presentState(): Promise<SessionState> {
+    const account = await auth.account();
+    const current = state.get();
+    if (current.name === 'open' && current.account.userId === account?.userId) return current;
+    await closeBook();
+
+    const entries = await (await shelf()).entries();
+    const own = entries.find(({ membership }) => membership.userId === account?.userId);
+    for (const entry of entries) {
+      // If the server cannot be reached, it is asked again at the next start.
+      if (entry !== own) wipeIfDeleted(entry.membership).catch(() => undefined);
+    }
+    if (!account) return { name: 'signed_out' };
+    if (own?.removal) return { name: 'removed', account, ...own, removal: own.removal };
+    const membership = own?.membership ?? (await syncClient.membership(account.userId));
+    return membership ? open(account, membership) : { name: 'onboarding', account };
+  }
+
+  function fail(error: unknown): void {
+    state.set(
+      errorCode(error) === 'unauthenticated' ? { name: 'signed_out' } : { name: 'failed', error },
+    );
+  }
+
+  function step(action?: () => Promise<void>): Promise<void> {
+    return turn.runExclusive(async () => {
+      if (closed) return;
+      try {
+        await action?.();
+      } catch (error) {
+        // A form that failed to reach the server stays on screen, with what was typed.
+        const hasMoved = state.get().name === 'starting' || errorCode(error) === 'unauthenticated';
+        if (hasMoved) await presentState().then(state.set, fail);
+        throw error;
+      }
+      await presentState().then(state.set, fail);
+    });
+  }
+
+  return {
+    state,
+    step,
+    wipeBook,
+    close: () =>
+      turn.runExclusive(async () => {
+        closed = true;
+        await closeBook();
+        await openedShelf?.close();
+      }),
+  };
+}

@@ -1,0 +1,19 @@
+import type { SyncedRow, SyncedTable } from '@dealbook/domain/sync/synced-table';
+import type { Membership } from '@dealbook/domain/workspaces/workspace';
+import type { BookDb } from './schema';
+
+/** One transaction on one member's book. */
+export interface BookTransaction {
+  db: BookDb;
+  membership: Membership;
+}
+
+/** Columns that the domain computes as rows are stored, so that SQL need only filter and add. */
+export interface Derivation<Row extends SyncedRow = SyncedRow, Derived extends object = object> {
+  table: SyncedTable<Row, object>;
+  columns: readonly string[];
+  /** Tables whose rows hang on this one by their `parentField`. Writing them computes it anew. */
+  dependsOn?: readonly SyncedTable[];
+  /** One result for each row, in order. */
+  compute(rows: readonly Row[], transaction: BookTransaction): Derived[] | Promise<Derived[]>;
+}

@@ -1,0 +1,35 @@
+import { SYNCED_COLUMNS } from './synced-columns';
+
+export const dealsMigration = [
+  `create table deals (
+    ${SYNCED_COLUMNS},
+    dealNo integer,
+    dealDate text not null,
+    item text not null,
+    quality text,
+    quantityMilli integer not null,
+    quantityUnit text not null,
+    unitWeightGrams integer,
+    ratePaise integer not null,
+    rateUnit text not null,
+    deliveryTerms text,
+    paymentTerms text,
+    notes text,
+    buyerId text,
+    sellerId text,
+    brokerId text,
+    brokerage text not null,
+    status text not null,
+    imported integer not null,
+    reference text,
+    itemKey text not null,
+    weightGrams integer,
+    valuePaise integer
+  )`,
+  `create index dealsByDate on deals (dealDate, id)`,
+  `create index dealsByNumber on deals (dealNo)`,
+  `create index dealsByItem on deals (itemKey, dealDate)`,
+  `create index dealsByBuyer on deals (buyerId, dealDate) where buyerId is not null`,
+  `create index dealsBySeller on deals (sellerId, dealDate) where sellerId is not null`,
+  `create index dealsByBroker on deals (brokerId, dealDate) where brokerId is not null`,
+];

@@ -1,0 +1,39 @@
+import type { Contact } from '@dealbook/domain/contacts/contact';
+import type { Deal } from '@dealbook/domain/deals/deal';
+import type { Notice } from '@dealbook/domain/sync/notice';
+import type { Template } from '@dealbook/domain/templates/template';
+import type { Refusal } from '@dealbook/domain/wire/sync';
+import type { Member } from '@dealbook/domain/workspaces/member';
+import type { Profile } from '@dealbook/domain/workspaces/profile';
+import type { Kysely } from 'kysely';
+import type { DealFigures } from '../deals/deal-figures';
+import type { Stored } from './stored-row';
+
+interface PendingChangeRow {
+  /** The order of the queue. */
+  position: number;
+  id: string;
+  tableName: string;
+  rowId: string;
+  /** The change as it is sent, in JSON. */
+  payload: string;
+  attempts: number;
+  refusal: Refusal | null;
+}
+
+export interface BookSchema {
+  members: Stored<Member>;
+  profiles: Stored<Profile>;
+  templates: Stored<Template>;
+  contacts: Stored<Contact>;
+  deals: Stored<Deal> & DealFigures;
+  notices: Stored<Notice>;
+
+  dismissedNotices: { id: string };
+  pendingChanges: PendingChangeRow;
+  /** The server's copy, in JSON, of each row that has changes in the queue. */
+  serverCopies: { tableName: string; rowId: string; row: string };
+  syncState: { deviceId: string; state: string };
+}
+
+export type BookDb = Kysely<BookSchema>;

@@ -1,0 +1,32 @@
+import { fieldsOf, type SyncedRow, type SyncedTable } from '@dealbook/domain/sync/synced-table';
+import { fieldValue, type Values } from '@dealbook/domain/sync/values';
+
+type StoredValue<Value> = Value extends boolean ? 0 | 1 : Value extends object ? string : Value;
+
+/** A row as SQLite holds it: booleans as 0 or 1, lists and objects as JSON. */
+export type Stored<Row> = { [Field in keyof Row]: StoredValue<Row[Field]> };
+
+interface FieldSchema {
+  def: { type: string; innerType?: FieldSchema };
+}
+
+function fromStoredValue(schema: FieldSchema | undefined, value: unknown): unknown {
+  const type = (schema?.def.innerType ?? schema)?.def.type;
+  if (type === 'boolean') return value === 1;
+  const isJson = (type === 'object' || type === 'array') && typeof value === 'string';
+  return isJson ? JSON.parse(value) : value;
+}
+
+/** The table's own fields out of a selected row. Other columns are left behind. */
+export function fromStored<Row extends SyncedRow>(
+  table: SyncedTable<Row, object>,
+  stored: Stored<Row>,
+): Row {
+  const schemas: Partial<Record<string, FieldSchema>> = table.schema.shape;
+  const row: Values = {};
+  for (const field of fieldsOf(table)) {
+    row[field] = fromStoredValue(schemas[field], fieldValue(stored, field));
+  }
+  row.deleted = row.deleted === 1;
+  return row as Row;
+}
