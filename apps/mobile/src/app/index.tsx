@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Text } from 'react-native';
+import { Text } from '../ui/text';
 
 export default function Home(): ReactNode {
   return <Text>Deal Book</Text>;

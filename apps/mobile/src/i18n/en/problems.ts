@@ -1,0 +1,60 @@
+import type { ErrorCode } from '@dealbook/domain/wire/errors';
+
+const service = {
+  already_in_workspace: 'This account is already in a workspace',
+  bad_request: "That wasn't accepted. Check what you entered.",
+  code_not_valid: 'That code is wrong or has expired',
+  invite_not_valid: 'Invite not valid',
+  member_removed: 'Access removed',
+  not_allowed: 'Not allowed',
+  not_found: "That couldn't be found",
+  rate_limited: 'Too many tries. Wait a few minutes, then try again.',
+  rewound: 'Your book is catching up with the server. Try again shortly.',
+  server_fault: 'The server ran into a problem. Try again shortly.',
+  timeout: 'The connection is too slow. Try again.',
+  too_large: 'That is too large to send',
+  unauthenticated: 'Sign in again to go on',
+  unavailable: 'The server is busy. Try again shortly.',
+  unreachable: "Can't reach the server. Check your connection and try again.",
+  update_required: 'Update the app',
+  workspace_deleted: 'This workspace was deleted',
+} as const satisfies Record<ErrorCode, string>;
+
+/** Words for the server's error codes, and for the keys that schemas and rules carry as messages. */
+export const problems = {
+  service,
+  unexpected: "That didn't work. Try again.",
+  invalid: 'Check this entry',
+  categories: { required: 'Choose at least one category' },
+  code: { invalid: 'Enter the 6 digits from the e-mail' },
+  date: { invalid: 'Choose a date', tooFar: 'The date can be at most 30 days ahead' },
+  email: { invalid: 'Enter an e-mail address, like name@example.com' },
+  number: { unreadable: 'Enter a number, like 5850 or 25.5' },
+  party: {
+    required: 'Choose a party',
+    repeated: "The same contact can't be two parties to a deal",
+  },
+  phone: { invalid: 'Enter a 10-digit number, or begin with + and the country code' },
+  quantity: {
+    required: 'Enter the quantity',
+    range: 'Enter more than 0, up to 10,00,000',
+    whole: 'Enter a whole number',
+    decimals: 'Use at most 3 decimal places',
+  },
+  rate: {
+    required: 'Enter the rate',
+    positive: 'The rate must be greater than 0',
+    decimals: 'Use at most 2 decimal places',
+    tooLarge: 'This rate is too large',
+  },
+  text: {
+    required: 'Fill this in',
+    tooLong: 'This is too long',
+    unreadable: "This has a character that can't be saved",
+  },
+  value: { tooLarge: 'The total is too large. Check the quantity and the rate.' },
+  weight: {
+    range: 'Enter more than 0, up to 1,00,000 kg',
+    decimals: 'Use at most 3 decimal places',
+  },
+} as const;

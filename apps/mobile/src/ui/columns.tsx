@@ -1,0 +1,19 @@
+import { Children, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { Row } from './layout';
+
+interface ColumnsProps {
+  minWidth?: number;
+  children: ReactNode;
+}
+
+/** Equal columns that fall one below another on a narrow screen or under large text. */
+export function Columns({ minWidth = 150, children }: ColumnsProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const column = { flexGrow: 1, flexShrink: 1, flexBasis: minWidth * fontScale };
+  return (
+    <Row wrap gap="md" align="flex-start">
+      {Children.map(children, (child) => child && <View style={column}>{child}</View>)}
+    </Row>
+  );
+}

@@ -1,0 +1,87 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { space, TARGET } from '../theme/metrics';
+import { themedStyles, useColors } from '../theme/themed-styles';
+import { typography } from '../theme/typography';
+import { useFieldBox } from './field';
+
+/** What a field's `ref` holds: it has `focus()` and `blur()`. */
+export type InputHandle = TextInput;
+
+export interface InputProps extends Omit<TextInputProps, 'style' | 'onChange' | 'editable'> {
+  ref?: Ref<InputHandle>;
+  /** Large, spaced and centred, for a short code. */
+  code?: boolean;
+  /** The least height of a multiline field, in lines. */
+  lines?: number;
+}
+
+interface InputBoxProps extends InputProps {
+  invalid?: boolean;
+  before?: ReactNode;
+  after?: ReactNode;
+}
+
+const LINE_HEIGHT = 24;
+
+export function InputBox({
+  invalid,
+  before,
+  after,
+  code,
+  lines = 3,
+  onFocus,
+  onBlur,
+  ...input
+}: InputBoxProps): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  const [focused, setFocused] = useState(false);
+  const box = useFieldBox({ focused, invalid, disabled: input.readOnly });
+  return (
+    <View style={box}>
+      {before}
+      <TextInput
+        autoComplete="off"
+        placeholderTextColor={colors.muted}
+        cursorColor={colors.accent}
+        aria-invalid={invalid}
+        {...input}
+        onFocus={(event) => {
+          setFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
+        style={[
+          styles.input,
+          code && styles.code,
+          input.multiline && [styles.multiline, { minHeight: (lines + 1) * LINE_HEIGHT }],
+        ]}
+      />
+      {after}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  input: {
+    ...typography.input,
+    flex: 1,
+    minWidth: 0,
+    minHeight: TARGET,
+    paddingHorizontal: space.md,
+    color: colors.text,
+  },
+  multiline: { lineHeight: LINE_HEIGHT, paddingVertical: space.md, verticalAlign: 'top' },
+  code: {
+    minHeight: 64,
+    fontSize: 28,
+    fontWeight: '600',
+    letterSpacing: 8,
+    textAlign: 'center',
+    fontVariant: ['tabular-nums'],
+  },
+}));

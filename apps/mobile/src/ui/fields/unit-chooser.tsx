@@ -1,0 +1,56 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Icon } from '../icon';
+import { OptionSheet } from '../overlays/option-sheet';
+import { Tappable } from '../tappable';
+import { Text } from '../text';
+import { radius, space } from '../theme/metrics';
+import type { ChoiceProps } from './option';
+
+/** A choice that sits inside a TextField, as its `suffix`. */
+export function UnitChooser<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value>): ReactNode {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  const shown = options.find((option) => option.value === value)?.label ?? t('choose');
+  return (
+    <>
+      <Tappable
+        role="button"
+        label={`${label}: ${shown}`}
+        onPress={() => setOpen(true)}
+        style={styles.chooser}
+      >
+        <Text variant="strong" color="accent" numberOfLines={1}>
+          {shown}
+        </Text>
+        <Icon icon={ChevronDown} color="accent" size={18} />
+      </Tappable>
+      <OptionSheet
+        open={open}
+        title={label}
+        options={options}
+        value={value}
+        onChoose={onChange}
+        onClose={() => setOpen(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  chooser: {
+    maxWidth: '62%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    paddingHorizontal: space.sm,
+    borderRadius: radius.control - 1,
+  },
+});

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import type { Offer } from './button';
+import { Icon } from './icon';
+import { Tappable } from './tappable';
+import { Text } from './text';
+import { space } from './theme/metrics';
+import { themedStyles } from './theme/themed-styles';
+
+/** A screen's main action. It floats in the lower right corner of its parent: put it after the List. */
+export function FloatingButton({ label, icon, onPress }: Required<Offer>): ReactNode {
+  const styles = useStyles();
+  return (
+    <Tappable role="button" label={label} onPress={onPress} feedback="dim" style={styles.button}>
+      <Icon icon={icon} color="onAccent" />
+      <Text variant="strong" color="onAccent">
+        {label}
+      </Text>
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  button: {
+    position: 'absolute',
+    right: space.lg,
+    bottom: space.lg,
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingLeft: space.lg,
+    paddingRight: 20,
+    borderRadius: 18,
+    backgroundColor: colors.accent,
+    boxShadow: `0 4px 14px ${colors.shadow}`,
+  },
+}));

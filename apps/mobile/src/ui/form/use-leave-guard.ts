@@ -1,0 +1,49 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { useConfirm } from '../overlays/use-confirm';
+
+/**
+ * Asks before the screen of a changed form is left. After a save, navigate inside the returned
+ * function, which lets that through: `leave(() => goBack('/'))`.
+ */
+export function useLeaveGuard(
+  changed: boolean,
+  onDiscard?: () => void,
+): (navigate: () => void) => void {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const saved = useRef(false);
+
+  async function mayDiscard(): Promise<boolean> {
+    const discard = await confirm({
+      title: t('leave.title'),
+      message: t('leave.message'),
+      confirmLabel: t('leave.discard'),
+      cancelLabel: t('leave.stay'),
+      danger: true,
+    });
+    if (discard) onDiscard?.();
+    return discard;
+  }
+
+  usePreventRemove(changed, ({ data }) => {
+    if (saved.current) navigation.dispatch(data.action);
+    else void mayDiscard().then((discard) => discard && navigation.dispatch(data.action));
+  });
+
+  useEffect(() => {
+    if (Platform.OS !== 'web' || !changed) return;
+    const ask = (event: Event): void => event.preventDefault();
+    window.addEventListener('beforeunload', ask);
+    return () => window.removeEventListener('beforeunload', ask);
+  }, [changed]);
+
+  return (navigate) => {
+    saved.current = true;
+    navigate();
+  };
+}

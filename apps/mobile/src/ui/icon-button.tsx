@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon, type Glyph } from './icon';
+import { Tappable } from './tappable';
+import type { Ink } from './theme/colors';
+import { radius } from './theme/metrics';
+
+interface IconButtonProps {
+  icon: Glyph;
+  label: string;
+  onPress: () => void;
+  color?: Ink;
+  disabled?: boolean;
+}
+
+export function IconButton({ icon, color, ...props }: IconButtonProps): ReactNode {
+  return (
+    <Tappable role="button" {...props} style={[styles.button, props.disabled && styles.disabled]}>
+      <Icon icon={icon} color={color} size={22} />
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignItems: 'center', borderRadius: radius.pill },
+  disabled: { opacity: 0.38 },
+});
