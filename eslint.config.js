@@ -70,6 +70,11 @@ export default defineConfig(
           importNames: ['Button', 'Pressable', 'Text', 'TextInput', 'TouchableOpacity'],
           message: 'Use the part from src/ui.',
         })),
+        {
+          name: 'lucide-react-native',
+          allowTypeImports: true,
+          message: 'This bundles every icon. Import from lucide-react-native/icons/NAME.',
+        },
       ],
     },
   },

@@ -73,3 +73,15 @@ test('one reload brings a new release, which then opens offline', async ({
   await expect(page.locator('body')).toHaveAttribute('data-release', 'next');
   await expect(firstScreen(page)).toBeVisible();
 });
+
+test('a second tab waits, and takes over when the first closes', async ({ device, page }) => {
+  await expect(firstScreen(page)).toBeVisible();
+  const second = await device.context.newPage();
+  await second.goto('/');
+  const notice = second.getByRole('heading', { name: 'Deal Book is open in another tab' });
+  await expect(notice).toBeVisible();
+
+  await page.close();
+  await expect(notice).toBeHidden();
+  await expect(firstScreen(second)).toBeVisible();
+});

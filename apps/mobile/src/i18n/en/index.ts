@@ -10,6 +10,7 @@ import { exporting } from './export';
 import { history } from './history';
 import { importing } from './import';
 import { onboarding } from './onboarding';
+import { otherTab } from './other-tab';
 import { problems } from './problems';
 import { profile } from './profile';
 import { receipts } from './receipts';
@@ -34,6 +35,7 @@ export const en = {
   history,
   import: importing,
   onboarding,
+  otherTab,
   problems,
   profile,
   receipts,
