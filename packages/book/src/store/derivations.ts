@@ -1,4 +1,5 @@
+import { contactSearchKey } from '../deals/contact-search-key';
 import { dealFigures } from '../deals/deal-figures';
 import type { Derivation } from './derivation';
 
-export const derivations: readonly Derivation[] = [dealFigures];
+export const derivations: readonly Derivation[] = [contactSearchKey, dealFigures];

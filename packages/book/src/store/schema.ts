@@ -6,6 +6,7 @@ import type { Refusal } from '@dealbook/domain/wire/sync';
 import type { Member } from '@dealbook/domain/workspaces/member';
 import type { Profile } from '@dealbook/domain/workspaces/profile';
 import type { Kysely } from 'kysely';
+import type { ContactSearchKey } from '../deals/contact-search-key';
 import type { DealFigures } from '../deals/deal-figures';
 import type { Stored } from './stored-row';
 
@@ -25,7 +26,7 @@ export interface BookSchema {
   members: Stored<Member>;
   profiles: Stored<Profile>;
   templates: Stored<Template>;
-  contacts: Stored<Contact>;
+  contacts: Stored<Contact> & ContactSearchKey;
   deals: Stored<Deal> & DealFigures;
   notices: Stored<Notice>;
 

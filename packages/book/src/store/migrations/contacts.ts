@@ -12,6 +12,7 @@ export const contactsMigration = [
     addressLine text,
     taxId text,
     brokerage text not null,
-    archived integer not null
+    archived integer not null,
+    searchKey text not null
   )`,
 ];

@@ -1,0 +1,55 @@
+import type { Deal } from '@dealbook/domain/deals/deal';
+import { dealsTable } from '@dealbook/domain/deals/deals-table';
+import type { NamedDeal } from '@dealbook/domain/deals/named-deal';
+import type { Book } from '../book';
+import { fromStored } from '../store/stored-row';
+import type { DealFilter } from './deal-filter';
+import { filteredDeals, type DealsQuery } from './filtered-deals';
+import { nameDeals } from './named-deals';
+
+/** The last deal of a page. */
+export type DealCursor = Pick<Deal, 'dealDate' | 'id'>;
+
+export interface DealPage {
+  deals: NamedDeal[];
+  /** Null on the last page. */
+  next: DealCursor | null;
+}
+
+interface Paging {
+  after?: DealCursor | null;
+  limit?: number;
+}
+
+/** A page of any query on the deals: the latest date first, and within a day the latest recorded. */
+export async function pageOfDeals(
+  book: Book,
+  query: DealsQuery,
+  { after, limit = 40 }: Paging = {},
+): Promise<DealPage> {
+  const rest = after
+    ? query.where((eb) =>
+        eb(eb.refTuple('deals.dealDate', 'deals.id'), '<', eb.tuple(after.dealDate, after.id)),
+      )
+    : query;
+  const rows = await rest
+    .selectAll('deals')
+    .orderBy('deals.dealDate', 'desc')
+    .orderBy('deals.id', 'desc')
+    .limit(limit + 1)
+    .execute();
+  const deals = rows.slice(0, limit).map((row) => fromStored(dealsTable, row));
+  const last = rows.length > limit ? deals.at(-1) : undefined;
+  return {
+    deals: await nameDeals(book, deals),
+    next: last ? { dealDate: last.dealDate, id: last.id } : null,
+  };
+}
+
+export async function listDeals(
+  book: Book,
+  filter: DealFilter,
+  paging?: Paging,
+): Promise<DealPage> {
+  return pageOfDeals(book, await filteredDeals(book, filter), paging);
+}

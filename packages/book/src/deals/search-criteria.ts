@@ -1,0 +1,66 @@
+import {
+  matchesSearch,
+  searchKey,
+  searchWords,
+  type SearchWord,
+} from '@dealbook/domain/text/search-key';
+import { sql } from 'kysely';
+import type { Book } from '../book';
+import { contactHasWord } from './contact-search-key';
+import { hasParty, oneOf, type Criterion } from './criterion';
+import { distinctValues } from './distinct-values';
+
+const DEAL_NUMBER = /^#?(\d{1,15})$/;
+
+async function byParty({ db }: Book, word: SearchWord): Promise<Criterion> {
+  const contacts = await db
+    .selectFrom('contacts')
+    .select('id')
+    .where(contactHasWord(word))
+    .execute();
+  return hasParty(contacts.map(({ id }) => id));
+}
+
+async function searchIn(
+  book: Book,
+  column: 'itemKey' | 'quality',
+): Promise<(word: SearchWord) => Criterion> {
+  const known = (await distinctValues(book, column)).map((value) => ({
+    value,
+    key: searchKey(value),
+  }));
+  return (word) =>
+    oneOf(
+      column,
+      known.flatMap(({ value, key }) => (matchesSearch(key, [word]) ? value : [])),
+    );
+}
+
+function byNumber({ text }: SearchWord): Criterion {
+  const digits = DEAL_NUMBER.exec(text)?.[1];
+  if (digits === undefined) return [];
+  return [...oneOf('dealNo', [Number(digits)]), ...oneOf('reference', [digits])];
+}
+
+function byReference({ text }: SearchWord): Criterion {
+  const pattern = `%${text.replace(/[%_!]/g, '!$&')}%`;
+  return [{ column: 'reference', test: sql`like ${pattern} escape '!'` }];
+}
+
+/** One criterion for each word. Words are looked up among the few names, not the many deals. */
+export async function searchCriteria(book: Book, search: string): Promise<Criterion[]> {
+  // A "#" that stands alone is the start of a number that is still being typed.
+  const words = searchWords(search.replace(/#\s+/g, '#').replace(/#$/, ''));
+  if (words.length === 0) return [];
+  const byItem = await searchIn(book, 'itemKey');
+  const byQuality = await searchIn(book, 'quality');
+  return Promise.all(
+    words.map(async (word) => [
+      ...byItem(word),
+      ...byQuality(word),
+      ...(await byParty(book, word)),
+      ...byNumber(word),
+      ...byReference(word),
+    ]),
+  );
+}
