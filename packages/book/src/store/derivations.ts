@@ -1,5 +1,6 @@
+import { tradeFigures } from '../brokerage/trade-figures';
 import { contactSearchKey } from '../deals/contact-search-key';
 import { dealFigures } from '../deals/deal-figures';
 import type { Derivation } from './derivation';
 
-export const derivations: readonly Derivation[] = [contactSearchKey, dealFigures];
+export const derivations: readonly Derivation[] = [contactSearchKey, dealFigures, tradeFigures];

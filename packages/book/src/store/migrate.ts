@@ -1,6 +1,7 @@
 import { sql, type Kysely } from 'kysely';
 import { contactsMigration } from './migrations/contacts';
 import { dealsMigration } from './migrations/deals';
+import { deliveriesMigration } from './migrations/deliveries';
 import { syncMigration } from './migrations/sync';
 import { workspaceMigration } from './migrations/workspace';
 
@@ -13,6 +14,7 @@ export const bookMigrations: readonly Migration[] = [
   workspaceMigration,
   contactsMigration,
   dealsMigration,
+  deliveriesMigration,
 ];
 
 /** Runs the missing steps in one transaction, so that an interrupted upgrade changes nothing. */

@@ -1,5 +1,6 @@
 import type { Contact } from '@dealbook/domain/contacts/contact';
 import type { Deal } from '@dealbook/domain/deals/deal';
+import type { Delivery } from '@dealbook/domain/deliveries/delivery';
 import type { Notice } from '@dealbook/domain/sync/notice';
 import type { Template } from '@dealbook/domain/templates/template';
 import type { Refusal } from '@dealbook/domain/wire/sync';
@@ -7,6 +8,7 @@ import type { Member } from '@dealbook/domain/workspaces/member';
 import type { Profile } from '@dealbook/domain/workspaces/profile';
 import type { Kysely } from 'kysely';
 import type { ContactSearchKey } from '../deals/contact-search-key';
+import type { TradeFigures } from '../brokerage/trade-figures';
 import type { DealFigures } from '../deals/deal-figures';
 import type { Stored } from './stored-row';
 
@@ -27,7 +29,8 @@ export interface BookSchema {
   profiles: Stored<Profile>;
   templates: Stored<Template>;
   contacts: Stored<Contact> & ContactSearchKey;
-  deals: Stored<Deal> & DealFigures;
+  deals: Stored<Deal> & DealFigures & TradeFigures;
+  deliveries: Stored<Delivery>;
   notices: Stored<Notice>;
 
   dismissedNotices: { id: string };

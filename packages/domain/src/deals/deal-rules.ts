@@ -19,6 +19,11 @@ export function isValueTooLarge(deal: Load & Rate): boolean {
   return (dealValue(deal) ?? 0) >= VALUE_LIMIT_PAISE;
 }
 
+/** For amounts that come of several rows, which no one form can refuse. */
+export function withinValueLimit(paise: number | null): number | null {
+  return paise !== null && paise < VALUE_LIMIT_PAISE ? paise : null;
+}
+
 export function partyProblems(
   parties: Parties,
   ownerRole: TradeRole,

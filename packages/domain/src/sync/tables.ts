@@ -1,5 +1,6 @@
 import { contactsTable } from '../contacts/contact';
 import { dealsTable } from '../deals/deals-table';
+import { deliveriesTable } from '../deliveries/delivery';
 import { templatesTable } from '../templates/template';
 import { membersTable } from '../workspaces/member';
 import { profilesTable } from '../workspaces/profile';
@@ -14,6 +15,7 @@ export const syncedTables: readonly SyncedTable[] = [
   templatesTable,
   contactsTable,
   dealsTable,
+  deliveriesTable,
   noticesTable,
 ];
 

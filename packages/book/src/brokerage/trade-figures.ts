@@ -1,0 +1,61 @@
+import { dealBrokerage, type PayingSide } from '@dealbook/domain/brokerage/brokerage';
+import type { Deal } from '@dealbook/domain/deals/deal';
+import { dealsTable } from '@dealbook/domain/deals/deals-table';
+import { deliveriesTable, type Delivery } from '@dealbook/domain/deliveries/delivery';
+import { pendingQuantity, tradedGoods } from '@dealbook/domain/deliveries/goods';
+import type { TradeRole } from '@dealbook/domain/workspaces/workspace';
+import { deliveriesByDeal } from '../deliveries/read-deliveries';
+import type { Derivation } from '../store/derivation';
+
+export interface TradeFigures {
+  pendingMilli: number;
+  /** The quantity, weight and value that the deal counts for. */
+  tradedMilli: number | null;
+  tradedGrams: number | null;
+  tradedPaise: number | null;
+  /** Null where the side has no amount, or no brokerage in this book. */
+  sellerBrokeragePaise: number | null;
+  buyerBrokeragePaise: number | null;
+}
+
+function figuresOf(
+  deal: Deal,
+  deliveries: readonly Delivery[],
+  ownerRole: TradeRole,
+): TradeFigures {
+  const traded = tradedGoods(deal, deliveries);
+  const sides = dealBrokerage(deal, deliveries, ownerRole);
+  const paidBy = (payer: PayingSide): number | null => {
+    const amount = sides.find(({ side }) => side === payer)?.amount;
+    return typeof amount === 'number' ? amount : null;
+  };
+  return {
+    pendingMilli: pendingQuantity(deal, deliveries),
+    tradedMilli: traded.quantityMilli,
+    tradedGrams: traded.weightGrams,
+    tradedPaise: traded.valuePaise,
+    sellerBrokeragePaise: paidBy('seller'),
+    buyerBrokeragePaise: paidBy('buyer'),
+  };
+}
+
+export const tradeFigures: Derivation<Deal, TradeFigures> = {
+  table: dealsTable,
+  columns: [
+    'pendingMilli',
+    'tradedMilli',
+    'tradedGrams',
+    'tradedPaise',
+    'sellerBrokeragePaise',
+    'buyerBrokeragePaise',
+  ],
+  dependsOn: [deliveriesTable],
+  async compute(deals, { db, membership }) {
+    const deliveries = await deliveriesByDeal(
+      db,
+      deals.map(({ id }) => id),
+    );
+    const { ownerRole } = membership.workspace;
+    return deals.map((deal) => figuresOf(deal, deliveries.get(deal.id) ?? [], ownerRole));
+  },
+};
