@@ -22,8 +22,8 @@ export interface SyncListener {
   onClose: () => void;
 }
 
-/** The shared database, as a device sees it. Calls fail with a `ServiceError`. */
-export interface SyncClient {
+/** Who belongs where. */
+export interface WorkspaceClient {
   membership: (userId: string) => Promise<Membership | null>;
   createWorkspace: (userId: string, workspace: NewWorkspace) => Promise<Membership>;
   redeemInvite: (userId: string, redemption: InviteRedemption) => Promise<Membership>;
@@ -35,7 +35,10 @@ export interface SyncClient {
   deleteAccount: (userId: string) => Promise<void>;
   /** Needs no sign-in, so that a device whose token was refused can still learn of a deletion. */
   isWorkspaceDeleted: (workspaceId: string) => Promise<boolean>;
+}
 
+/** The shared database, as a device sees it. Calls fail with a `ServiceError`. */
+export interface SyncClient extends WorkspaceClient {
   push: (scope: Scope, request: PushRequest) => Promise<PushReply>;
   pull: (scope: Scope, request: PullRequest) => Promise<PullReply>;
   restore: (scope: Scope, request: RestoreRequest) => Promise<RestoreReply>;

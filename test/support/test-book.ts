@@ -1,0 +1,41 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import { openBook } from '@dealbook/book/book';
+import { createLink } from '@dealbook/book/sync/link';
+import { syncOnce } from '@dealbook/book/sync/sync-once';
+import { onTestFinished } from 'vitest';
+import { openSqlite } from '../../dev/sqlite/sqlite-databases';
+import { createMemorySyncClient } from '../../dev/stand-ins/memory-sync-client';
+import { manualClock } from './manual-clock';
+
+const PERSON = { displayName: 'Owner', phone: '+919800000001' };
+
+/**
+ * An owner's real book, restored from the in-memory server, on 7 January 2027. It syncs only when
+ * `sync` is called. `staffBook` gives a second member's book in the same workspace.
+ */
+export async function testBook({ ownerRole = 'broker', clock = manualClock() } = {}) {
+  const client = createMemorySyncClient(clock);
+
+  async function open(membership) {
+    const book = await openBook({
+      database: openSqlite(':memory:'),
+      membership,
+      clock,
+      randomBytes,
+    });
+    onTestFinished(book.close);
+    const link = createLink(book, client);
+    await syncOnce(link);
+    return { ...book, client, sync: () => syncOnce(link) };
+  }
+
+  const workspace = { name: 'Indore Pulses Brokers', ownerRole, ...PERSON };
+  const book = await open(await client.createWorkspace(randomUUID(), workspace));
+
+  async function staffBook() {
+    const { code } = await client.createInvite(book.scope);
+    return open(await client.redeemInvite(randomUUID(), { ...PERSON, displayName: 'Staff', code }));
+  }
+
+  return { ...book, staffBook };
+}
