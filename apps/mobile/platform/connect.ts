@@ -1,5 +1,6 @@
 import { createHttpAuthProvider } from '@dealbook/api-client/auth-provider';
 import type { Connection } from '@dealbook/api-client/http';
+import { createHttpSyncClient } from '@dealbook/api-client/sync-client';
 import type { Services } from '../src/services/services';
 import type { Device } from './device';
 
@@ -12,5 +13,6 @@ export function connect({ secrets, ...device }: Device, address: string): Servic
     fetch: (url, init) => fetch(url, init),
   };
   const auth = createHttpAuthProvider({ ...connection, secrets });
-  return { ...device, serverUrl, auth } as Services;
+  const syncClient = createHttpSyncClient({ ...connection, auth, WebSocket });
+  return { ...device, serverUrl, auth, syncClient };
 }

@@ -15,9 +15,11 @@ import { serveOpenApi } from './http/openapi';
 import { drainOnClose } from './operating/drain';
 import { serveHealth } from './operating/health';
 import { logRequests } from './operating/logger';
+import { eventRoutes, syncRoutes } from './sync/routes';
 import { serveAccountDeletionPage } from './web/account-deletion';
 import { serveBrowserApp } from './web/browser-app';
 import { addSecurityHeaders } from './web/security-headers';
+import { workspaceRoutes } from './workspaces/routes';
 
 /** A route that takes more, such as a push, sets its own limit. */
 const MAX_BODY_BYTES = 64 * 1024;
@@ -45,6 +47,9 @@ export async function buildServer(parts: ServerParts): Promise<FastifyInstance> 
 
   await app.register(socialRoutes, { context: parts });
   await app.register(authRoutes, { context, codeDelivery: parts.codeDelivery });
+  await app.register(workspaceRoutes, { context });
+  await app.register(syncRoutes, { context });
+  await app.register(eventRoutes, { context });
 
   return app;
 }

@@ -1,6 +1,7 @@
 import type { SecretStore } from '@dealbook/book/ports/auth-provider';
 import { grantSchema } from '@dealbook/domain/wire/auth';
 import { z } from 'zod';
+import { parseJson } from './parse-json';
 
 // One key holds everything, so that a kill cannot leave one account with another's token.
 const KEY = 'auth.tokens';
@@ -15,6 +16,7 @@ const tokensSchema = grantSchema.extend({
 export type Tokens = z.infer<typeof tokensSchema>;
 
 export interface TokenStore {
+  /** Damaged tokens count as none, which leads to Sign-in and keeps the book. */
   read: () => Promise<Tokens | null>;
   /** Stores `next`, and gives back what it replaced. */
   swap: (next: Tokens | null) => Promise<Tokens | null>;
@@ -28,7 +30,7 @@ export function createTokenStore(secrets: SecretStore): TokenStore {
   function inTurn<Result>(
     step: (held: Tokens | null) => Result | Promise<Result>,
   ): Promise<Result> {
-    const turn = lastTurn.then(async () => step(parseTokens(await secrets.get(KEY))));
+    const turn = lastTurn.then(async () => step(parseJson(tokensSchema, await secrets.get(KEY))));
     lastTurn = turn.catch(() => undefined);
     return turn;
   }
@@ -45,13 +47,4 @@ export function createTokenStore(secrets: SecretStore): TokenStore {
         if (held?.refreshToken === old.refreshToken) await write(next);
       }),
   };
-}
-
-/** Damaged tokens count as none, which leads to Sign-in and keeps the book. */
-function parseTokens(text: string | null): Tokens | null {
-  try {
-    return text === null ? null : tokensSchema.parse(JSON.parse(text));
-  } catch {
-    return null;
-  }
 }

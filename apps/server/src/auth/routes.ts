@@ -1,5 +1,6 @@
 import {
   codeRequestSchema,
+  DONE,
   doneSchema,
   grantSchema,
   refreshRequestSchema,
@@ -14,8 +15,6 @@ import { signInLimits } from './limits';
 import { spendAttempt } from './rate-limiter';
 import { endSignIn, renewSignIn, startSignIn } from './sign-ins';
 import { findOrCreateUser } from './users';
-
-const DONE = { done: true } as const;
 
 const schemas = {
   code: {

@@ -11,6 +11,7 @@ const EXPIRING_TABLES = [
   'socialAttempts',
   'socialCodes',
   'rateLimits',
+  'invites',
 ] as const;
 
 /** Safe on every instance at once. Nothing depends on it: each read checks expiry itself. */

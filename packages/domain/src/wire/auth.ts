@@ -40,6 +40,8 @@ export type Grant = z.infer<typeof grantSchema>;
 
 export const doneSchema = z.object({ done: z.literal(true) });
 
+export const DONE = { done: true } as const;
+
 export const socialProviderSchema = z.enum(['google', 'apple']);
 
 export type SocialProviderName = z.infer<typeof socialProviderSchema>;

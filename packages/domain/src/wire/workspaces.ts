@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { phoneSchema } from '../contacts/phone';
 import { instantSchema, requiredText } from '../text/fields';
-import { tradeRoles } from '../workspaces/workspace';
+import { membershipSchema, tradeRoles } from '../workspaces/workspace';
 
 const personSchema = z.object({ displayName: requiredText(60), phone: phoneSchema });
 
@@ -11,6 +11,10 @@ export const newWorkspaceSchema = personSchema.extend({
 });
 
 export type NewWorkspace = z.infer<typeof newWorkspaceSchema>;
+
+export const membershipReplySchema = z.object({ membership: membershipSchema.nullable() });
+
+export const tombstoneReplySchema = z.object({ deleted: z.boolean() });
 
 export const inviteRedemptionSchema = personSchema.extend({ code: requiredText(20) });
 

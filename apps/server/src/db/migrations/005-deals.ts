@@ -1,0 +1,52 @@
+import { sql, type Kysely } from 'kysely';
+import { createSyncedTable } from './synced-table';
+
+// A deal brings its own number when a device offers it back to a restored server. It keeps that
+// number unless another deal has taken it meanwhile. An upsert fires the trigger for edits too.
+const numbering = sql`
+  create function number_deal() returns trigger language plpgsql as $$
+  begin
+    if new."dealNo" is null or (
+      select id from deals where "workspaceId" = new."workspaceId" and "dealNo" = new."dealNo"
+    ) <> new.id then
+      update counters set "lastDealNo" = "lastDealNo" + 1
+      where "workspaceId" = new."workspaceId"
+      returning "lastDealNo" into new."dealNo";
+    else
+      update counters set "lastDealNo" = new."dealNo"
+      where "workspaceId" = new."workspaceId" and "lastDealNo" < new."dealNo";
+    end if;
+    return new;
+  end $$;
+
+  create trigger number_deal before insert on deals for each row execute function number_deal();
+`;
+
+export async function up(db: Kysely<unknown>): Promise<void> {
+  await createSyncedTable(
+    db,
+    'deals',
+    `"dealNo" bigint not null,
+    "dealDate" date not null,
+    item text not null,
+    quality text,
+    "quantityMilli" bigint not null,
+    "quantityUnit" text not null,
+    "unitWeightGrams" bigint,
+    "ratePaise" bigint not null,
+    "rateUnit" text not null,
+    "deliveryTerms" text,
+    "paymentTerms" text,
+    notes text,
+    "buyerId" uuid,
+    "sellerId" uuid,
+    "brokerId" uuid,
+    brokerage jsonb not null,
+    status text not null,
+    imported boolean not null,
+    reference text,
+    unique ("workspaceId", "dealNo")`,
+  );
+  await sql`create index on deals ("workspaceId", "dealDate", id)`.execute(db);
+  await numbering.execute(db);
+}

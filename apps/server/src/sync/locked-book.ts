@@ -1,0 +1,70 @@
+import type { LockedBook } from '@dealbook/domain/sync/locked-book';
+import type { Head } from '@dealbook/domain/wire/sync';
+import type { ServerContext } from '../context';
+import type { Db } from '../db/database';
+import { refusalOfStranger } from '../workspaces/membership';
+import { announce } from './change-feed';
+import { appendToLog, readVerdicts } from './change-log';
+import { newHead } from './heads';
+import { isReferenced, readRows, writeRows } from './stored-rows';
+
+interface Written {
+  version: number;
+  tables: Set<string>;
+}
+
+/**
+ * Runs `work` as the workspace's only writer, so that version order is commit order. `work` must
+ * check membership itself, on `trx`: a check made before the lock may be out of date. If the
+ * context's `db` is already a transaction, that one is used.
+ */
+export async function withLockedBook<Result>(
+  context: ServerContext,
+  workspaceId: string,
+  work: (book: LockedBook, trx: Db) => Promise<Result>,
+): Promise<{ result: Result; head: Head }> {
+  const { db, keys } = context;
+  if (!db.isTransaction) {
+    return db
+      .transaction()
+      .execute((trx) => withLockedBook({ ...context, db: trx }, workspaceId, work));
+  }
+  const before = await db
+    .selectFrom('counters')
+    .select(['version', 'token'])
+    .where('workspaceId', '=', workspaceId)
+    .forUpdate()
+    .executeTakeFirst();
+  if (!before) throw await refusalOfStranger(db, workspaceId);
+
+  const written: Written = { version: before.version, tables: new Set() };
+  const result = await work(bookOn(db, workspaceId, written), db);
+  if (written.tables.size === 0) return { result, head: before };
+
+  const head = newHead(keys, workspaceId, written.version);
+  await db.updateTable('counters').set(head).where('workspaceId', '=', workspaceId).execute();
+  await db
+    .insertInto('heads')
+    .values({ workspaceId, ...head })
+    .execute();
+  await announce(db, { workspaceId, tables: [...written.tables], version: head.version });
+  return { result, head };
+}
+
+function bookOn(trx: Db, workspaceId: string, written: Written): LockedBook {
+  return {
+    rows: (table, ids) => readRows(trx, workspaceId, table, ids),
+    isReferenced: (table, id) => isReferenced(trx, workspaceId, table, id),
+    verdicts: (changeIds) => readVerdicts(trx, workspaceId, changeIds),
+    log: (entries) => appendToLog(trx, workspaceId, written.version, entries),
+    async save(table, kept) {
+      if (kept.length === 0) return [];
+      written.tables.add(table.name);
+      const versioned = kept.map(({ row, stamps }) => ({
+        row: { ...row, version: ++written.version },
+        stamps,
+      }));
+      return writeRows(trx, workspaceId, table, versioned);
+    },
+  };
+}

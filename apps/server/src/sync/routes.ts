@@ -1,0 +1,76 @@
+import {
+  MAX_PUSH_BYTES,
+  pullReplySchema,
+  pullRequestSchema,
+  pushReplySchema,
+  pushRequestSchema,
+  restoreReplySchema,
+  restoreRequestSchema,
+} from '@dealbook/domain/wire/sync';
+import type { FastifyPluginAsyncZod, FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
+import { requireSession } from '../auth/session';
+import type { ServerContext } from '../context';
+import { scopeOf, workspaceParams as params } from '../workspaces/membership';
+import { startChangeFeed } from './change-feed';
+import { pull } from './pull';
+import { push } from './push';
+import { restore } from './restore';
+import { serveEvents } from './socket';
+
+const schemas = {
+  push: {
+    summary: 'Apply a batch of changes, in order',
+    params,
+    body: pushRequestSchema,
+    response: { 200: pushReplySchema },
+  },
+  pull: {
+    summary: 'Read the rows that changed after a cursor',
+    params,
+    body: pullRequestSchema,
+    response: { 200: pullReplySchema },
+  },
+  restore: {
+    summary: 'Read a page of the whole book',
+    params,
+    body: restoreRequestSchema,
+    response: { 200: restoreReplySchema },
+  },
+  events: { summary: 'A WebSocket of change events, which takes its token in its first message' },
+};
+
+export const syncRoutes: FastifyPluginCallbackZod<{ context: ServerContext }> = (
+  app,
+  { context },
+  done,
+) => {
+  requireSession(app, context);
+
+  app.post(
+    '/v1/workspaces/:workspaceId/push',
+    { schema: schemas.push, bodyLimit: MAX_PUSH_BYTES },
+    (request) => push(context, scopeOf(request), request.body),
+  );
+
+  app.post('/v1/workspaces/:workspaceId/pull', { schema: schemas.pull }, (request) =>
+    pull(context.db, scopeOf(request), request.body),
+  );
+
+  app.post('/v1/workspaces/:workspaceId/restore', { schema: schemas.restore }, (request) =>
+    restore(context.db, scopeOf(request), request.body),
+  );
+
+  done();
+};
+
+export const eventRoutes: FastifyPluginAsyncZod<{ context: ServerContext }> = async (
+  app,
+  { context },
+) => {
+  const feed = await startChangeFeed(context.databaseUrl, app.log);
+  app.addHook('onClose', feed.stop);
+
+  app.get('/v1/events', { websocket: true, schema: schemas.events }, (socket, { log }) => {
+    serveEvents(context, feed, socket, log);
+  });
+};

@@ -1,0 +1,54 @@
+import { fieldsOf, type SyncedTable } from '@dealbook/domain/sync/synced-table';
+import { readableTables } from '@dealbook/domain/sync/tables';
+import type { Head, Page } from '@dealbook/domain/wire/sync';
+import { sql, type RawBuilder } from 'kysely';
+import type { Db } from '../db/database';
+import { requireMembership, type Scope } from '../workspaces/membership';
+import { currentHead, requireKnownHead } from './heads';
+import { columnList } from './stored-rows';
+
+/** A workspace at one moment, as one member may see it. */
+export interface Snapshot {
+  trx: Db;
+  workspaceId: string;
+  head: Head;
+  tables: SyncedTable[];
+}
+
+export type TablePage = Page['tables'][number];
+
+/** Membership, head and rows are all read at the same moment, and no writer is held up. */
+export function withSnapshot<Result>(
+  db: Db,
+  scope: Scope,
+  seen: Head | null,
+  read: (snapshot: Snapshot) => Promise<Result>,
+): Promise<Result> {
+  const { workspaceId } = scope;
+  return db
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .execute(async (trx) => {
+      const { role } = await requireMembership(trx, scope);
+      await requireKnownHead(trx, workspaceId, seen);
+      const head = await currentHead(trx, workspaceId);
+      return read({ trx, workspaceId, head, tables: readableTables(role) });
+    });
+}
+
+/** The rows that `choice` picks, as one list for each field. It yields nothing if there are none. */
+export function selectColumns(
+  workspaceId: string,
+  table: SyncedTable,
+  choice: RawBuilder<unknown>,
+): RawBuilder<TablePage> {
+  const fields = fieldsOf(table);
+  const lists = fields.map((field) => sql`${sql.lit(field)}, json_agg(${sql.id(field)})`);
+  return sql`
+    select ${sql.lit(table.name)} as name, json_build_object(${sql.join(lists)}) as columns
+    from (
+      select ${columnList(fields)} from ${sql.id(table.name)}
+      where "workspaceId" = ${workspaceId} and ${choice}
+    ) chosen
+    having count(*) > 0`;
+}

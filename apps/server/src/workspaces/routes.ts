@@ -1,0 +1,117 @@
+import { idSchema } from '@dealbook/domain/text/fields';
+import { DONE, doneSchema } from '@dealbook/domain/wire/auth';
+import {
+  inviteRedemptionSchema,
+  inviteSchema,
+  membershipReplySchema,
+  newWorkspaceSchema,
+  tombstoneReplySchema,
+} from '@dealbook/domain/wire/workspaces';
+import { membershipSchema } from '@dealbook/domain/workspaces/workspace';
+import type { FastifyPluginAsyncZod, FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
+import { spendAttempt } from '../auth/rate-limiter';
+import { requireSession, sessionOf } from '../auth/session';
+import type { ServerContext } from '../context';
+import { createWorkspace } from './create-workspace';
+import { deleteAccount, deleteWorkspace, removeStaff } from './departures';
+import { createInvite, inviteLimits, redeemInvite } from './invites';
+import {
+  findMembership,
+  isWorkspaceDeleted,
+  scopeOf,
+  workspaceParams as params,
+} from './membership';
+
+const schemas = {
+  membership: {
+    summary: 'Find the workspace that this account is in',
+    response: { 200: membershipReplySchema },
+  },
+  create: {
+    summary: 'Create a workspace',
+    body: newWorkspaceSchema,
+    response: { 200: membershipSchema },
+  },
+  redeem: {
+    summary: 'Join a workspace as staff',
+    body: inviteRedemptionSchema,
+    response: { 200: membershipSchema },
+  },
+  invite: { summary: 'Make an invite code (owner)', params, response: { 200: inviteSchema } },
+  remove: {
+    summary: 'Remove a staff member (owner)',
+    params: params.extend({ memberId: idSchema }),
+    response: { 200: doneSchema },
+  },
+  delete: {
+    summary: 'Delete the workspace and its owner’s account (owner)',
+    params,
+    response: { 200: doneSchema },
+  },
+  leave: { summary: 'Delete an account that owns no workspace', response: { 200: doneSchema } },
+  tombstone: {
+    summary: 'Ask whether a workspace was deleted',
+    params,
+    response: { 200: tombstoneReplySchema },
+  },
+};
+
+export const workspaceRoutes: FastifyPluginAsyncZod<{ context: ServerContext }> = async (
+  app,
+  { context },
+) => {
+  // Open to anyone, since the owner's other devices lose their tokens with the workspace.
+  app.get(
+    '/v1/workspaces/:workspaceId/deleted',
+    { schema: schemas.tombstone },
+    async (request) => ({
+      deleted: await isWorkspaceDeleted(context.db, request.params.workspaceId),
+    }),
+  );
+
+  await app.register(signedInRoutes, { context });
+};
+
+const signedInRoutes: FastifyPluginCallbackZod<{ context: ServerContext }> = (
+  app,
+  { context },
+  done,
+) => {
+  requireSession(app, context);
+
+  app.get('/v1/membership', { schema: schemas.membership }, async (request) => ({
+    membership: await findMembership(context.db, sessionOf(request).userId),
+  }));
+
+  app.post('/v1/workspaces', { schema: schemas.create }, (request) =>
+    createWorkspace(context, sessionOf(request).userId, request.body),
+  );
+
+  app.post('/v1/workspaces/redeem_invite', { schema: schemas.redeem }, async (request) => {
+    const { userId } = sessionOf(request);
+    await spendAttempt(context, inviteLimits.guessesByUser, userId);
+    await spendAttempt(context, inviteLimits.guessesByIp, request.ip);
+    return redeemInvite(context, userId, request.body);
+  });
+
+  app.post('/v1/workspaces/:workspaceId/invites', { schema: schemas.invite }, async (request) => {
+    await spendAttempt(context, inviteLimits.madeByUser, sessionOf(request).userId);
+    return createInvite(context, scopeOf(request));
+  });
+
+  app.delete(
+    '/v1/workspaces/:workspaceId/members/:memberId',
+    { schema: schemas.remove },
+    (request) => removeStaff(context, scopeOf(request), request.params.memberId).then(() => DONE),
+  );
+
+  app.post('/v1/workspaces/:workspaceId/delete_workspace', { schema: schemas.delete }, (request) =>
+    deleteWorkspace(context, scopeOf(request)).then(() => DONE),
+  );
+
+  app.delete('/v1/account', { schema: schemas.leave }, (request) =>
+    deleteAccount(context, sessionOf(request).userId).then(() => DONE),
+  );
+
+  done();
+};

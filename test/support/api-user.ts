@@ -1,0 +1,99 @@
+import { randomUUID } from 'node:crypto';
+import { createHttpAuthProvider } from '@dealbook/api-client/auth-provider';
+import { createHttpSyncClient } from '@dealbook/api-client/sync-client';
+import type { Scope, SyncClient } from '@dealbook/book/ports/sync-client';
+import { NO_BROKERAGE } from '@dealbook/domain/brokerage/brokerage-rate';
+import { newContact } from '@dealbook/domain/contacts/contact';
+import type { NewDeal } from '@dealbook/domain/deals/deal';
+import type { Change, PushReply, PushRequest, SyncEvent } from '@dealbook/domain/wire/sync';
+import { WebSocket } from 'ws';
+import { systemClock } from '../../apps/mobile/platform/system-clock';
+import { memorySecrets } from './memory-secrets';
+import type { TestServer } from './test-server';
+
+/** Someone who calls the API directly, with no book on a device. */
+interface ApiUser {
+  client: SyncClient;
+  userId: string;
+}
+
+type ApiMember = ApiUser & Scope;
+
+export const PERSON = { displayName: 'Ramesh', phone: '+919876543210' };
+
+export async function newUser(server: TestServer): Promise<ApiUser> {
+  const connection = { serverUrl: server.url, fetch, clock: systemClock };
+  const auth = createHttpAuthProvider({ ...connection, secrets: memorySecrets() });
+  const email = `${randomUUID()}@example.com`;
+  await auth.requestCode(email);
+  const code = server.codes.find((sent) => sent.email === email)?.code ?? '';
+  const { userId } = await auth.verifyCode(email, code);
+  return { userId, client: createHttpSyncClient({ ...connection, auth, WebSocket }) };
+}
+
+/** Makes the user the owner of a seller's workspace. */
+export async function asOwner({ client, userId }: ApiUser): Promise<ApiMember> {
+  const mill = { ...PERSON, name: 'Dal Mill', ownerRole: 'seller' } as const;
+  const { workspace } = await client.createWorkspace(userId, mill);
+  return { client, userId, workspaceId: workspace.id };
+}
+
+export async function asStaff({ client, userId }: ApiUser, owner: ApiMember): Promise<ApiMember> {
+  const { code } = await owner.client.createInvite(owner);
+  await client.redeemInvite(userId, { ...PERSON, code });
+  return { client, userId, workspaceId: owner.workspaceId };
+}
+
+function creation(table: string, values: Change['values']): Change {
+  const ids = { id: randomUUID(), rowId: randomUUID() };
+  return { ...ids, table, op: 'create', at: Date.now(), values, bases: {} };
+}
+
+export function newBuyer(): Change {
+  return creation('contacts', newContact({ name: 'Gupta Traders', categories: ['buyer'] }));
+}
+
+export function newSale(buyer: Change, dealDate = '2025-04-01'): Change {
+  const deal: NewDeal = {
+    dealDate,
+    item: 'Chana',
+    quality: null,
+    quantityMilli: 500_000,
+    quantityUnit: 'bag',
+    unitWeightGrams: 50_000,
+    ratePaise: 585_000,
+    rateUnit: 'per_quintal',
+    deliveryTerms: null,
+    paymentTerms: null,
+    notes: null,
+    buyerId: buyer.rowId,
+    sellerId: null,
+    brokerId: null,
+    brokerage: NO_BROKERAGE,
+    status: 'open',
+    imported: false,
+    reference: null,
+  };
+  return creation('deals', deal);
+}
+
+export function pushAs(
+  member: ApiMember,
+  changes: Change[],
+  request: Partial<PushRequest> = {},
+): Promise<PushReply> {
+  const envelope = { deviceId: member.userId, now: Date.now(), head: null, lostHead: null };
+  return member.client.push(member, { ...envelope, changes, ...request });
+}
+
+/** Resolves at the socket's first word, with a list that goes on filling. */
+export function listenAs(member: ApiMember): Promise<(SyncEvent | 'closed')[]> {
+  const heard: (SyncEvent | 'closed')[] = [];
+  return new Promise((resolve) => {
+    function hear(event: SyncEvent | 'closed' = 'closed'): void {
+      heard.push(event);
+      resolve(heard);
+    }
+    member.client.listen(member, { onEvent: hear, onClose: hear });
+  });
+}
