@@ -61,6 +61,11 @@ export function rateUnitName(unit: RateUnit, language: Language): string {
   return `${PER[language]} ${RATE_UNITS[unit][language]}`;
 }
 
+/** `per truck`. */
+export function perUnitName(unit: QuantityUnit, language: Language): string {
+  return `${PER[language]} ${unitName(unit, language)}`;
+}
+
 /** `/qtl`, for lists. */
 export function shortRateUnit(unit: RateUnit, language: Language): string {
   return `/${RATE_UNITS[unit][language].replace('quintal', 'qtl')}`;

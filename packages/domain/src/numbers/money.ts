@@ -2,9 +2,9 @@ import { fixedDecimal, groupDigits, parseDecimal, type DecimalProblem } from './
 
 const RUPEE_MARKS = /^(?:₹|rs\.?|inr|रु\.?|रू\.?|રૂ\.?)|\/[-=]$/giu;
 
-/** Paise, from `5850`, `₹ 5,850.50`, `Rs. 5850/-` or `५८५०`. */
-export function parseRupees(text: string): number | DecimalProblem {
-  return parseDecimal(text.trim().replace(RUPEE_MARKS, ''), 2);
+/** Paise, from `5850`, `₹ 5,850.50`, `Rs. 5850/-` or `५८५०`. More `places` give a finer unit. */
+export function parseRupees(text: string, places = 2): number | DecimalProblem {
+  return parseDecimal(text.trim().replace(RUPEE_MARKS, ''), places);
 }
 
 /** For files: `1462500.00`. */

@@ -25,10 +25,12 @@ export const problems = {
   service,
   unexpected: "That didn't work. Try again.",
   invalid: 'Check this entry',
+  brokerage: { decimals: 'Use at most 3 decimal places' },
   categories: { required: 'Choose at least one category' },
   code: { invalid: 'Enter the 6 digits from the e-mail' },
   date: { invalid: 'Choose a date', tooFar: 'The date can be at most 30 days ahead' },
   email: { invalid: 'Enter an e-mail address, like name@example.com' },
+  netWeight: { range: 'Enter more than 0, up to 10,00,000 tonnes' },
   number: { unreadable: 'Enter a number, like 5850 or 25.5' },
   party: {
     required: 'Choose a party',

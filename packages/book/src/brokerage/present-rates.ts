@@ -1,0 +1,46 @@
+import type { PayingSide } from '@dealbook/domain/brokerage/brokerage';
+import { ratesFor, type BrokerageRates } from '@dealbook/domain/brokerage/brokerage-rate';
+import { contactsTable } from '@dealbook/domain/contacts/contact';
+import { dealsTable } from '@dealbook/domain/deals/deals-table';
+import { profilesTable, type Profile } from '@dealbook/domain/workspaces/profile';
+import type { Book } from '../book';
+import type { BookTransaction } from '../store/derivation';
+import { findRow } from '../store/read-rows';
+import { readProfile } from '../workspace/profile';
+
+/** What a deal with this party would get today. With no party, the workspace's default. */
+export async function presentRates(
+  book: BookTransaction,
+  partyId: string | null,
+): Promise<BrokerageRates> {
+  const party = partyId === null ? null : await findRow(book.db, contactsTable, partyId);
+  return ratesFor(party, await readProfile(book));
+}
+
+/** Puts the party's present rate on these sides of its deals. Returns how many it had a rate for. */
+export function applyPresentRate(
+  book: Book,
+  partyId: string,
+  sides: readonly { dealId: string; side: PayingSide }[],
+): Promise<number> {
+  return book.write(async (writer) => {
+    const rates = await presentRates(writer, partyId);
+    const rated = sides.filter(({ side }) => rates[side] !== null);
+    for (const { dealId, side } of rated) {
+      const deal = await findRow(writer.db, dealsTable, dealId);
+      if (!deal) continue;
+      await writer.update(dealsTable, deal, {
+        brokerage: { ...deal.brokerage, [side]: rates[side] },
+      });
+    }
+    return rated.length;
+  });
+}
+
+export function setDefaultRates(
+  book: Book,
+  shown: Profile,
+  brokerage: BrokerageRates,
+): Promise<void> {
+  return book.write((writer) => writer.update(profilesTable, shown, { brokerage }));
+}
