@@ -35,6 +35,7 @@ export interface Offer {
   label: string;
   onPress: () => void;
   icon?: Glyph;
+  busy?: boolean;
 }
 
 export function Button({

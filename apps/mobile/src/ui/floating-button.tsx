@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import type { Offer } from './button';
-import { Icon } from './icon';
+import { Icon, type Glyph } from './icon';
 import { Tappable } from './tappable';
 import { Text } from './text';
 import { space } from './theme/metrics';
 import { themedStyles } from './theme/themed-styles';
 
 /** A screen's main action. It floats in the lower right corner of its parent: put it after the List. */
-export function FloatingButton({ label, icon, onPress }: Required<Offer>): ReactNode {
+export function FloatingButton({ label, icon, onPress }: Offer & { icon: Glyph }): ReactNode {
   const styles = useStyles();
   return (
     <Tappable role="button" label={label} onPress={onPress} feedback="dim" style={styles.button}>

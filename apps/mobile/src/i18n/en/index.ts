@@ -15,6 +15,7 @@ import { problems } from './problems';
 import { profile } from './profile';
 import { receipts } from './receipts';
 import { reports } from './reports';
+import { session } from './session';
 import { settings } from './settings';
 import { sharing } from './sharing';
 import { signIn } from './sign-in';
@@ -40,6 +41,7 @@ export const en = {
   profile,
   receipts,
   reports,
+  session,
   settings,
   sharing,
   signIn,

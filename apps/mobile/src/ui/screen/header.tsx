@@ -14,7 +14,7 @@ export const HeaderNoticeContext = createContext<ReactNode>(null);
 
 export interface HeaderProps {
   title: string;
-  subtitle?: string;
+  subtitle?: string | null;
   /** Shows Back. An address is where it leads when there is no screen before this one. */
   back?: Href | (() => void);
   /** A large title is the default where there is no Back. */

@@ -18,6 +18,7 @@ const fills = ['ground', 'surface', ...Object.values(tones).map(({ fill }) => fi
 const pairs = [
   ...inks.flatMap((ink) => fills.map((fill) => [ink, fill] as const)),
   ['onAccent', 'accent'],
+  ['onCover', 'cover'],
   ['onInverse', 'inverse'],
   ['accentOnInverse', 'inverse'],
 ] as const;

@@ -1,4 +1,14 @@
+/** The cover of the book, which is the same by day and by night. */
+const brandColors = {
+  cover: '#0A523C',
+  coverRule: '#17654C',
+  onCover: '#FBF5E4',
+  paperRule: '#E4D7B2',
+  gold: '#F0B53C',
+};
+
 export const lightColors = {
+  ...brandColors,
   ground: '#F5F6F3',
   surface: '#FFFFFF',
   sunken: '#E8EBE6',
@@ -26,6 +36,7 @@ export const lightColors = {
 export type Colors = typeof lightColors;
 
 export const darkColors: Colors = {
+  ...brandColors,
   ground: '#0F1412',
   surface: '#19201D',
   sunken: '#262F2B',

@@ -1,0 +1,1 @@
+export { WaitScreen as default } from '../../../ui/screen/wait-screen';

@@ -1,0 +1,1 @@
+export { SocialReturnScreen as default } from '../features/sign-in/social-return-screen';

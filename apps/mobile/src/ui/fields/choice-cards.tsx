@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { IconTile } from '../icon-tile';
+import { Stack } from '../layout';
+import { Tappable } from '../tappable';
+import { Text } from '../text';
+import { radius, space } from '../theme/metrics';
+import { themedStyles } from '../theme/themed-styles';
+import { Field, type FieldProps } from './field';
+import type { ChoiceProps } from './option';
+
+/** For a choice that matters enough to explain each option. */
+export function ChoiceCards<Value>({
+  options,
+  value,
+  onChange,
+  ...field
+}: FieldProps & ChoiceProps<Value>): ReactNode {
+  const styles = useStyles();
+  return (
+    <Field {...field}>
+      <Stack role="radiogroup" aria-label={field.label} gap="sm">
+        {options.map((option) => {
+          const chosen = option.value === value;
+          return (
+            <Tappable
+              key={String(option.value)}
+              role="radio"
+              label={null}
+              aria-checked={chosen}
+              feedback="dim"
+              onPress={() => onChange(option.value)}
+              style={[styles.card, chosen && styles.chosenCard]}
+            >
+              {option.icon && <IconTile icon={option.icon} size={40} />}
+              <Stack grow>
+                <Text variant="strong">{option.label}</Text>
+                <Text variant="caption" color="muted">
+                  {option.hint}
+                </Text>
+              </Stack>
+              <View style={[styles.ring, chosen && styles.chosenRing]} />
+            </Tappable>
+          );
+        })}
+      </Stack>
+    </Field>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.md,
+    borderWidth: 1,
+    borderRadius: radius.card,
+    borderColor: colors.line,
+    backgroundColor: colors.surface,
+  },
+  chosenCard: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
+  ring: { width: 22, height: 22, borderWidth: 2, borderRadius: 11, borderColor: colors.outline },
+  chosenRing: { borderWidth: 7, borderColor: colors.accent },
+}));
