@@ -1,6 +1,12 @@
 import { tradeFigures } from '../brokerage/trade-figures';
 import { contactSearchKey } from '../deals/contact-search-key';
 import { dealFigures } from '../deals/deal-figures';
+import { sendingMarks } from '../sending/sending-marks';
 import type { Derivation } from './derivation';
 
-export const derivations: readonly Derivation[] = [contactSearchKey, dealFigures, tradeFigures];
+export const derivations: readonly Derivation[] = [
+  contactSearchKey,
+  dealFigures,
+  tradeFigures,
+  sendingMarks,
+];

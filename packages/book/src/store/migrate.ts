@@ -2,6 +2,7 @@ import { sql, type Kysely } from 'kysely';
 import { contactsMigration } from './migrations/contacts';
 import { dealsMigration } from './migrations/deals';
 import { deliveriesMigration } from './migrations/deliveries';
+import { sendingMigration } from './migrations/sending';
 import { syncMigration } from './migrations/sync';
 import { workspaceMigration } from './migrations/workspace';
 
@@ -15,6 +16,7 @@ export const bookMigrations: readonly Migration[] = [
   contactsMigration,
   dealsMigration,
   deliveriesMigration,
+  sendingMigration,
 ];
 
 /** Runs the missing steps in one transaction, so that an interrupted upgrade changes nothing. */

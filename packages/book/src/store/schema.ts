@@ -1,6 +1,8 @@
 import type { Contact } from '@dealbook/domain/contacts/contact';
 import type { Deal } from '@dealbook/domain/deals/deal';
 import type { Delivery } from '@dealbook/domain/deliveries/delivery';
+import type { SendResponse } from '@dealbook/domain/sending/response';
+import type { MessagingApp, Send } from '@dealbook/domain/sending/send';
 import type { Notice } from '@dealbook/domain/sync/notice';
 import type { Template } from '@dealbook/domain/templates/template';
 import type { Refusal } from '@dealbook/domain/wire/sync';
@@ -10,6 +12,7 @@ import type { Kysely } from 'kysely';
 import type { ContactSearchKey } from '../deals/contact-search-key';
 import type { TradeFigures } from '../brokerage/trade-figures';
 import type { DealFigures } from '../deals/deal-figures';
+import type { SendingMarks } from '../sending/sending-marks';
 import type { Stored } from './stored-row';
 
 interface PendingChangeRow {
@@ -29,11 +32,14 @@ export interface BookSchema {
   profiles: Stored<Profile>;
   templates: Stored<Template>;
   contacts: Stored<Contact> & ContactSearchKey;
-  deals: Stored<Deal> & DealFigures & TradeFigures;
+  deals: Stored<Deal> & DealFigures & TradeFigures & Stored<SendingMarks>;
   deliveries: Stored<Delivery>;
+  sends: Stored<Send>;
+  responses: Stored<SendResponse>;
   notices: Stored<Notice>;
 
   dismissedNotices: { id: string };
+  lastUsedApp: { app: MessagingApp };
   pendingChanges: PendingChangeRow;
   /** The server's copy, in JSON, of each row that has changes in the queue. */
   serverCopies: { tableName: string; rowId: string; row: string };

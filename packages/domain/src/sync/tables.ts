@@ -1,6 +1,8 @@
 import { contactsTable } from '../contacts/contact';
 import { dealsTable } from '../deals/deals-table';
 import { deliveriesTable } from '../deliveries/delivery';
+import { responsesTable } from '../sending/response';
+import { sendsTable } from '../sending/send';
 import { templatesTable } from '../templates/template';
 import { membersTable } from '../workspaces/member';
 import { profilesTable } from '../workspaces/profile';
@@ -16,6 +18,8 @@ export const syncedTables: readonly SyncedTable[] = [
   contactsTable,
   dealsTable,
   deliveriesTable,
+  sendsTable,
+  responsesTable,
   noticesTable,
 ];
 

@@ -1,0 +1,89 @@
+import { contactsTable, partyName, type Contact } from '@dealbook/domain/contacts/contact';
+import type { NamedDeal } from '@dealbook/domain/deals/named-deal';
+import { termsFingerprint } from '@dealbook/domain/sending/fingerprint';
+import { confirmLink } from '@dealbook/domain/sending/link';
+import { sendsTable, type Channel, type MessagingApp } from '@dealbook/domain/sending/send';
+import { placeholderValues } from '@dealbook/domain/templates/placeholders';
+import { renderMessage } from '@dealbook/domain/templates/render';
+import type { TemplateKind } from '@dealbook/domain/templates/template';
+import { tradeRoles } from '@dealbook/domain/workspaces/workspace';
+import type { Book } from '../book';
+import { readNamedDeals } from '../deals/named-deals';
+import { findRow } from '../store/read-rows';
+import { bodyFor, readStationery } from '../templates/templates';
+
+export interface MessageRequest {
+  dealIds: readonly string[];
+  /** Null for a general message. */
+  partyId: string | null;
+  serverUrl: string;
+  tokenFor: (dealId: string) => string;
+}
+
+/** A message, with the deals exactly as it words them. */
+export interface Message {
+  recipient: Contact | null;
+  deals: { deal: NamedDeal; token: string | null }[];
+  text: string;
+}
+
+function kindFor(deal: NamedDeal, partyId: string | null): TemplateKind | undefined {
+  return partyId === null ? 'general' : tradeRoles.find((side) => deal[`${side}Id`] === partyId);
+}
+
+/** Leaves out deals that are deleted or no longer the party's, and is null if none is left. */
+export async function composeMessage(
+  book: Book,
+  { dealIds, partyId, serverUrl, tokenFor }: MessageRequest,
+): Promise<Message | null> {
+  const stationery = await readStationery(book);
+  if (!stationery) return null;
+  const named = await readNamedDeals(book, dealIds);
+  const parts = named
+    .sort((one, other) => (one.dealDate + one.id < other.dealDate + other.id ? -1 : 1))
+    .flatMap((deal) => {
+      const kind = kindFor(deal, partyId);
+      if (deal.deleted || !kind) return [];
+      const token = kind === 'general' || deal.status === 'cancelled' ? null : tokenFor(deal.id);
+      const link = token && confirmLink(serverUrl, token);
+      const values = placeholderValues(deal, stationery.business, link);
+      return [{ deal, token, values, body: bodyFor(stationery, kind) }];
+    });
+  if (parts.length === 0) return null;
+  return {
+    recipient: partyId === null ? null : await findRow(book.db, contactsTable, partyId),
+    deals: parts.map(({ deal, token }) => ({ deal, token })),
+    text: renderMessage(parts),
+  };
+}
+
+/**
+ * Call once the message has really been handed over. By then Android has put the app in the
+ * background and stopped its timers, so nothing on the way to the commit may wait for one.
+ */
+export function recordSend(
+  book: Book,
+  { recipient, deals, text }: Message,
+  channel: Channel,
+): Promise<void> {
+  const sends = deals.map(({ deal, token }) => ({
+    dealId: deal.id,
+    partyId: recipient?.id ?? null,
+    fingerprint: termsFingerprint(deal),
+    token: token !== null && text.includes(token) ? token : null,
+    text,
+    channel,
+    toName: recipient && partyName(recipient),
+    toPhone: recipient?.phone ?? null,
+  }));
+  return book.write(async (writer) => {
+    await writer.createAll(sendsTable, sends);
+    if (channel === 'clipboard') return;
+    await writer.db.updateTable('lastUsedApp').set({ app: channel }).execute();
+  });
+}
+
+export async function lastUsedApp({ db }: Book): Promise<MessagingApp> {
+  const { app } = await db.selectFrom('lastUsedApp').select('app').executeTakeFirstOrThrow();
+  return app;
+}
