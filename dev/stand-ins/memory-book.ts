@@ -42,7 +42,14 @@ export function createMemoryBook(): MemoryBook {
     all,
     entries: () => [...log.values()],
     version: () => version,
-    rows: (table, ids) => Promise.resolve(ids.flatMap((id) => rowsOf(table).get(id) ?? [])),
+    rows(table, ids, field) {
+      const kept = rowsOf(table);
+      return Promise.resolve(
+        field === undefined
+          ? ids.flatMap((id) => kept.get(id) ?? [])
+          : [...kept.values()].filter(({ row }) => ids.includes(String(fieldValue(row, field)))),
+      );
+    },
     isReferenced({ name }, id) {
       const references = syncedTables.flatMap((table) =>
         all(table).flatMap((row) => referencesIn(table, row)),

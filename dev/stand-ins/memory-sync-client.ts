@@ -1,6 +1,8 @@
 import type { Clock } from '@dealbook/book/ports/clock';
 import type { Scope, SyncClient, SyncListener } from '@dealbook/book/ports/sync-client';
 import { applyPush } from '@dealbook/domain/sync/apply-push';
+import { may } from '@dealbook/domain/sync/synced-table';
+import { tableNamed } from '@dealbook/domain/sync/tables';
 import { HEARTBEAT_MS } from '@dealbook/domain/wire/sync';
 import { v7 as uuidV7 } from 'uuid';
 import { headOf, pullPage, restorePage } from './memory-pages';
@@ -63,6 +65,14 @@ export function createMemorySyncClient(clock: Clock): SyncClient {
       handle(() => {
         const { book, membership } = access(scope);
         return restorePage(book, membership.role, request);
+      }),
+    history: (scope, rowId) =>
+      handle(() => {
+        const { book, membership } = access(scope);
+        return book
+          .entries()
+          .filter(({ subjectId, verdict }) => subjectId === rowId && verdict !== 'refused')
+          .filter(({ tableName }) => may(membership.role, 'read', tableNamed(tableName)));
       }),
     listen: (scope, listener) => listen(server, clock, scope, listener),
   };

@@ -8,7 +8,9 @@ import { authRoutes } from './auth/routes';
 import type { SocialContext } from './auth/social/flow';
 import { socialRoutes } from './auth/social/routes';
 import { MINUTE } from './clock';
+import { confirmationRoutes } from './confirmations/routes';
 import type { ServerContext } from './context';
+import { historyRoutes } from './history/routes';
 import { answerError, notFound } from './http/errors';
 import { requireFormat } from './http/format';
 import { serveOpenApi } from './http/openapi';
@@ -50,6 +52,8 @@ export async function buildServer(parts: ServerParts): Promise<FastifyInstance> 
   await app.register(workspaceRoutes, { context });
   await app.register(syncRoutes, { context });
   await app.register(eventRoutes, { context });
+  await app.register(historyRoutes, { context });
+  await app.register(confirmationRoutes, { context });
 
   return app;
 }

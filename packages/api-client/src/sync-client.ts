@@ -1,5 +1,6 @@
 import type { Scope, SyncClient } from '@dealbook/book/ports/sync-client';
 import { doneSchema } from '@dealbook/domain/wire/auth';
+import { historyReplySchema } from '@dealbook/domain/wire/history';
 import { pullReplySchema, pushReplySchema, restoreReplySchema } from '@dealbook/domain/wire/sync';
 import {
   inviteSchema,
@@ -55,6 +56,10 @@ export function createHttpSyncClient(connection: Connection & EventConnection): 
     push: (scope, request) => post(scope, 'push', pushReplySchema, request),
     pull: (scope, request) => post(scope, 'pull', pullReplySchema, request),
     restore: (scope, request) => post(scope, 'restore', restoreReplySchema, request),
+    async history({ userId, workspaceId }, rowId) {
+      const path = `/v1/workspaces/${workspaceId}/history/${encodeURIComponent(rowId)}`;
+      return (await asUser(userId)({ method: 'GET', path, reply: historyReplySchema })).changes;
+    },
     listen: (scope, listener) => listenForEvents(connection, scope, listener),
   };
 }

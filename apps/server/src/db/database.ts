@@ -1,11 +1,12 @@
 import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { AuthTables } from '../auth/tables';
+import type { ConfirmationTables } from '../confirmations/tables';
 import type { SyncTables } from '../sync/tables';
 import type { WorkspaceTables } from '../workspaces/tables';
 
 /** One tables interface for each feature folder. */
-export type Database = AuthTables & WorkspaceTables & SyncTables;
+export type Database = AuthTables & WorkspaceTables & SyncTables & ConfirmationTables;
 
 /** The pool, or a transaction on it. */
 export type Db = Kysely<Database>;

@@ -6,6 +6,7 @@ import * as sync from './migrations/003-sync';
 import * as contacts from './migrations/004-contacts';
 import * as deals from './migrations/005-deals';
 import * as deliveries from './migrations/006-deliveries';
+import * as sending from './migrations/007-sending';
 
 const migrations: Record<string, Migration> = {
   '001-accounts': accounts,
@@ -14,6 +15,7 @@ const migrations: Record<string, Migration> = {
   '004-contacts': contacts,
   '005-deals': deals,
   '006-deliveries': deliveries,
+  '007-sending': sending,
 };
 
 /** Instances may run this together: the migrator holds an advisory lock in one transaction. */

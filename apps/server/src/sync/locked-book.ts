@@ -53,7 +53,7 @@ export async function withLockedBook<Result>(
 
 function bookOn(trx: Db, workspaceId: string, written: Written): LockedBook {
   return {
-    rows: (table, ids) => readRows(trx, workspaceId, table, ids),
+    rows: (table, ids, field) => readRows(trx, workspaceId, table, ids, field),
     isReferenced: (table, id) => isReferenced(trx, workspaceId, table, id),
     verdicts: (changeIds) => readVerdicts(trx, workspaceId, changeIds),
     log: (entries) => appendToLog(trx, workspaceId, written.version, entries),

@@ -13,11 +13,12 @@ export async function readRows<Row extends SyncedRow>(
   workspaceId: string,
   table: SyncedTable<Row, object>,
   ids: readonly string[],
+  field = 'id',
 ): Promise<KeptRow<Row>[]> {
   const { rows } = await sql<KeptRow<Row>>`
     select (select to_json(fields) from (select ${columnList(fieldsOf(table))}) fields) as row, stamps
     from ${sql.id(table.name)}
-    where "workspaceId" = ${workspaceId} and id = any(${ids})`.execute(db);
+    where "workspaceId" = ${workspaceId} and ${sql.id(field)} = any(${ids})`.execute(db);
   return rows;
 }
 

@@ -1,9 +1,8 @@
-import { contactsTable, partyName } from '@dealbook/domain/contacts/contact';
+import { contactsTable } from '@dealbook/domain/contacts/contact';
 import type { Deal } from '@dealbook/domain/deals/deal';
 import { dealsTable } from '@dealbook/domain/deals/deals-table';
-import type { DealParty, NamedDeal } from '@dealbook/domain/deals/named-deal';
+import { dealNamer, type NamedDeal } from '@dealbook/domain/deals/named-deal';
 import { referencesIn } from '@dealbook/domain/sync/values';
-import type { TradeRole } from '@dealbook/domain/workspaces/workspace';
 import type { Book } from '../book';
 import { readRows } from '../store/read-rows';
 import { readProfile } from '../workspace/profile';
@@ -12,18 +11,8 @@ export async function nameDeals(book: Book, deals: readonly Deal[]): Promise<Nam
   const { workspace } = book.membership;
   const ids = new Set(deals.flatMap((deal) => referencesIn(dealsTable, deal).map(({ id }) => id)));
   const contacts = await readRows(book.db, contactsTable, [...ids]);
-  const named = new Map(
-    contacts.map((contact) => [contact.id, { name: partyName(contact), contact }]),
-  );
-  const own = { name: (await readProfile(book))?.firmName ?? workspace.name, contact: null };
-  return deals.map((deal) => {
-    const party = (side: TradeRole): DealParty | null =>
-      side === workspace.ownerRole ? own : (named.get(deal[`${side}Id`] ?? '') ?? null);
-    return {
-      ...deal,
-      parties: { seller: party('seller'), buyer: party('buyer'), broker: party('broker') },
-    };
-  });
+  const firmName = (await readProfile(book))?.firmName ?? workspace.name;
+  return deals.map(dealNamer(workspace.ownerRole, firmName, contacts));
 }
 
 /** Deleted deals too. */

@@ -1,3 +1,4 @@
+import type { LoggedChange } from '@dealbook/domain/wire/history';
 import type {
   PullReply,
   PullRequest,
@@ -42,6 +43,8 @@ export interface SyncClient extends WorkspaceClient {
   push: (scope: Scope, request: PushRequest) => Promise<PushReply>;
   pull: (scope: Scope, request: PullRequest) => Promise<PullReply>;
   restore: (scope: Scope, request: RestoreRequest) => Promise<RestoreReply>;
+  /** The log of one row and of the rows that hang on it, oldest first. */
+  history: (scope: Scope, rowId: string) => Promise<LoggedChange[]>;
   /** Opens one connection for change events, and returns the function that closes it. */
   listen: (scope: Scope, listener: SyncListener) => () => void;
 }

@@ -1,7 +1,7 @@
 import { contactsTable, partyName, type Contact } from '@dealbook/domain/contacts/contact';
 import type { NamedDeal } from '@dealbook/domain/deals/named-deal';
 import { termsFingerprint } from '@dealbook/domain/sending/fingerprint';
-import { confirmLink } from '@dealbook/domain/sending/link';
+import { confirmLink } from '@dealbook/domain/sending/link-path';
 import { sendsTable, type Channel, type MessagingApp } from '@dealbook/domain/sending/send';
 import { placeholderValues } from '@dealbook/domain/templates/placeholders';
 import { renderMessage } from '@dealbook/domain/templates/render';

@@ -3,7 +3,7 @@ import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import type { Deal } from '../deals/deal';
 
 /** What the parties agree on. Stored fingerprints depend on this list and on its order. */
-const termFields = [
+export const termFields = [
   'dealDate',
   'item',
   'quality',

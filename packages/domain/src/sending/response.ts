@@ -6,7 +6,7 @@ import { memberRoles } from '../workspaces/workspace';
 const responseSchema = z.object({
   dealId: idSchema,
   sendId: idSchema,
-  /** `lapsed` is the server's own word: the terms have changed and come back since the send. */
+  /** `lapsed` is the server's own word that a send is void although its fingerprint matches. */
   answer: z.enum(['confirmed', 'disputed', 'lapsed']),
   remark: z.string().nullable(),
 });

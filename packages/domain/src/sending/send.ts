@@ -3,7 +3,7 @@ import { phoneSchema } from '../contacts/phone';
 import type { SyncedRow, SyncedTable } from '../sync/synced-table';
 import { idSchema, optionalText, requiredText } from '../text/fields';
 import { memberRoles } from '../workspaces/workspace';
-import { linkTokenSchema } from './link';
+import { linkTokenSchema } from './link-token';
 
 /** More would not fit the address that carries a message to WhatsApp from a browser. */
 export const MAX_DEALS_IN_MESSAGE = 10;

@@ -4,7 +4,7 @@ import type { KeptRow, LockedBook, LogEntry, Verdict } from './locked-book';
 import { mergeChange, nextSavedAt, type Merge } from './merge';
 import { noticesTable, type Notice } from './notice';
 import { newRow, type SyncedTable } from './synced-table';
-import { tableNamed } from './tables';
+import { pushSequels, tableNamed } from './tables';
 import { fieldValue, referencesIn } from './values';
 import { loadWorkingRows, type WorkingRows } from './working-rows';
 
@@ -129,6 +129,7 @@ export async function applyPush(
     if (wasRenumbered(push, change)) tell(push, change.deviceId, 'renumbered', change);
   }
   await push.rows.save();
+  for (const sequel of pushSequels) await sequel(book, entries, context);
   await book.log(entries.filter(isWorthLogging));
 
   return checked.map(({ changeId, change }) => {

@@ -39,9 +39,11 @@ export interface LogEntry extends Verdict {
 
 /** One workspace's rows, while nobody else can write to them. */
 export interface LockedBook {
+  /** The rows whose `field`, by default their id, is one of `ids`. */
   rows: <Row extends SyncedRow>(
     table: SyncedTable<Row, object>,
     ids: readonly string[],
+    field?: string,
   ) => Promise<KeptRow<Row>[]>;
   /** Whether any row, even a deleted one, refers to this one. */
   isReferenced: (table: SyncedTable, id: string) => Promise<boolean>;

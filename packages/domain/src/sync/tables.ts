@@ -1,6 +1,7 @@
 import { contactsTable } from '../contacts/contact';
 import { dealsTable } from '../deals/deals-table';
 import { deliveriesTable } from '../deliveries/delivery';
+import { lapseRevivedSends } from '../sending/lapses';
 import { responsesTable } from '../sending/response';
 import { sendsTable } from '../sending/send';
 import { templatesTable } from '../templates/template';
@@ -22,6 +23,9 @@ export const syncedTables: readonly SyncedTable[] = [
   responsesTable,
   noticesTable,
 ];
+
+/** What the server writes of its own accord once a push is applied, under the same lock. */
+export const pushSequels = [lapseRevivedSends];
 
 export function findTable(name: string): SyncedTable | undefined {
   return syncedTables.find((table) => table.name === name);

@@ -1,3 +1,5 @@
+import { CONFIRM_PATH } from '@dealbook/domain/sending/link-path';
+
 declare const self: ServiceWorkerGlobalScope;
 /** Written in by the build: every file of this release, and a hash of their contents. */
 declare const RELEASE: { id: string; files: string[] };
@@ -45,11 +47,11 @@ self.addEventListener('fetch', (event) => {
   const { request } = event;
   const { origin, pathname } = new URL(request.url);
   if (request.method !== 'GET' || origin !== self.location.origin) return;
+  // A confirmation page is the server's alone, however slowly it comes.
+  if (pathname.startsWith(CONFIRM_PATH)) return;
   if (request.mode === 'navigate') {
     event.respondWith(page(request));
   } else if (RELEASE.files.includes(pathname)) {
     event.respondWith(kept(pathname).then((file) => file ?? fetch(request)));
   }
 });
-
-export {};

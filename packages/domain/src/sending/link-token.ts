@@ -4,15 +4,9 @@ import { z } from 'zod';
 const ALPHABET = '0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz';
 const TOKEN_LENGTH = 16;
 
-export const CONFIRM_PATH = '/c/';
-
 export const linkTokenSchema = z.string().regex(new RegExp(`^[${ALPHABET}]{${TOKEN_LENGTH}}$`));
 
 /** Over 90 random bits, and no server is needed to make one. */
 export function newLinkToken(randomBytes: (count: number) => Uint8Array): string {
   return Array.from(randomBytes(TOKEN_LENGTH), (byte) => ALPHABET[byte % ALPHABET.length]).join('');
-}
-
-export function confirmLink(serverUrl: string, token: string): string {
-  return serverUrl + CONFIRM_PATH + token;
 }

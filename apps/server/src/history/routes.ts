@@ -1,0 +1,40 @@
+import { readableTables } from '@dealbook/domain/sync/tables';
+import { idSchema } from '@dealbook/domain/text/fields';
+import { historyReplySchema, type LoggedChange } from '@dealbook/domain/wire/history';
+import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
+import { requireSession } from '../auth/session';
+import type { ServerContext } from '../context';
+import type { Db } from '../db/database';
+import { requireMembership, scopeOf, workspaceParams, type Scope } from '../workspaces/membership';
+
+const schema = {
+  summary: 'Read the changes to one row and to the rows that hang on it',
+  params: workspaceParams.extend({ rowId: idSchema }),
+  response: { 200: historyReplySchema },
+};
+
+async function readHistory(db: Db, scope: Scope, rowId: string): Promise<LoggedChange[]> {
+  const { role } = await requireMembership(db, scope);
+  const readable = readableTables(role).map(({ name }) => name);
+  return db
+    .selectFrom('changes')
+    .selectAll()
+    .where('workspaceId', '=', scope.workspaceId)
+    .where('subjectId', '=', rowId)
+    .where('tableName', 'in', readable)
+    .where('verdict', '!=', 'refused')
+    .orderBy('position')
+    .execute();
+}
+
+export const historyRoutes: FastifyPluginCallbackZod<{ context: ServerContext }> = (
+  app,
+  { context },
+  done,
+) => {
+  requireSession(app, context);
+  app.get('/v1/workspaces/:workspaceId/history/:rowId', { schema }, async (request) => ({
+    changes: await readHistory(context.db, scopeOf(request), request.params.rowId),
+  }));
+  done();
+};
