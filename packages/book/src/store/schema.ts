@@ -12,6 +12,7 @@ import type { Kysely } from 'kysely';
 import type { ContactSearchKey } from '../deals/contact-search-key';
 import type { TradeFigures } from '../brokerage/trade-figures';
 import type { DealFigures } from '../deals/deal-figures';
+import type { ConsignmentKey } from '../deliveries/consignments';
 import type { SendingMarks } from '../sending/sending-marks';
 import type { Stored } from './stored-row';
 
@@ -33,7 +34,7 @@ export interface BookSchema {
   templates: Stored<Template>;
   contacts: Stored<Contact> & ContactSearchKey;
   deals: Stored<Deal> & DealFigures & TradeFigures & Stored<SendingMarks>;
-  deliveries: Stored<Delivery>;
+  deliveries: Stored<Delivery> & ConsignmentKey;
   sends: Stored<Send>;
   responses: Stored<SendResponse>;
   notices: Stored<Notice>;

@@ -28,6 +28,10 @@ export function addDays(date: CalendarDate, days: number): CalendarDate {
   return utcDate(Date.parse(date) + days * DAY_MS);
 }
 
+export function daysBetween(from: CalendarDate, to: CalendarDate): number {
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
+}
+
 /** The year from 1 April to 31 March in which the date falls. */
 export function financialYear(date: CalendarDate): DateRange {
   const year = Number(date.slice(0, 4)) - (date.slice(5) < '04-01' ? 1 : 0);

@@ -1,10 +1,10 @@
 const countedUnits = ['bag', 'bale', 'tin', 'truck'] as const;
-const weighedUnits = ['kg', 'quintal', 'tonne'] as const;
+export const weighedUnits = ['kg', 'quintal', 'tonne'] as const;
 
 export const quantityUnits = [...countedUnits, ...weighedUnits] as const;
 
 type CountedUnit = (typeof countedUnits)[number];
-type WeighedUnit = (typeof weighedUnits)[number];
+export type WeighedUnit = (typeof weighedUnits)[number];
 export type QuantityUnit = CountedUnit | WeighedUnit;
 
 export const unitGrams: Record<WeighedUnit, number> = {

@@ -9,9 +9,12 @@ export const deliveriesMigration = [
     quantityUnit text not null,
     netWeightGrams integer,
     truckNo text,
-    billNo text
+    billNo text,
+    consignmentKey text
   )`,
   `create index deliveriesByDeal on deliveries (dealId)`,
+  `create index deliveriesByConsignment on deliveries (consignmentKey)
+    where consignmentKey is not null`,
   `alter table deals add column pendingMilli integer not null default 0`,
   `alter table deals add column tradedMilli integer`,
   `alter table deals add column tradedGrams integer`,

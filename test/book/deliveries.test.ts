@@ -1,0 +1,129 @@
+import {
+  applyPresentRate,
+  presentRates,
+  setDefaultRates,
+} from '@dealbook/book/brokerage/present-rates';
+import { setDealStatus } from '@dealbook/book/deals/change-deal';
+import {
+  addDelivery,
+  deleteDelivery,
+  editDelivery,
+} from '@dealbook/book/deliveries/change-delivery';
+import { findSameConsignment } from '@dealbook/book/deliveries/consignments';
+import { countToDeliver, pendingTotals } from '@dealbook/book/deliveries/to-deliver';
+import { findRow } from '@dealbook/book/store/read-rows';
+import { readProfile } from '@dealbook/book/workspace/profile';
+import { dealsTable } from '@dealbook/domain/deals/deals-table';
+import { consignmentKey } from '@dealbook/domain/deliveries/consignment-key';
+import { deliveriesTable } from '@dealbook/domain/deliveries/delivery';
+import { expect, it } from 'vitest';
+import { addContact, addDeal, addParties } from '../support/entries';
+import { testBook } from '../support/test-book';
+import { truck, TWO_TRUCKS, USUAL_BROKERAGE } from '../support/trucks';
+
+async function bookWithDeal() {
+  const book = await testBook();
+  const parties = await addParties(book);
+  const id = await addDeal(book, { ...parties, brokerage: USUAL_BROKERAGE });
+  await book.sync();
+  return { book, parties, id };
+}
+
+const stored = (book, id) =>
+  book.db.selectFrom('deals').selectAll().where('id', '=', id).executeTakeFirst();
+
+it('keeps the trucks that two phones record at once, and closes the deal on both', async () => {
+  const { book, id } = await bookWithDeal();
+  const staff = await book.staffBook();
+  await addDelivery(book, id, TWO_TRUCKS[0]);
+  await addDelivery(staff, id, TWO_TRUCKS[1]);
+  await staff.sync();
+  await book.sync();
+  expect(await stored(book, id)).toMatchObject({ status: 'open', pendingMilli: 20_000 });
+
+  await setDealStatus(book, await findRow(book.db, dealsTable, id), 'delivered');
+  await book.sync();
+  await staff.sync();
+  for (const each of [book, staff, await book.staffBook()]) {
+    expect(await stored(each, id)).toMatchObject({
+      pendingMilli: 0,
+      valuePaise: 14_62_500_00,
+      tradedPaise: 13_99_027_50,
+      sellerBrokeragePaise: 2_391_50,
+      buyerBrokeragePaise: 1_440_00,
+    });
+  }
+});
+
+it('follows a delivery that is edited and then deleted', async () => {
+  const { book, id } = await bookWithDeal();
+  const shown = await findRow(book.db, deliveriesTable, await addDelivery(book, id, truck(300)));
+  await editDelivery(book, shown, truck(500));
+  expect(await countToDeliver(book, 100)).toBe(0);
+  await deleteDelivery(book, shown);
+  expect(await stored(book, id)).toMatchObject({ pendingMilli: 500_000 });
+});
+
+it('is refused by the server when a delivery is moved to another deal', async () => {
+  const { book, parties, id } = await bookWithDeal();
+  const dealId = await addDeal(book, parties);
+  const shown = await findRow(book.db, deliveriesTable, await addDelivery(book, id, truck(300)));
+  await book.write((writer) => writer.update(deliveriesTable, shown, { dealId }));
+  await book.sync();
+  expect(await stored(await book.staffBook(), id)).toMatchObject({ pendingMilli: 200_000 });
+});
+
+it('finds the same truck and bill however they are spaced, but not a delivery itself', async () => {
+  const { book, id } = await bookWithDeal();
+  const first = await addDelivery(
+    book,
+    id,
+    truck(300, { truckNo: 'MP09 HG 4412', billNo: 'A/17' }),
+  );
+  const find = (truckNo, billNo, except) =>
+    findSameConsignment(book.db, consignmentKey({ truckNo, billNo }), except);
+  expect(await find('mp-09-hg-४४१२', 'a / 17')).toMatchObject({ dealNo: 1 });
+  expect(await find('MP09 HG 4412', 'A/18')).toBeNull();
+  expect(await find('MP09 HG 4412', null)).toBeNull();
+  expect(await find('MP09 HG 4412', 'A/17', first)).toBeNull();
+});
+
+it('totals what is pending by item and by party, with units apart', async () => {
+  const { book, parties, id } = await bookWithDeal();
+  await addDelivery(book, id, truck(300));
+  await addDeal(book, { ...parties, item: 'CHANA', dealDate: '2027-01-01' });
+  await addDeal(book, {
+    ...parties,
+    quantityMilli: 25_350,
+    quantityUnit: 'tonne',
+    unitWeightGrams: null,
+  });
+  await addDeal(book, { ...parties, status: 'cancelled' });
+  const lots = [
+    { item: 'Chana', quantityMilli: 700_000n, quantityUnit: 'bag' },
+    { item: 'Chana', quantityMilli: 25_350n, quantityUnit: 'tonne' },
+  ];
+  expect(await pendingTotals(book, 'item')).toMatchObject([{ name: 'Chana', deals: 3, lots }]);
+  expect(await pendingTotals(book, 'seller')).toMatchObject([
+    { name: 'Malwa Agro', deals: 3, lots },
+  ]);
+  expect([await countToDeliver(book, 100), await countToDeliver(book, 2)]).toEqual([3, 2]);
+});
+
+it("applies a party's own rate before the default, to the side asked for alone", async () => {
+  const { book, parties } = await bookWithDeal();
+  const own = { basis: 'flat', rateMilli: 0 };
+  const sellerId = await addContact(book, 'Narmada Grains', {
+    brokerage: { seller: own, buyer: null },
+  });
+  const dealId = await addDeal(book, { ...parties, sellerId });
+  expect(await applyPresentRate(book, parties.buyerId, [{ dealId, side: 'buyer' }])).toBe(0);
+
+  await setDefaultRates(book, await readProfile(book), USUAL_BROKERAGE);
+  expect(await presentRates(book, sellerId)).toEqual({ ...USUAL_BROKERAGE, seller: own });
+  await applyPresentRate(book, sellerId, [{ dealId, side: 'seller' }]);
+  expect(await stored(book, dealId)).toMatchObject({
+    sellerBrokeragePaise: 0,
+    buyerBrokeragePaise: null,
+  });
+});
