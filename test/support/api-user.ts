@@ -2,12 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { createHttpAuthProvider } from '@dealbook/api-client/auth-provider';
 import { createHttpSyncClient } from '@dealbook/api-client/sync-client';
 import type { Scope, SyncClient } from '@dealbook/book/ports/sync-client';
-import { NO_BROKERAGE } from '@dealbook/domain/brokerage/brokerage-rate';
 import { newContact } from '@dealbook/domain/contacts/contact';
-import type { NewDeal } from '@dealbook/domain/deals/deal';
 import type { Change, PushReply, PushRequest, SyncEvent } from '@dealbook/domain/wire/sync';
 import { WebSocket } from 'ws';
 import { systemClock } from '../../apps/mobile/platform/system-clock';
+import { chanaDeal } from './entries';
 import { memorySecrets } from './memory-secrets';
 import type { TestServer } from './test-server';
 
@@ -54,27 +53,7 @@ export function newBuyer(): Change {
 }
 
 export function newSale(buyer: Change, dealDate = '2025-04-01'): Change {
-  const deal: NewDeal = {
-    dealDate,
-    item: 'Chana',
-    quality: null,
-    quantityMilli: 500_000,
-    quantityUnit: 'bag',
-    unitWeightGrams: 50_000,
-    ratePaise: 585_000,
-    rateUnit: 'per_quintal',
-    deliveryTerms: null,
-    paymentTerms: null,
-    notes: null,
-    buyerId: buyer.rowId,
-    sellerId: null,
-    brokerId: null,
-    brokerage: NO_BROKERAGE,
-    status: 'open',
-    imported: false,
-    reference: null,
-  };
-  return creation('deals', deal);
+  return creation('deals', chanaDeal({ dealDate, buyerId: buyer.rowId }));
 }
 
 export function pushAs(

@@ -10,6 +10,7 @@ import {
 import type { FastifyPluginAsyncZod, FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
 import { requireSession } from '../auth/session';
 import type { ServerContext } from '../context';
+import { notFound } from '../http/errors';
 import { scopeOf, workspaceParams as params } from '../workspaces/membership';
 import { startChangeFeed } from './change-feed';
 import { pull } from './pull';
@@ -70,7 +71,13 @@ export const eventRoutes: FastifyPluginAsyncZod<{ context: ServerContext }> = as
   const feed = await startChangeFeed(context.databaseUrl, app.log);
   app.addHook('onClose', feed.stop);
 
-  app.get('/v1/events', { websocket: true, schema: schemas.events }, (socket, { log }) => {
-    serveEvents(context, feed, socket, log);
+  app.route({
+    method: 'GET',
+    url: '/v1/events',
+    schema: schemas.events,
+    handler: notFound,
+    wsHandler: (socket, { log }) => {
+      serveEvents(context, feed, socket, log);
+    },
   });
 };
