@@ -6,7 +6,7 @@ import type { ServerContext } from '../context';
 
 export const SESSION_MS = 15 * MINUTE;
 
-export interface Session {
+interface Session {
   userId: string;
   /** When the token lapses, on the server's clock. */
   expiresAt: number;
