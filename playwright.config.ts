@@ -14,7 +14,8 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     locale: 'en-IN',
     timezoneId: 'Asia/Kolkata',
-    permissions: ['clipboard-read', 'clipboard-write'],
+    // A page reloaded in airplane mode did not come from loopback, so it needs leave to call it.
+    permissions: ['clipboard-read', 'clipboard-write', 'local-network-access'],
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
   },
