@@ -23,9 +23,11 @@ export async function filteredDeals(book: Book, filter: DealFilter): Promise<Dea
   return query.where(await meetsAll(book.db, criteria));
 }
 
-export async function countDeals(book: Book, filter: DealFilter): Promise<number> {
-  const query = await filteredDeals(book, filter);
-  const { count } = await query
+/** Counting stops at `atMost`, which keeps it quick on any book. */
+export async function countDeals(book: Book, filter: DealFilter, atMost?: number): Promise<number> {
+  const all = (await filteredDeals(book, filter)).select('deals.deleted');
+  const { count } = await book.db
+    .selectFrom((atMost === undefined ? all : all.limit(atMost)).as('counted'))
     .select((eb) => eb.fn.countAll<number>().as('count'))
     .executeTakeFirstOrThrow();
   return count;

@@ -1,10 +1,13 @@
 import { Stack as RouteStack } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Row, Stack } from '../../ui/layout';
+import { Row } from '../../ui/layout';
+import { HeaderNoticeContext } from '../../ui/screen/header';
 import { SideBar } from '../../ui/screen/navigation-bars';
 import { useIsWide } from '../../ui/use-is-wide';
+import { DealsDesk } from '../deals/deals-desk';
 import { BookProvider } from '../session/book-context';
 import { useSessionState } from '../session/session-context';
+import { HeaderNotices } from '../sync/header-notices';
 import { usePlaces } from './use-places';
 
 export function BookLayout(): ReactNode {
@@ -15,11 +18,13 @@ export function BookLayout(): ReactNode {
     <BookProvider open={state}>
       <Row grow gap="none" align="stretch">
         {wide && <BookSideBar />}
-        <Stack grow>
-          <RouteStack screenOptions={{ headerShown: false }}>
-            <RouteStack.Screen name="(tabs)" />
-          </RouteStack>
-        </Stack>
+        <HeaderNoticeContext value={<HeaderNotices />}>
+          <DealsDesk>
+            <RouteStack screenOptions={{ headerShown: false }}>
+              <RouteStack.Screen name="(tabs)" />
+            </RouteStack>
+          </DealsDesk>
+        </HeaderNoticeContext>
       </Row>
     </BookProvider>
   );

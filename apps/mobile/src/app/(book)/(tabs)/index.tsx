@@ -1,1 +1,1 @@
-export { WaitScreen as default } from '../../../ui/screen/wait-screen';
+export { DealsScreen as default } from '../../../features/deals/deals-screen';

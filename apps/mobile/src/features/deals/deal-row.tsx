@@ -1,0 +1,66 @@
+import type { NamedDeal } from '@dealbook/domain/deals/named-deal';
+import { formatQuantity, shortRateUnit } from '@dealbook/domain/deals/unit-words';
+import { formatRupees } from '@dealbook/domain/numbers/money';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useLanguage } from '../../i18n/use-language';
+import { Row, Stack } from '../../ui/layout';
+import { RowFrame } from '../../ui/list-row';
+import { Text } from '../../ui/text';
+import { QueueMark } from '../sync/queue-mark';
+import { StatusBadge } from './status-badge';
+import { useDealWords } from './use-deal-words';
+
+export interface DealRowProps {
+  deal: NamedDeal;
+  /** Follows the number and the quantity: "not sent". */
+  note?: string | null;
+  selected?: boolean;
+  /** Takes the place of opening the deal. */
+  onOpen?: (deal: NamedDeal) => void;
+}
+
+function openDeal({ id }: NamedDeal): void {
+  router.push(`/deals/${id}`);
+}
+
+export function DealRow({ deal, note, selected, onOpen = openDeal }: DealRowProps): ReactNode {
+  const language = useLanguage();
+  const words = useDealWords();
+  const ink = deal.status === 'cancelled' ? 'muted' : 'text';
+  return (
+    <RowFrame selected={selected} onPress={() => onOpen(deal)}>
+      <Stack style={styles.lines}>
+        <Row wrap align="baseline" style={styles.wrapping}>
+          <Text variant="heading" color={ink} numberOfLines={1} style={styles.first}>
+            {words.goods(deal)}
+          </Text>
+          <Text variant="heading" color={ink}>
+            {formatRupees(deal.ratePaise)}
+            <Text
+              variant="caption"
+              color="muted"
+            >{` ${shortRateUnit(deal.rateUnit, language)}`}</Text>
+          </Text>
+        </Row>
+        <Text color={ink} numberOfLines={2}>
+          {words.parties(deal)}
+        </Text>
+        <Row wrap style={styles.wrapping}>
+          <Text variant="caption" color="muted" style={styles.first}>
+            {[words.number(deal), formatQuantity(deal, language), note].filter(Boolean).join(' · ')}
+          </Text>
+          <QueueMark rowId={deal.id} />
+          <StatusBadge status={deal.status} />
+        </Row>
+      </Stack>
+    </RowFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  lines: { gap: 2 },
+  wrapping: { rowGap: 0 },
+  first: { flexGrow: 1, flexBasis: 120 },
+});

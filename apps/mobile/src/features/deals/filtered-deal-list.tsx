@@ -1,0 +1,61 @@
+import { isFiltered, type DealFilter } from '@dealbook/book/deals/deal-filter';
+import { listDeals, type DealCursor } from '@dealbook/book/deals/list-deals';
+import type { FlashListRef } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import NotebookText from 'lucide-react-native/icons/notebook-text';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSyncStatus } from '../session/book-context';
+import { usePagedBookQuery } from '../session/use-book-query';
+import { DealList, type DealListLine } from './deal-list';
+import type { DealRowProps } from './deal-row';
+
+export interface FilteredDealListProps {
+  filter: DealFilter;
+  onShowAll: () => void;
+  selectedId?: string;
+  onOpen?: DealRowProps['onOpen'];
+}
+
+export function FilteredDealList({
+  filter,
+  onShowAll,
+  ...opening
+}: FilteredDealListProps): ReactNode {
+  const { t } = useTranslation(['deals', 'sync']);
+  const { restore } = useSyncStatus();
+  const filterKey = JSON.stringify(filter);
+  const query = usePagedBookQuery(['deals', filterKey], async (book, after: DealCursor | null) => {
+    const { deals, next } = await listDeals(book, filter, { after });
+    return { rows: deals, next };
+  });
+  const list = useRef<FlashListRef<DealListLine>>(null);
+  useEffect(() => {
+    list.current?.scrollToTop();
+  }, [filterKey]);
+
+  const arriving = { icon: CloudDownload, title: t('sync:restore.arriving') };
+  const empty = {
+    icon: NotebookText,
+    title: t('empty.title'),
+    message: t('empty.message'),
+    action: { label: t('empty.create'), onPress: () => router.push('/deals/new') },
+  };
+  return (
+    <DealList
+      {...opening}
+      ref={list}
+      deals={query.rows}
+      query={query}
+      onEndReached={query.loadMore}
+      empty={restore ? arriving : empty}
+      filtered={isFiltered(filter) && !restore}
+      noMatch={{
+        title: t('noMatch.title'),
+        message: t('noMatch.message'),
+        secondaryAction: { label: t('noMatch.showAll'), onPress: onShowAll },
+      }}
+    />
+  );
+}

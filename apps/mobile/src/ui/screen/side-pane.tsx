@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { themedStyles } from '../theme/themed-styles';
+
+/** The column of a list that stands beside its details. Hiding it keeps its state. */
+export function SidePane({
+  hidden,
+  children,
+}: {
+  hidden: boolean;
+  children: ReactNode;
+}): ReactNode {
+  const styles = useStyles();
+  return <View style={[styles.pane, hidden && styles.hidden]}>{children}</View>;
+}
+
+const useStyles = themedStyles((colors) => ({
+  pane: {
+    width: '40%',
+    minWidth: 330,
+    maxWidth: 460,
+    borderRightWidth: 1,
+    borderRightColor: colors.line,
+  },
+  hidden: { display: 'none' },
+}));
