@@ -15,6 +15,8 @@ interface ChipProps {
   trailingIcon?: Glyph;
   role?: 'button' | 'radio' | 'checkbox';
   disabled?: boolean;
+  /** -1 leaves out of the Tab order a chip that other keys reach. */
+  tabIndex?: 0 | -1;
 }
 
 // A button that stays on is "pressed" to a browser and "selected" to a phone.

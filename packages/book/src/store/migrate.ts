@@ -3,6 +3,7 @@ import { contactsMigration } from './migrations/contacts';
 import { dealsMigration } from './migrations/deals';
 import { deliveriesMigration } from './migrations/deliveries';
 import { sendingMigration } from './migrations/sending';
+import { draftsMigration } from './migrations/drafts';
 import { syncMigration } from './migrations/sync';
 import { workspaceMigration } from './migrations/workspace';
 
@@ -15,6 +16,7 @@ export const bookMigrations: readonly Migration[] = [
   workspaceMigration,
   contactsMigration,
   dealsMigration,
+  draftsMigration,
   deliveriesMigration,
   sendingMigration,
 ];

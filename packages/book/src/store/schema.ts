@@ -39,6 +39,8 @@ export interface BookSchema {
   responses: Stored<SendResponse>;
   notices: Stored<Notice>;
 
+  /** `typed` is the deal form's fields, in JSON. */
+  dealDrafts: { key: string; typed: string; keptAt: number };
   dismissedNotices: { id: string };
   lastUsedApp: { app: MessagingApp };
   pendingChanges: PendingChangeRow;

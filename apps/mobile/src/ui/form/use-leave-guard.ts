@@ -5,6 +5,20 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useConfirm } from '../overlays/use-confirm';
 
+/** Asks whether what was typed may be thrown away. */
+export function useDiscardQuestion(): () => Promise<boolean> {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  return () =>
+    confirm({
+      title: t('leave.title'),
+      message: t('leave.message'),
+      confirmLabel: t('leave.discard'),
+      cancelLabel: t('leave.stay'),
+      danger: true,
+    });
+}
+
 /**
  * Asks before the screen of a changed form is left. After a save, navigate inside the returned
  * function, which lets that through: `leave(() => goBack('/'))`.
@@ -13,19 +27,12 @@ export function useLeaveGuard(
   changed: boolean,
   onDiscard?: () => void,
 ): (navigate: () => void) => void {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const askToDiscard = useDiscardQuestion();
   const saved = useRef(false);
 
   async function mayDiscard(): Promise<boolean> {
-    const discard = await confirm({
-      title: t('leave.title'),
-      message: t('leave.message'),
-      confirmLabel: t('leave.discard'),
-      cancelLabel: t('leave.stay'),
-      danger: true,
-    });
+    const discard = await askToDiscard();
     if (discard) onDiscard?.();
     return discard;
   }

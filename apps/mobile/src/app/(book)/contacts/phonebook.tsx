@@ -1,0 +1,1 @@
+export { PhonebookScreen as default } from '../../../features/contacts/phonebook-screen';

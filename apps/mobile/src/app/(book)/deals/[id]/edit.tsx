@@ -1,0 +1,1 @@
+export { EditDealScreen as default } from '../../../../features/deal-form/edit-deal-screen';

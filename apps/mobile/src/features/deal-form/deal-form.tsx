@@ -1,0 +1,73 @@
+import type { TypedDeal } from '@dealbook/domain/deals/deal-form';
+import { partySlots } from '@dealbook/domain/deals/parties';
+import { useEffect, useEffectEvent, type KeyboardEvent, type ReactNode } from 'react';
+import { KeyScope } from '../../ui/form/key-scope';
+import { Screen } from '../../ui/screen/screen';
+import { useIsWide } from '../../ui/use-is-wide';
+import { useBook } from '../session/book-context';
+import { DateChip } from './date-chip';
+import { FoldedSection } from './folded-section';
+import { ItemSection } from './item-section';
+import { PartyField } from './party-field';
+import { QuantitySection } from './quantity-section';
+import { RateSection } from './rate-section';
+import { SaveBar } from './save-bar';
+import { TermsSection } from './terms-section';
+import type { SectionProps } from './use-deal-form';
+import type { SaveDeal } from './use-save-deal';
+
+interface DealFormProps extends SectionProps {
+  title: string;
+  save: SaveDeal;
+  /** Absent for a new deal. */
+  editedId?: string;
+  /** Notices above the fields. */
+  children?: ReactNode;
+}
+
+export function DealForm({ title, form, save, editedId, children }: DealFormProps): ReactNode {
+  const slots = partySlots(useBook().membership.workspace.ownerRole);
+  const atDesk = useIsWide();
+
+  /** A phone's keyboard would only cover the suggestions, so focus runs ahead at a desk alone. */
+  function focusNextGap(): void {
+    const gap = slots.find(({ field, required }) => required && form.getValues(field) === null);
+    const next: keyof TypedDeal = gap?.field ?? 'item';
+    if (atDesk) form.setFocus(next);
+  }
+
+  const focusFirst = useEffectEvent(() => {
+    if (editedId) return;
+    // A deal that opens complete is a repeat, and its rate is what changes.
+    if (form.getValues('rate') === '') focusNextGap();
+    else form.setFocus('rate');
+  });
+  useEffect(() => focusFirst(), []);
+
+  function saveByKey({ key, ctrlKey, metaKey, shiftKey }: KeyboardEvent): boolean {
+    if (key !== 'Enter' || !(ctrlKey || metaKey)) return false;
+    save.run(shiftKey ? 'another' : 'show');
+    return true;
+  }
+
+  return (
+    <KeyScope grow onKey={saveByKey}>
+      <Screen
+        title={title}
+        back={editedId ? `/deals/${editedId}` : '/'}
+        actions={<DateChip form={form} />}
+        footer={<SaveBar form={form} save={save} offersAnother={!editedId} />}
+      >
+        {children}
+        {slots.map((slot) => (
+          <PartyField key={slot.side} form={form} slot={slot} onChosen={focusNextGap} />
+        ))}
+        <ItemSection form={form} editedId={editedId} />
+        <QuantitySection form={form} />
+        <RateSection form={form} editedId={editedId} />
+        <TermsSection form={form} onDone={() => atDesk && save.run('show')} />
+        <FoldedSection form={form} />
+      </Screen>
+    </KeyScope>
+  );
+}

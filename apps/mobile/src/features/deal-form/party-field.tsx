@@ -1,0 +1,76 @@
+import { findContact } from '@dealbook/book/contacts/find-contacts';
+import { partyName } from '@dealbook/domain/contacts/contact';
+import type { PartySlot } from '@dealbook/domain/deals/parties';
+import { useState, type KeyboardEvent, type ReactNode } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useProblems } from '../../i18n/use-problems';
+import { PickerField } from '../../ui/fields/picker-field';
+import { KeyScope } from '../../ui/form/key-scope';
+import { useBookQuery } from '../session/use-book-query';
+import { PartySheet } from './party-sheet';
+import type { SectionProps } from './use-deal-form';
+
+interface PartyFieldProps extends SectionProps {
+  slot: PartySlot;
+  onChosen: () => void;
+}
+
+export function PartyField({ form, slot, onChosen }: PartyFieldProps): ReactNode {
+  const { t } = useTranslation('dealForm');
+  const problems = useProblems();
+  const { control } = form;
+  const {
+    field: { ref, value: id, onChange },
+    fieldState,
+  } = useController({ control, name: slot.field });
+  const parties = useWatch({ control, name: ['sellerId', 'buyerId', 'brokerId'] });
+  const contact = useBookQuery(['contact', id], (book) => findContact(book, id ?? '')).data;
+  /** Null while the sheet is closed. */
+  const [search, setSearch] = useState<string | null>(null);
+
+  function openByTyping({ key, ctrlKey, metaKey, altKey }: KeyboardEvent): boolean {
+    const isLetter = /^\S$/u.test(key) && !ctrlKey && !metaKey && !altKey;
+    if (!isLetter && key !== 'ArrowDown') return false;
+    setSearch((typed) => (typed ?? '') + (isLetter ? key : ''));
+    return true;
+  }
+
+  function choose(chosen: string | null): void {
+    onChange(chosen);
+    setSearch(null);
+    onChosen();
+  }
+
+  function close(): void {
+    setSearch(null);
+    form.setFocus(slot.field);
+  }
+
+  return (
+    <>
+      <KeyScope onKey={openByTyping}>
+        <PickerField
+          ref={ref}
+          label={t(`fields.${slot.field}`)}
+          value={contact && partyName(contact)}
+          detail={contact?.city}
+          placeholder={slot.required ? t(`choose.${slot.side}`) : t('noBroker')}
+          error={fieldState.error && problems.ofKey(fieldState.error.message)}
+          onPress={() => setSearch('')}
+        />
+      </KeyScope>
+      {search !== null && (
+        <PartySheet
+          slot={slot}
+          chosenId={id}
+          takenIds={parties.filter((other) => other !== id)}
+          search={search}
+          onSearch={setSearch}
+          onChoose={choose}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+}

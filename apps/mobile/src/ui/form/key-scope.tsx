@@ -1,0 +1,24 @@
+import type { KeyboardEvent, ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { Stack, type LayoutProps } from '../layout';
+
+interface KeyScopeProps extends LayoutProps {
+  /** Returns whether it used the key, which then does nothing else. */
+  onKey: (event: KeyboardEvent) => boolean;
+}
+
+/** In a browser, sees each key that is pressed inside it before the focused control does. */
+export function KeyScope({ onKey, ...layout }: KeyScopeProps): ReactNode {
+  function onKeyDownCapture(event: KeyboardEvent): void {
+    if (event.nativeEvent.isComposing || !onKey(event)) return;
+    event.preventDefault();
+    event.stopPropagation();
+  }
+  const keys: object = Platform.OS === 'web' ? { onKeyDownCapture } : {};
+  return <Stack {...layout} {...keys} />;
+}
+
+/** How far an arrow key moves through a list: zero for any other key. */
+export function arrowStep({ key }: KeyboardEvent): number {
+  return Number(key === 'ArrowDown') - Number(key === 'ArrowUp');
+}

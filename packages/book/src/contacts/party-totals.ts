@@ -1,0 +1,49 @@
+import { partySlots } from '@dealbook/domain/deals/parties';
+import type { Quantity } from '@dealbook/domain/deals/value';
+import type { TradeRole } from '@dealbook/domain/workspaces/workspace';
+import { sql } from 'kysely';
+import type { Book } from '../book';
+
+export interface SideTotals {
+  side: TradeRole;
+  deals: number;
+  /** One for each unit, since bags and tonnes do not add up. */
+  quantities: Quantity<bigint>[];
+  valuePaise: bigint;
+  /** How many of the deals have no value, and so are not in `valuePaise`. */
+  unvalued: number;
+}
+
+async function sideTotals({ db }: Book, contactId: string, side: TradeRole): Promise<SideTotals> {
+  const units = await db
+    .selectFrom('deals')
+    .select([
+      'quantityUnit',
+      sql<number>`count(*)`.as('deals'),
+      sql<number>`count(*) - count(valuePaise)`.as('unvalued'),
+      sql<string>`cast(sum(quantityMilli) as text)`.as('quantity'),
+      sql<string>`cast(coalesce(sum(valuePaise), 0) as text)`.as('value'),
+    ])
+    .where(`${side}Id`, '=', contactId)
+    .where('deleted', '=', 0)
+    .where('status', '!=', 'cancelled')
+    .groupBy('quantityUnit')
+    .execute();
+  return {
+    side,
+    deals: units.reduce((sum, { deals }) => sum + deals, 0),
+    quantities: units.map(({ quantity, quantityUnit }) => ({
+      quantityMilli: BigInt(quantity),
+      quantityUnit,
+    })),
+    valuePaise: units.reduce((sum, { value }) => sum + BigInt(value), 0n),
+    unvalued: units.reduce((sum, { unvalued }) => sum + unvalued, 0),
+  };
+}
+
+/** What the party has contracted on each side that it has taken, cancelled deals aside. */
+export async function partyTotals(book: Book, contactId: string): Promise<SideTotals[]> {
+  const slots = partySlots(book.membership.workspace.ownerRole);
+  const totals = await Promise.all(slots.map(({ side }) => sideTotals(book, contactId, side)));
+  return totals.filter(({ deals }) => deals > 0);
+}
