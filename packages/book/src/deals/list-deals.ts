@@ -2,6 +2,7 @@ import type { Deal } from '@dealbook/domain/deals/deal';
 import { dealsTable } from '@dealbook/domain/deals/deals-table';
 import type { NamedDeal } from '@dealbook/domain/deals/named-deal';
 import type { Book } from '../book';
+import type { SendingMarks } from '../sending/sending-marks';
 import { fromStored } from '../store/stored-row';
 import type { DealFilter } from './deal-filter';
 import { filteredDeals, type DealsQuery } from './filtered-deals';
@@ -11,7 +12,7 @@ import { nameDeals } from './named-deals';
 export type DealCursor = Pick<Deal, 'dealDate' | 'id'>;
 
 export interface DealPage {
-  deals: NamedDeal[];
+  deals: (NamedDeal & Pick<SendingMarks, 'needsSending' | 'disputed'>)[];
   /** Null on the last page. */
   next: DealCursor | null;
 }
@@ -41,7 +42,11 @@ export async function pageOfDeals(
   const deals = rows.slice(0, limit).map((row) => fromStored(dealsTable, row));
   const last = rows.length > limit ? deals.at(-1) : undefined;
   return {
-    deals: await nameDeals(book, deals),
+    deals: (await nameDeals(book, deals)).map((deal, index) => ({
+      ...deal,
+      needsSending: rows[index]?.needsSending === 1,
+      disputed: rows[index]?.disputed === 1,
+    })),
     next: last ? { dealDate: last.dealDate, id: last.id } : null,
   };
 }

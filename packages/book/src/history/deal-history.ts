@@ -2,8 +2,8 @@ import { contactsTable, partyName } from '@dealbook/domain/contacts/contact';
 import { dealsTable } from '@dealbook/domain/deals/deals-table';
 import { dealTimeline, type TimelineEvent } from '@dealbook/domain/history/timeline';
 import { referencesIn } from '@dealbook/domain/sync/values';
-import type { LoggedChange } from '@dealbook/domain/wire/history';
 import type { Book } from '../book';
+import type { SyncClient } from '../ports/sync-client';
 import { readCorrespondence } from '../sending/correspondence';
 import { findRow, readRows } from '../store/read-rows';
 import { listMembers } from '../workspace/members';
@@ -18,11 +18,12 @@ export interface DealHistory {
 /** Joins the server's log of a deal with what this book knows: the answers and the names. */
 export async function readDealHistory(
   book: Book,
+  client: Pick<SyncClient, 'history'>,
   dealId: string,
-  changes: readonly LoggedChange[],
 ): Promise<DealHistory | null> {
   const deal = await findRow(book.db, dealsTable, dealId);
   if (!deal) return null;
+  const changes = await client.history(book.scope, dealId);
   const correspondence = (await readCorrespondence(book.db, [deal]))(dealId);
   const partyIds = [deal, ...changes.flatMap(({ before, after, lost }) => [before, after, lost])]
     .flatMap((values) => referencesIn(dealsTable, values))

@@ -1,16 +1,17 @@
 import type { Deal } from '@dealbook/domain/deals/deal';
 import type { NamedDeal } from '@dealbook/domain/deals/named-deal';
 import { awaitsMessage, partyStates } from '@dealbook/domain/sending/party-state';
+import { MAX_DEALS_IN_MESSAGE } from '@dealbook/domain/sending/send';
 import { tradeRoles } from '@dealbook/domain/workspaces/workspace';
 import { sql } from 'kysely';
 import type { Book } from '../book';
 import type { DealsQuery } from '../deals/filtered-deals';
-import { pageOfDeals } from '../deals/list-deals';
+import { pageOfDeals, type DealCursor, type DealPage } from '../deals/list-deals';
 import { jsonList } from '../store/json-list';
 import { readCorrespondence } from './correspondence';
 
 /** The count and the list stop here, however large the book. Older deals follow as these go. */
-export const MOST_TO_SEND = 100;
+export const MOST_LISTED = 100;
 
 export interface WaitingDeal {
   deal: NamedDeal;
@@ -18,37 +19,48 @@ export interface WaitingDeal {
   changed: boolean;
 }
 
-export interface WaitingParty {
+/** What one party has yet to be sent, as much of it as one message holds. */
+export interface WaitingMessage {
   partyId: string;
   name: string;
   deals: WaitingDeal[];
 }
 
-function dealsToSend({ db }: Book): DealsQuery {
+type Mark = 'needsSending' | 'disputed';
+
+function marked({ db }: Book, mark: Mark): DealsQuery {
   // A literal, so that SQLite can tell that the partial index serves.
-  return db.selectFrom('deals').where('needsSending', '=', sql.lit(1));
+  return db.selectFrom('deals').where(mark, '=', sql.lit(1));
 }
 
-export async function countToSend(book: Book): Promise<number> {
-  return (await dealsToSend(book).select('id').limit(MOST_TO_SEND).execute()).length;
+export async function countMarked(book: Book): Promise<Record<Mark, number>> {
+  const count = async (mark: Mark): Promise<number> =>
+    (await marked(book, mark).select('id').limit(MOST_LISTED).execute()).length;
+  return { needsSending: await count('needsSending'), disputed: await count('disputed') };
+}
+
+export function listDisputed(book: Book, after: DealCursor | null): Promise<DealPage> {
+  return pageOfDeals(book, marked(book, 'disputed'), { after });
 }
 
 /** The party with the latest deal comes first. */
-export async function listToSend(book: Book): Promise<WaitingParty[]> {
-  const { deals } = await pageOfDeals(book, dealsToSend(book), { limit: MOST_TO_SEND });
+export async function listToSend(book: Book): Promise<WaitingMessage[]> {
+  const { deals } = await pageOfDeals(book, marked(book, 'needsSending'), { limit: MOST_LISTED });
   const correspondenceOf = await readCorrespondence(book.db, deals);
-  const waiting = new Map<string, WaitingParty>();
+  const messages: WaitingMessage[] = [];
   for (const deal of deals) {
     for (const party of partyStates(deal, correspondenceOf(deal.id))) {
       if (!awaitsMessage(deal, party)) continue;
       const { partyId, side, state } = party;
-      const name = deal.parties[side]?.name ?? '';
-      const entry = waiting.get(partyId) ?? { partyId, name, deals: [] };
-      entry.deals.push({ deal, changed: state === 'changed' });
-      waiting.set(partyId, entry);
+      const waiting = { deal, changed: state === 'changed' };
+      const withRoom = messages.find(
+        (message) => message.partyId === partyId && message.deals.length < MAX_DEALS_IN_MESSAGE,
+      );
+      if (withRoom) withRoom.deals.push(waiting);
+      else messages.push({ partyId, name: deal.parties[side]?.name ?? '', deals: [waiting] });
     }
   }
-  return [...waiting.values()];
+  return messages;
 }
 
 /** The deals that could go to a party in one message with these: all of its own on their days. */
@@ -65,5 +77,5 @@ export async function dealsOfSameDays(
     .where((eb) => eb.or(tradeRoles.map((side) => eb(`${side}Id`, '=', partyId))))
     .where((eb) => eb('status', '!=', 'cancelled').or('id', 'in', jsonList(dealIds)))
     .where('deleted', '=', 0);
-  return (await pageOfDeals(book, query, { limit: MOST_TO_SEND })).deals;
+  return (await pageOfDeals(book, query, { limit: MOST_LISTED })).deals;
 }

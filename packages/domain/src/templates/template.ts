@@ -9,10 +9,12 @@ export type TemplateKind = (typeof templateKinds)[number];
 
 export const MAX_TEMPLATE_LENGTH = 2000;
 
+export const templateFormSchema = z.object({ body: requiredText(MAX_TEMPLATE_LENGTH) });
+
 const templateSchema = z.object({
   kind: z.enum(templateKinds),
   /** Null stands for the default, which follows the workspace's message language. */
-  body: requiredText(MAX_TEMPLATE_LENGTH).nullable(),
+  body: templateFormSchema.shape.body.nullable(),
 });
 
 export type Template = SyncedRow & z.infer<typeof templateSchema>;

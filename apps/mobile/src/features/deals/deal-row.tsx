@@ -8,6 +8,7 @@ import { useLanguage } from '../../i18n/use-language';
 import { Row, Stack } from '../../ui/layout';
 import { RowFrame } from '../../ui/list-row';
 import { Text } from '../../ui/text';
+import { SendingMark } from '../sharing/sending-mark';
 import { QueueMark } from '../sync/queue-mark';
 import { StatusBadge } from './status-badge';
 import { useDealWords } from './use-deal-words';
@@ -52,6 +53,7 @@ export function DealRow({ deal, note, selected, onOpen = openDeal }: DealRowProp
             {[words.number(deal), formatQuantity(deal, language), note].filter(Boolean).join(' · ')}
           </Text>
           <QueueMark rowId={deal.id} />
+          <SendingMark deal={deal} />
           <StatusBadge status={deal.status} />
         </Row>
       </Stack>

@@ -1,1 +1,33 @@
-export const templates = {} as const;
+export const templates = {
+  title: 'Templates',
+  summary: 'The messages that go to your parties',
+  intro: 'Each party gets the template for its side of the deal.',
+  kind: { buyer: 'Buyer', seller: 'Seller', broker: 'Broker', general: 'General' },
+  use: {
+    buyer: "To a deal's buyer",
+    seller: "To a deal's seller",
+    broker: "To a deal's broker",
+    general: 'To anyone else, such as a transporter',
+  },
+  customised: 'Customised',
+  editorTitle: '{{kind}} template',
+  body: 'Template',
+  length: '{{length}} of 2,000 characters',
+  tooLong: 'A template holds at most 2,000 characters. Remove {{excess}}.',
+  insertHint: 'Tap to insert at the cursor. A line with an empty value is left out.',
+  insert: '{{placeholder}}, insert',
+  warning: {
+    unknown: '{{placeholder}} is not a known placeholder, so it is sent as typed.',
+    sharesLine:
+      'When {{placeholder}} is empty, its whole line is left out. Give it a line of its own.',
+  },
+  preview: 'Preview',
+  previewOf: 'With your latest deal',
+  noDeal: 'Record a deal to see it in this template.',
+  reset: 'Reset to default',
+  resetQuestion: 'Reset this template?',
+  resetMessage: 'Your own wording will be replaced, for everyone in the workspace.',
+  resetConfirm: 'Reset',
+  saved: 'Template saved',
+  wasReset: 'Template reset',
+} as const;

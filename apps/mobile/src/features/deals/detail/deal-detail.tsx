@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../ui/button';
 import { Row } from '../../../ui/layout';
 import { Screen } from '../../../ui/screen/screen';
+import { HistoryButton } from '../../history/history-button';
+import { PartiesCard } from '../../sharing/parties-card';
 import { RefusedChanges } from '../../sync/refused-changes';
 import { DealNotices } from '../../sync/server-notices';
 import { Authorship } from './authorship';
@@ -37,9 +39,11 @@ export function DealDetail({ deal }: { deal: NamedDeal }): ReactNode {
       <DealNotices dealId={id} />
       <RefusedChanges dealId={id} />
       <TermsCard deal={deal} />
+      <PartiesCard deal={deal} />
       <StatusSteps deal={deal} />
       <Row>
         <Authorship deal={deal} />
+        <HistoryButton dealId={id} />
       </Row>
       <DeleteDeal deal={deal} />
     </Screen>

@@ -1,0 +1,1 @@
+export { DisputedScreen as default } from '../../features/sharing/disputed-screen';

@@ -1,0 +1,1 @@
+export { SendAllScreen as default } from '../../../features/sharing/send-all-screen';

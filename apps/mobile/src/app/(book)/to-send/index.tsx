@@ -1,0 +1,1 @@
+export { ToSendScreen as default } from '../../../features/sharing/to-send-screen';
