@@ -1,4 +1,4 @@
-import { rm } from 'node:fs/promises';
+import { rmSync } from 'node:fs';
 import { join } from 'node:path';
 import type { SqlDatabase, SqlDatabases, SqlRow } from '@dealbook/book/ports/sql-database';
 import Database from 'better-sqlite3';
@@ -21,8 +21,9 @@ export function sqliteDatabases(folder: string): SqlDatabases {
   const fileOf = (name: string): string => join(folder, `${name}.sqlite`);
   return {
     open: (name) => Promise.resolve(openSqlite(fileOf(name))),
-    async erase(name) {
-      for (const ending of ['', '-wal', '-shm']) await rm(fileOf(name) + ending, { force: true });
+    erase(name) {
+      for (const ending of ['', '-wal', '-shm']) rmSync(fileOf(name) + ending, { force: true });
+      return Promise.resolve();
     },
   };
 }

@@ -9,26 +9,23 @@ import { manualClock } from './manual-clock';
 
 const PERSON = { displayName: 'Owner', phone: '+919800000001' };
 
+/** A real book, restored through the client. It syncs only when `sync` is called. */
+export async function openTestBook(client, membership, clock) {
+  const book = await openBook({ database: openSqlite(':memory:'), membership, clock, randomBytes });
+  onTestFinished(book.close);
+  const link = createLink(book, client);
+  await syncOnce(link);
+  return { ...book, client, sync: () => syncOnce(link) };
+}
+
 /**
- * An owner's real book, restored from the in-memory server, on 7 January 2027. It syncs only when
- * `sync` is called. `staffBook` gives a second member's book in the same workspace.
+ * An owner's book on the in-memory server, on 7 January 2027. `staffBook` gives a second member's
+ * book in the same workspace.
  */
 export async function testBook({ ownerRole = 'broker', clock = manualClock() } = {}) {
   const client = createMemorySyncClient(clock);
 
-  async function open(membership) {
-    const book = await openBook({
-      database: openSqlite(':memory:'),
-      membership,
-      clock,
-      randomBytes,
-    });
-    onTestFinished(book.close);
-    const link = createLink(book, client);
-    await syncOnce(link);
-    return { ...book, client, sync: () => syncOnce(link) };
-  }
-
+  const open = (membership) => openTestBook(client, membership, clock);
   const workspace = { name: 'Indore Pulses Brokers', ownerRole, ...PERSON };
   const book = await open(await client.createWorkspace(randomUUID(), workspace));
 
