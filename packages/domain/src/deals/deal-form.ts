@@ -34,7 +34,7 @@ export function dealFormSchema(
 ): z.ZodType<DealEntry, TypedDeal> {
   const latest = latestDealDate(today);
   return typedDealSchema
-    .refine(({ dealDate }) => dealDate <= latest, { path: ['dealDate'], message: 'date.tooFar' })
+    .refine(({ dealDate }) => dealDate <= latest, { path: ['dealDate'], error: 'date.tooFar' })
     .superRefine((typed, context) => {
       const problems = [...partyProblems(typed, ownerRole), ...readGoods(typed).problems];
       for (const { field, message } of problems) {
@@ -43,7 +43,8 @@ export function dealFormSchema(
     })
     .transform(({ quantity, unitWeight, rate, ...rest }) => {
       const { goods } = readGoods({ ...rest, quantity, unitWeight, rate });
-      return goods ? { ...rest, ...goods } : z.NEVER;
+      if (!goods) throw new Error('Goods with a problem do not pass the refinement');
+      return { ...rest, ...goods };
     });
 }
 
