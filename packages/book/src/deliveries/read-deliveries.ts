@@ -24,3 +24,7 @@ export async function deliveriesByDeal(
   }
   return byDeal;
 }
+
+export async function deliveriesOf(db: BookDb, dealId: string): Promise<Delivery[]> {
+  return (await deliveriesByDeal(db, [dealId])).get(dealId) ?? [];
+}

@@ -5,8 +5,11 @@ import { figureDeals } from '../reports/figure-filter';
 import { latestSpelling, partyNames } from '../reports/group-names';
 import { exactSum } from '../store/exact-sum';
 
+export type PendingGroup = 'item' | PayingSide;
+
 /** What one item or one party has pending. */
 export interface PendingTotal {
+  by: PendingGroup;
   /** The item's key or the party's id. */
   key: string;
   name: string;
@@ -22,7 +25,7 @@ export async function countToDeliver(book: Book, atMost: number): Promise<number
 }
 
 /** Those with the most deals first. */
-export async function pendingTotals(book: Book, by: 'item' | PayingSide): Promise<PendingTotal[]> {
+export async function pendingTotals(book: Book, by: PendingGroup): Promise<PendingTotal[]> {
   const column = by === 'item' ? 'itemKey' : (`${by}Id` as const);
   const query = await figureDeals(book, { only: 'pending' });
   const rows = await query
@@ -39,7 +42,7 @@ export async function pendingTotals(book: Book, by: 'item' | PayingSide): Promis
   const names = await partyNames(book, by === 'item' ? [] : rows.map(({ key }) => key));
   const totals = new Map<string, PendingTotal>();
   for (const { key, item, quantityUnit, deals, pending } of rows) {
-    const total = totals.get(key) ?? { key, name: names.get(key) ?? item, deals: 0, lots: [] };
+    const total = totals.get(key) ?? { by, key, name: names.get(key) ?? item, deals: 0, lots: [] };
     total.deals += deals;
     total.lots.push({ item, quantityUnit, quantityMilli: BigInt(pending) });
     totals.set(key, total);

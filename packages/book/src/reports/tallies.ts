@@ -12,6 +12,7 @@ import { latestSpelling, partyNames } from './group-names';
 type StoredTally = Omit<Tally, Measure> & Record<Measure, string>;
 
 export interface PartyTally extends Tally {
+  side: TradeRole;
   partyId: string;
   name: string;
 }
@@ -41,12 +42,6 @@ function readTally({ deals, value, unvalued, brokerage, unrated }: StoredTally):
   return { deals, value: BigInt(value), unvalued, brokerage: BigInt(brokerage), unrated };
 }
 
-function largestFirst<Group extends Tally>(groups: Group[], measure: Measure): Group[] {
-  return groups.sort(
-    (one, other) => Number(other[measure] - one[measure]) || other.deals - one.deals,
-  );
-}
-
 export async function tallyDeals(book: Book, filter: FigureFilter): Promise<Tally> {
   return readTally(await (await tallied(book, filter)).executeTakeFirstOrThrow());
 }
@@ -64,7 +59,6 @@ export async function tallyByParty(
   book: Book,
   period: DateRange,
   side: TradeRole,
-  measure: Measure,
 ): Promise<PartyTally[]> {
   const field = `${side}Id` as const;
   const query = await tallied(book, { ...period, side });
@@ -77,19 +71,15 @@ export async function tallyByParty(
     book,
     rows.map(({ partyId }) => partyId),
   );
-  const parties = rows.map(({ partyId, ...row }) => ({
+  return rows.map(({ partyId, ...row }) => ({
     ...readTally(row),
+    side,
     partyId,
     name: names.get(partyId) ?? '',
   }));
-  return largestFirst(parties, measure);
 }
 
-export async function tallyByItem(
-  book: Book,
-  period: DateRange,
-  measure: Measure,
-): Promise<ItemTally[]> {
+export async function tallyByItem(book: Book, period: DateRange): Promise<ItemTally[]> {
   const query = await tallied(book, period);
   const rows = await query
     .select((eb) => ['itemKey', 'quantityUnit', exactSum(eb.ref('tradedMilli')).as('quantity')])
@@ -103,5 +93,5 @@ export async function tallyByItem(
     const quantities = [...earlier.quantities, { quantityMilli: BigInt(quantity), quantityUnit }];
     items.set(itemKey, { ...sumTallies([earlier, readTally(row)]), item, quantities });
   }
-  return largestFirst([...items.values()], measure);
+  return [...items.values()];
 }

@@ -1,0 +1,1 @@
+export { ToDeliverScreen as default } from '../../features/deliveries/to-deliver-screen';
