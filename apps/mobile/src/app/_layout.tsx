@@ -1,1 +1,4 @@
-export { RootLayout as default } from '../features/shell/root-layout';
+export {
+  RootLayout as default,
+  routerSettings as unstable_settings,
+} from '../features/shell/root-layout';

@@ -42,7 +42,7 @@ export function AppProviders({ children }: { children: ReactNode }): ReactNode {
             <OverlayProvider>
               <SystemTheme />
               {children}
-              <OverlayOutlet />
+              <OverlayOutlet id="app" />
             </OverlayProvider>
           </KeyboardProvider>
         </ThemeProvider>

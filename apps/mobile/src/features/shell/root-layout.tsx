@@ -1,9 +1,13 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
+import { WaitScreen } from '../../ui/screen/wait-screen';
 import { FailedScreen } from '../session/failed-screen';
 import { SessionProvider, useSessionState } from '../session/session-context';
 import { AppProviders } from './app-providers';
-import { WaitScreen } from '../../ui/screen/wait-screen';
+import { CrashScreen } from './crash-screen';
+
+/** A screen that throws is replaced alone, so the others keep their state and sync goes on. */
+export const routerSettings = { screenErrorBoundary: CrashScreen };
 
 export function RootLayout(): ReactNode {
   return (

@@ -1,9 +1,9 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect, useRef } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
 import { useConfirm } from '../overlays/use-confirm';
+import { useBrowserLeaveGuard } from './use-browser-leave-guard';
 
 /** Asks whether what was typed may be thrown away. */
 export function useDiscardQuestion(): () => Promise<boolean> {
@@ -42,12 +42,7 @@ export function useLeaveGuard(
     else void mayDiscard().then((discard) => discard && navigation.dispatch(data.action));
   });
 
-  useEffect(() => {
-    if (Platform.OS !== 'web' || !changed) return;
-    const ask = (event: Event): void => event.preventDefault();
-    window.addEventListener('beforeunload', ask);
-    return () => window.removeEventListener('beforeunload', ask);
-  }, [changed]);
+  useBrowserLeaveGuard(changed, mayDiscard);
 
   return (navigate) => {
     saved.current = true;

@@ -5,12 +5,14 @@ import { themedStyles } from '../theme/themed-styles';
 
 interface BackdropProps {
   label: string;
+  /** Another dialog is in front of this one. */
+  covered?: boolean;
   /** Called for Escape, Android's Back and a tap outside. */
   onClose: () => void;
   children: ReactNode;
 }
 
-export function Backdrop({ label, onClose, children }: BackdropProps): ReactNode {
+export function Backdrop({ label, covered, onClose, children }: BackdropProps): ReactNode {
   const styles = useStyles();
   return (
     <Modal
@@ -18,6 +20,7 @@ export function Backdrop({ label, onClose, children }: BackdropProps): ReactNode
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
+      aria-hidden={covered}
       onRequestClose={onClose}
     >
       <SafeAreaProvider>

@@ -1,4 +1,4 @@
-import { useContext, useEffect, useId, type ReactNode } from 'react';
+import { useContext, useEffect, type ReactNode } from 'react';
 import { ConfirmDialog } from './confirm-dialog';
 import { OverlaysContext, useOverlaySetters } from './overlay-context';
 import { ToastBar } from './toast-bar';
@@ -7,8 +7,7 @@ import { ToastBar } from './toast-bar';
  * Shows the toast and the question if it is the frontmost outlet. The app has one and so has each
  * sheet, because nothing outside a native modal can be drawn over it.
  */
-export function OverlayOutlet(): ReactNode {
-  const id = useId();
+export function OverlayOutlet({ id }: { id: string }): ReactNode {
   const { toast, question, outlets } = useContext(OverlaysContext);
   const { setOutlets } = useOverlaySetters();
   useEffect(() => {

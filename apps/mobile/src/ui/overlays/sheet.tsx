@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useContext, useEffect, useId, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Easing, Platform, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,6 +11,7 @@ import { radius, space } from '../theme/metrics';
 import { themedStyles } from '../theme/themed-styles';
 import { useIsWide } from '../use-is-wide';
 import { Backdrop } from './backdrop';
+import { OverlaysContext } from './overlay-context';
 import { OverlayOutlet } from './overlay-outlet';
 
 interface PanelProps {
@@ -26,11 +27,17 @@ interface PanelProps {
 
 /** A bottom sheet on a phone, a dialog on a wide screen. Its children exist only while it is open. */
 export function Sheet({ open, ...panel }: PanelProps & { open: boolean }): ReactNode {
-  if (!open) return null;
+  return open ? <OpenSheet {...panel} /> : null;
+}
+
+function OpenSheet(panel: PanelProps): ReactNode {
+  const id = useId();
+  const { question, outlets } = useContext(OverlaysContext);
+  const covered = question !== null || outlets.slice(0, -1).includes(id);
   return (
-    <Backdrop label={panel.title} onClose={panel.onClose}>
+    <Backdrop label={panel.title} covered={covered} onClose={panel.onClose}>
       <Panel {...panel} />
-      <OverlayOutlet />
+      <OverlayOutlet id={id} />
     </Backdrop>
   );
 }

@@ -28,7 +28,7 @@ export function Header({ title, subtitle, back, large = !back, actions }: Header
   const inFront = useIsFocused();
   return (
     <>
-      <Row gap="none" style={[styles.header, !back && styles.withoutBack]}>
+      <Row gap="none" paddingY="sm" style={[styles.header, !back && styles.withoutBack]}>
         {back && (
           <IconButton
             icon={ChevronLeft}
@@ -63,7 +63,6 @@ export function Header({ title, subtitle, back, large = !back, actions }: Header
 const styles = StyleSheet.create({
   header: {
     minHeight: 64,
-    paddingVertical: space.sm,
     paddingLeft: space.xs,
     paddingRight: space.md,
   },

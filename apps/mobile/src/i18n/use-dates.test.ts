@@ -1,0 +1,19 @@
+import { expect, it } from 'vitest';
+import { createI18n } from './create-i18n';
+import { dateWords } from './use-dates';
+
+const at = (local: string) => new Date(local).getTime();
+const dates = dateWords(createI18n(['en-IN']).getFixedT('en'), () => at('2027-01-07T00:10'));
+
+it('heads a day with "Today" or its weekday, and adds any other year', () => {
+  expect(['2027-01-07', '2027-01-06', '2026-12-31'].map(dates.day)).toEqual([
+    'Today, 7 Jan',
+    'Wednesday, 6 Jan',
+    'Thursday, 31 Dec 2026',
+  ]);
+});
+
+it("names a moment by the device's calendar, not by the hours since", () => {
+  const moments = ['2027-01-07T00:05', '2027-01-06T23:55', '2027-01-04T09:30'].map(at);
+  expect(moments.map(dates.moment)).toEqual(['today, 00:05', 'yesterday, 23:55', '4 Jan, 09:30']);
+});
