@@ -8,8 +8,11 @@ export async function switchableConnection(context: BrowserContext, webRoot: str
   let offline = false;
 
   await context.routeWebSocket(/./, async (socket) => {
-    if (offline) await socket.close();
-    else sockets.push(socket, socket.connectToServer());
+    if (offline) return socket.close();
+    const server = socket.connectToServer();
+    sockets.push(socket, server);
+    // A message under way when the network goes is lost, not sent into a closed socket.
+    socket.onMessage((message) => offline || server.send(message));
   });
 
   /** A phone has the app installed, so its own files need no network. */

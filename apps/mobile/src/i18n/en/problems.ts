@@ -31,6 +31,7 @@ export const problems = {
   date: { invalid: 'Choose a date', tooFar: 'The date can be at most 30 days ahead' },
   email: { invalid: 'Enter an e-mail address, like name@example.com' },
   netWeight: { range: 'Enter more than 0, up to 10,00,000 tonnes' },
+  gstin: { invalid: 'This GSTIN is mistyped. Check all 15 characters.' },
   number: { unreadable: 'Enter a number, like 5850 or 25.5' },
   party: {
     required: 'Choose a party',

@@ -9,16 +9,14 @@ export function CoverArt(): ReactNode {
     <Svg width="100%" height="100%" viewBox="0 0 340 150">
       <G fill="none" strokeLinecap="round" strokeLinejoin="round">
         <Rect
-          x={22}
-          y={12}
           width={200}
           height={124}
           rx={14}
           fill={coverRule}
-          transform="rotate(4 122 74)"
+          transform="rotate(4 122 74) translate(22 12)"
         />
         <G transform="rotate(-4 108 74)">
-          <Rect x={6} y={12} width={206} height={124} rx={14} fill={onCover} />
+          <Rect transform="translate(6 12)" width={206} height={124} rx={14} fill={onCover} />
           <Path d="M6.5 54h205M6.5 95h205M44 12.5v123" stroke={paperRule} strokeWidth={1.5} />
           <Path d="m19 34 4 4 8-9M19 75l4 4 8-9M19 116l4 4 8-9" stroke={cover} strokeWidth={2.5} />
           <Path

@@ -5,7 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Stack } from '../layout';
 import { Text } from '../text';
-import { maxWidths, radius, space, TARGET } from '../theme/metrics';
+import { maxWidths, radius, TARGET } from '../theme/metrics';
 import { themedStyles } from '../theme/themed-styles';
 import { useIsWide } from '../use-is-wide';
 import { Wordmark } from '../wordmark';
