@@ -17,8 +17,8 @@ import { useOverlaySetters, type Toast } from './overlay-context';
 const GLANCE_MS = 4000;
 const DECIDE_MS = 12_000;
 
-/** Clears the tab bar and a form's footer. */
-const LIFT = 88;
+/** Clears a footer of two buttons, and a floating button above the tab bar. */
+const LIFT = 144;
 
 export function ToastBar({ toast }: { toast: Toast }): ReactNode {
   const styles = useStyles();
