@@ -1,6 +1,7 @@
-import type { PayingSide } from '@dealbook/domain/brokerage/brokerage';
+import { brokerageSlots, type PayingSide } from '@dealbook/domain/brokerage/brokerage';
 import { ratesFor, type BrokerageRates } from '@dealbook/domain/brokerage/brokerage-rate';
 import { contactsTable } from '@dealbook/domain/contacts/contact';
+import type { DealEntry } from '@dealbook/domain/deals/deal-form';
 import { dealsTable } from '@dealbook/domain/deals/deals-table';
 import { profilesTable, type Profile } from '@dealbook/domain/workspaces/profile';
 import type { Book } from '../book';
@@ -15,6 +16,25 @@ export async function presentRates(
 ): Promise<BrokerageRates> {
   const party = partyId === null ? null : await findRow(book.db, contactsTable, partyId);
   return ratesFor(party, await readProfile(book));
+}
+
+/**
+ * Gives each side that the form left empty its party's present rate. An edit gives none to a side
+ * that had none with the same party: mending an old deal's notes must not start charging for it.
+ */
+export async function withPresentRates(
+  book: BookTransaction,
+  entry: DealEntry,
+  shown?: DealEntry,
+): Promise<DealEntry> {
+  const brokerage = { ...entry.brokerage };
+  for (const { side, field } of brokerageSlots(book.membership.workspace.ownerRole)) {
+    const partyId = entry[field];
+    const staysUnrated = shown?.[field] === partyId && shown.brokerage[side] === null;
+    if (partyId === null || staysUnrated) continue;
+    brokerage[side] ??= (await presentRates(book, partyId))[side];
+  }
+  return { ...entry, brokerage };
 }
 
 /** Puts the party's present rate on these sides of its deals. Returns how many it had a rate for. */

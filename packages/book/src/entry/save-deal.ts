@@ -3,6 +3,7 @@ import type { DealEntry } from '@dealbook/domain/deals/deal-form';
 import { dealsTable } from '@dealbook/domain/deals/deals-table';
 import { nameKey } from '@dealbook/domain/text/name-key';
 import type { Book } from '../book';
+import { withPresentRates } from '../brokerage/present-rates';
 import type { Writer } from '../queue/writer';
 import { removeDraft } from './drafts';
 import { itemHistory } from './item-history';
@@ -17,7 +18,7 @@ async function inBookSpelling(writer: Writer, entry: DealEntry): Promise<DealEnt
 export function recordDeal(book: Book, entry: DealEntry, draftKey?: string): Promise<string> {
   return book.write(async (writer) => {
     if (draftKey !== undefined) await removeDraft(writer, draftKey);
-    const deal = await inBookSpelling(writer, entry);
+    const deal = await withPresentRates(writer, await inBookSpelling(writer, entry));
     return writer.create(dealsTable, { ...deal, status: 'open', imported: false, reference: null });
   });
 }
@@ -27,6 +28,6 @@ export function editDeal(book: Book, shown: Deal, entry: DealEntry): Promise<voi
   return book.write(async (writer) => {
     const isSameItem = nameKey(entry.item) === nameKey(shown.item);
     const edits = isSameItem ? entry : await inBookSpelling(writer, entry);
-    await writer.update(dealsTable, shown, edits);
+    await writer.update(dealsTable, shown, await withPresentRates(writer, edits, shown));
   });
 }

@@ -36,3 +36,7 @@ function typedRate(rate: BrokerageRate | null): z.input<typeof typedRateSchema> 
 export function typedRates({ buyer, seller }: BrokerageRates): TypedRates {
   return { buyer: typedRate(buyer), seller: typedRate(seller) };
 }
+
+export function hasTypedRate({ buyer, seller }: TypedRates): boolean {
+  return buyer.rate !== '' || seller.rate !== '';
+}

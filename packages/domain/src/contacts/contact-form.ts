@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { typedTaxIdSchema } from '../bills/gstin';
+import { typedRates, typedRatesSchema } from '../brokerage/typed-rates';
 import type { TradeRole } from '../workspaces/workspace';
 import { contactSchema, newContact, type NewContact } from './contact';
 import { formatPhone, typedPhoneSchema } from './phone';
@@ -7,7 +8,7 @@ import { searchedDigits } from './phone-search';
 
 export const contactFormSchema = contactSchema
   .omit({ archived: true })
-  .extend({ phone: typedPhoneSchema, taxId: typedTaxIdSchema });
+  .extend({ phone: typedPhoneSchema, taxId: typedTaxIdSchema, brokerage: typedRatesSchema });
 
 /** A contact as it stands in the form's fields. */
 export type TypedContact = z.input<typeof contactFormSchema>;
@@ -25,7 +26,7 @@ export function typedContact(contact: NewContact): TypedContact {
     notes: contact.notes ?? '',
     addressLine: contact.addressLine ?? '',
     taxId: contact.taxId ?? '',
-    brokerage: contact.brokerage,
+    brokerage: typedRates(contact.brokerage),
   };
 }
 

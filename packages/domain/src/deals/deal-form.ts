@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { NO_BROKERAGE } from '../brokerage/brokerage-rate';
+import { typedRates, typedRatesSchema } from '../brokerage/typed-rates';
 import type { CalendarDate } from '../dates/calendar-date';
 import { plainDecimal } from '../numbers/decimal';
 import type { TradeRole } from '../workspaces/workspace';
@@ -18,9 +19,8 @@ const typedDealSchema = dealSchema
     buyerId: true,
     sellerId: true,
     brokerId: true,
-    brokerage: true,
   })
-  .extend(typedGoodsSchema.shape);
+  .extend({ ...typedGoodsSchema.shape, brokerage: typedRatesSchema });
 
 /** A deal as it stands in the form's fields. */
 export type TypedDeal = z.input<typeof typedDealSchema>;
@@ -64,7 +64,7 @@ export function blankDeal(today: CalendarDate): TypedDeal {
     buyerId: null,
     sellerId: null,
     brokerId: null,
-    brokerage: NO_BROKERAGE,
+    brokerage: typedRates(NO_BROKERAGE),
   };
 }
 
@@ -84,6 +84,6 @@ export function typedDeal(deal: DealEntry): TypedDeal {
     buyerId: deal.buyerId,
     sellerId: deal.sellerId,
     brokerId: deal.brokerId,
-    brokerage: deal.brokerage,
+    brokerage: typedRates(deal.brokerage),
   };
 }

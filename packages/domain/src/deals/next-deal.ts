@@ -5,9 +5,10 @@ import { blankDeal, typedDeal, type DealEntry, type TypedDeal } from './deal-for
 import { partySlots } from './parties';
 import type { TypedGoods } from './typed-goods';
 
-/** The same deal again today. Its notes were about that day's deal, so they stay behind. */
+/** The same deal again today. Its notes and brokerage belonged to that day's deal, so they stay behind. */
 export function repeatOf(deal: DealEntry, today: CalendarDate): TypedDeal {
-  return { ...typedDeal(deal), dealDate: today, notes: '' };
+  const { dealDate, notes, brokerage } = blankDeal(today);
+  return { ...typedDeal(deal), dealDate, notes, brokerage };
 }
 
 /** Another item for the same parties, on the same day and terms. */

@@ -18,6 +18,7 @@ import { useLeaveGuard } from '../../ui/form/use-leave-guard';
 import { goBack } from '../../ui/screen/go-back';
 import { Screen } from '../../ui/screen/screen';
 import { UnreadScreen } from '../../ui/screen/unread-screen';
+import { ContactRateFields } from '../brokerage/contact-rate-fields';
 import { useBook } from '../session/book-context';
 import { useBookSnapshot } from '../session/use-book-snapshot';
 import { BillingFields } from './billing-fields';
@@ -71,6 +72,7 @@ function ContactForm({ typed, shown }: { typed: TypedContact; shown?: Contact })
         lines={2}
       />
       <BillingFields form={form} />
+      <ContactRateFields form={form} />
     </Screen>
   );
 }

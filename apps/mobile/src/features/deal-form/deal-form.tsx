@@ -66,7 +66,7 @@ export function DealForm({ title, form, save, editedId, children }: DealFormProp
         <QuantitySection form={form} />
         <RateSection form={form} editedId={editedId} />
         <TermsSection form={form} onDone={() => atDesk && save.run('show')} />
-        <FoldedSection form={form} />
+        <FoldedSection form={form} editedId={editedId} />
       </Screen>
     </KeyScope>
   );

@@ -7,9 +7,10 @@ import { useTranslation } from 'react-i18next';
 import { useProblems } from '../../i18n/use-problems';
 import { PickerField } from '../../ui/fields/picker-field';
 import { KeyScope } from '../../ui/form/key-scope';
+import { useBrokerageSlots } from '../brokerage/use-brokerage-slots';
 import { useBookQuery } from '../session/use-book-query';
 import { PartySheet } from './party-sheet';
-import type { SectionProps } from './use-deal-form';
+import { AS_IF_TYPED, type SectionProps } from './use-deal-form';
 
 interface PartyFieldProps extends SectionProps {
   slot: PartySlot;
@@ -19,6 +20,7 @@ interface PartyFieldProps extends SectionProps {
 export function PartyField({ form, slot, onChosen }: PartyFieldProps): ReactNode {
   const { t } = useTranslation('dealForm');
   const problems = useProblems();
+  const paying = useBrokerageSlots().find(({ field }) => field === slot.field);
   const { control } = form;
   const {
     field: { ref, value: id, onChange },
@@ -37,6 +39,9 @@ export function PartyField({ form, slot, onChosen }: PartyFieldProps): ReactNode
   }
 
   function choose(chosen: string | null): void {
+    // The rate was the former party's. Left empty, the side takes the new party's when it is saved.
+    if (paying && id !== null && chosen !== id)
+      form.setValue(`brokerage.${paying.side}.rate`, '', AS_IF_TYPED);
     onChange(chosen);
     setSearch(null);
     onChosen();

@@ -8,6 +8,7 @@ import { ChipRow } from '../../ui/chip';
 import { FloatingButton } from '../../ui/floating-button';
 import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen/screen';
+import { ToDeliverChip } from '../deliveries/to-deliver-links';
 import { SendingChips } from '../sharing/sending-chips';
 import { DealSearch } from './filter/deal-search';
 import { FilterChips } from './filter/filter-chips';
@@ -42,6 +43,7 @@ export function DealsPane(list: Omit<FilteredDealListProps, 'onShowAll'>): React
           <ChipRow>
             <FilterChips filter={filter} onChange={setFilter} />
             <SendingChips />
+            <ToDeliverChip />
           </ChipRow>
         </>
       }

@@ -1,1 +1,31 @@
-export const brokerage = {} as const;
+export const brokerage = {
+  title: 'Brokerage',
+  summary: 'The usual rates for new deals',
+  pays: { seller: 'Seller pays', buyer: 'Buyer pays', own: 'You pay the broker' },
+  onDeal: { seller: "Seller's brokerage", buyer: "Buyer's brokerage", own: 'Brokerage' },
+  onContact: {
+    seller: 'Brokerage when selling',
+    buyer: 'Brokerage when buying',
+    own: 'Brokerage you pay',
+  },
+  basis: '{{label}}, basis',
+  ownRate: 'Add own brokerage rate',
+  usual: 'Leave empty for the usual {{rate}}. Enter 0 for none.',
+  noUsual: 'Enter 0 if none is paid.',
+  noRate: 'No rate',
+  notComputable: {
+    per_unit: 'this deal is by weight',
+    per_quintal: 'needs a weight',
+    per_tonne: 'needs a weight',
+    percent: 'needs a value',
+    flat: 'too large',
+  },
+  apply: 'Apply {{rate}}',
+  defaults: {
+    intro: 'These rates go on each new deal by themselves. Deals already in your book keep theirs.',
+    exceptions: 'A rate on a contact comes before these, and any one deal can have its own.',
+    ownerOnly: 'Only the owner can change the usual rates.',
+    saved: 'Brokerage rates saved',
+    missing: 'Your book is still arriving',
+  },
+} as const;

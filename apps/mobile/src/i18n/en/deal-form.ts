@@ -21,7 +21,7 @@ export const dealForm = {
   },
   weightPer: 'Weight per {{unit}}',
   optional: 'Optional',
-  addNotes: 'Add notes',
+  addNotes: 'Add notes or brokerage',
   date: { title: 'Date of the deal', today: 'Today', yesterday: 'Yesterday' },
   choose: { seller: 'Choose a seller', buyer: 'Choose a buyer', broker: 'Choose a broker' },
   noBroker: 'No broker',

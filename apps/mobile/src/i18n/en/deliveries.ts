@@ -2,8 +2,9 @@ export const deliveries = {
   title: 'Deliveries',
   add: 'Add delivery',
   edit: 'Edit delivery',
+  save: 'Save delivery',
   delete: 'Delete delivery',
-  gone: 'This delivery is no longer in the book',
+  gone: 'This deal or delivery is no longer in the book',
   progress: {
     label: 'Delivered so far',
     pending: '{{pending}} of {{contract}} pending',
@@ -17,6 +18,7 @@ export const deliveries = {
   value: 'Value delivered',
   finalValue: 'Final value',
   onCancelled: 'This deal is cancelled, but these deliveries were recorded on it.',
+  onClosed: 'This deal is closed. Its value and brokerage follow the deliveries recorded on it.',
   otherUnit: 'This deal is now in {{unit}}. Edit each delivery that is not, so that it counts.',
   closing: {
     short: 'This closes the {{pending}} still pending.',
@@ -25,12 +27,13 @@ export const deliveries = {
   fields: {
     quantity: 'Quantity',
     netWeight: 'Net weight',
+    ifWeighed: 'If it was weighed',
     weightUnit: 'Weight unit',
     truckNo: 'Truck number',
     billNo: "Seller's bill number",
     date: 'Date',
   },
-  allPending: 'All {{pending}}',
+  allPending: 'All {{pending}} pending',
   warn: {
     excess: 'This makes {{excess}} more than contracted.',
     weight:
@@ -41,7 +44,7 @@ export const deliveries = {
   },
   askDelete: {
     title: 'Delete this delivery?',
-    message: 'Its {{quantity}} will no longer count as delivered.',
+    message: 'Its goods will no longer count as delivered.',
   },
   toDeliver: {
     title: 'To deliver',

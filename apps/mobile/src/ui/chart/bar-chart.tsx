@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Rect, Text as SvgText } from 'react-native-svg';
+import { Path, Text as SvgText } from 'react-native-svg';
 import { useColors } from '../theme/themed-styles';
 import { typography } from '../theme/typography';
 import { Plot, type ChartProps } from './plot';
@@ -14,6 +14,13 @@ interface Bar {
   value: number;
   /** A letter or two, or empty. */
   tick: string;
+}
+
+/** Rounded at the top, and square where it stands. */
+function barOutline(left: number, width: number, height: number): string {
+  const r = Math.min(5, width / 3, height);
+  const top = `q0 ${-r} ${r} ${-r} h${width - 2 * r} q${r} 0 ${r} ${r}`;
+  return `M${left} ${TALLEST} v${r - height} ${top} V${TALLEST} z`;
 }
 
 export function BarChart({
@@ -33,13 +40,9 @@ export function BarChart({
     const resting = value > 0 ? colors.accentMid : colors.line;
     const { fontFamily, fontSize, fontWeight } = typography[isSelected ? 'label' : 'caption'];
     return [
-      <Rect
+      <Path
         key="bar"
-        x={x - width / 2}
-        y={TALLEST - height}
-        width={width}
-        height={height}
-        rx={Math.min(4, width / 3, height / 2)}
+        d={barOutline(x - width / 2, width, height)}
         fill={isSelected ? colors.accent : resting}
       />,
       <SvgText

@@ -5,8 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../ui/button';
 import { Row } from '../../../ui/layout';
 import { Screen } from '../../../ui/screen/screen';
+import { BrokerageCard } from '../../brokerage/brokerage-card';
+import { DeliveriesCard } from '../../deliveries/deliveries-card';
 import { HistoryButton } from '../../history/history-button';
 import { PartiesCard } from '../../sharing/parties-card';
+import { AfterRestore } from '../../sync/after-restore';
 import { RefusedChanges } from '../../sync/refused-changes';
 import { DealNotices } from '../../sync/server-notices';
 import { Authorship } from './authorship';
@@ -41,6 +44,10 @@ export function DealDetail({ deal }: { deal: NamedDeal }): ReactNode {
       <TermsCard deal={deal} />
       <PartiesCard deal={deal} />
       <StatusSteps deal={deal} />
+      <AfterRestore silent>
+        <DeliveriesCard deal={deal} />
+        <BrokerageCard deal={deal} />
+      </AfterRestore>
       <Row>
         <Authorship deal={deal} />
         <HistoryButton dealId={id} />

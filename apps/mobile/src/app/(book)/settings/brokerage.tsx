@@ -1,0 +1,1 @@
+export { DefaultRatesScreen as default } from '../../../features/brokerage/default-rates-screen';

@@ -1,0 +1,75 @@
+import { applyPresentRate } from '@dealbook/book/brokerage/present-rates';
+import { dealBrokerage, type SideBrokerage } from '@dealbook/domain/brokerage/brokerage';
+import { formatBrokerageRate } from '@dealbook/domain/brokerage/rate-words';
+import type { Deal } from '@dealbook/domain/deals/deal';
+import { formatRupees } from '@dealbook/domain/numbers/money';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLanguage } from '../../i18n/use-language';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { useAction } from '../../ui/form/use-action';
+import { Row, Stack } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { useDeliveries } from '../deliveries/use-deliveries';
+import { useBook } from '../session/book-context';
+import { usePresentRate } from './use-present-rate';
+
+/** Out of sight until the deal has a rate, or there is one that it could take. */
+export function BrokerageCard({ deal }: { deal: Deal }): ReactNode {
+  const { t } = useTranslation('brokerage');
+  const { ownerRole } = useBook().membership.workspace;
+  const deliveries = useDeliveries(deal.id);
+  const sides = deliveries ? dealBrokerage(deal, deliveries, ownerRole) : [];
+  const usual = {
+    seller: usePresentRate('seller', deal.brokerId ?? deal.sellerId),
+    buyer: usePresentRate('buyer', deal.brokerId ?? deal.buyerId),
+  };
+  if (!sides.some(({ side, rate }) => rate ?? usual[side])) return null;
+  return (
+    <Card role="group" aria-label={t('title')} paddingY="md">
+      <Text role="heading" aria-level={2} variant="heading">
+        {t('title')}
+      </Text>
+      {sides.map((each) => (
+        <SideRow key={each.side} deal={deal} usual={usual[each.side]} {...each} />
+      ))}
+    </Card>
+  );
+}
+
+interface SideRowProps extends SideBrokerage {
+  deal: Deal;
+  usual: SideBrokerage['rate'];
+}
+
+function SideRow({ deal, usual, side, partyId, rate, amount }: SideRowProps): ReactNode {
+  const { t } = useTranslation('brokerage');
+  const language = useLanguage();
+  const book = useBook();
+  const apply = useAction(() => applyPresentRate(book, partyId, [{ dealId: deal.id, side }]));
+  const isKnown = typeof amount === 'number';
+  const payer = side === book.membership.workspace.ownerRole ? 'own' : side;
+  return (
+    <Row>
+      <Stack grow accessible>
+        <Text>{t(`pays.${payer}`)}</Text>
+        <Text variant="caption" color={isKnown ? 'muted' : 'warning'}>
+          {rate ? formatBrokerageRate(rate, deal.quantityUnit, language) : t('noRate')}
+          {rate && !isKnown && ` · ${t(`notComputable.${rate.basis}`)}`}
+        </Text>
+      </Stack>
+      {!rate && usual ? (
+        <Button
+          variant="text"
+          label={t('apply', { rate: formatBrokerageRate(usual, deal.quantityUnit, language) })}
+          onPress={apply.run}
+        />
+      ) : (
+        <Text selectable variant="strong" figures>
+          {isKnown ? formatRupees(amount) : '—'}
+        </Text>
+      )}
+    </Row>
+  );
+}

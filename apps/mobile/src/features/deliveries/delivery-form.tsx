@@ -1,0 +1,92 @@
+import {
+  addDelivery,
+  deleteDelivery,
+  editDelivery,
+} from '@dealbook/book/deliveries/change-delivery';
+import type { Deal } from '@dealbook/domain/deals/deal';
+import type { Delivery } from '@dealbook/domain/deliveries/delivery';
+import {
+  blankDelivery,
+  deliveryFormSchema,
+  typedDelivery,
+} from '@dealbook/domain/deliveries/delivery-form';
+import { pendingQuantity } from '@dealbook/domain/deliveries/goods';
+import { zodResolver } from '@hookform/resolvers/zod';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { useAction } from '../../ui/form/use-action';
+import { useLeaveGuard } from '../../ui/form/use-leave-guard';
+import { IconButton } from '../../ui/icon-button';
+import { useConfirm } from '../../ui/overlays/use-confirm';
+import { goBack } from '../../ui/screen/go-back';
+import { Screen } from '../../ui/screen/screen';
+import { useDealWords } from '../deals/use-deal-words';
+import { useBook } from '../session/book-context';
+import { DeliveryFields } from './delivery-fields';
+import { DeliveryWarnings } from './delivery-warnings';
+import { useDeliveries } from './use-deliveries';
+
+/** `shown` is the delivery being edited, as the form first showed it. */
+export function DeliveryForm({ deal, shown }: { deal: Deal; shown?: Delivery }): ReactNode {
+  const { t } = useTranslation('deliveries');
+  const book = useBook();
+  const words = useDealWords();
+  const others = useDeliveries(deal.id)?.filter(({ id }) => id !== shown?.id);
+  const rules = deliveryFormSchema(deal.quantityUnit, book.today());
+  const form = useForm({
+    defaultValues: shown ? typedDelivery(deal, shown) : blankDelivery(deal, book.today()),
+    resolver: zodResolver(rules),
+    mode: 'onTouched',
+  });
+  const entry = rules.safeParse(useWatch({ control: form.control })).data;
+  const parent = `/deals/${deal.id}`;
+  const leave = useLeaveGuard(form.formState.isDirty);
+  const close = (): void => leave(() => goBack(parent));
+  const save = useAction(() =>
+    form.handleSubmit(async (delivery) => {
+      await (shown ? editDelivery(book, shown, delivery) : addDelivery(book, deal.id, delivery));
+      close();
+    })(),
+  );
+  return (
+    <Screen
+      title={t(shown ? 'edit' : 'add')}
+      subtitle={`${words.number(deal)} · ${words.goods(deal)}`}
+      back={parent}
+      actions={shown && <DeleteButton shown={shown} onDeleted={close} />}
+      footer={
+        <>
+          {entry && others && (
+            <DeliveryWarnings deal={deal} entry={entry} others={others} editedId={shown?.id} />
+          )}
+          <Button label={t('save')} busy={save.busy} onPress={save.run} />
+        </>
+      }
+    >
+      {deal.status === 'delivered' && <Banner message={t('onClosed')} />}
+      <DeliveryFields
+        form={form}
+        deal={deal}
+        pending={others ? pendingQuantity(deal, others) : 0}
+        onDone={save.run}
+      />
+    </Screen>
+  );
+}
+
+function DeleteButton({ shown, onDeleted }: { shown: Delivery; onDeleted: () => void }): ReactNode {
+  const { t } = useTranslation(['deliveries', 'common']);
+  const book = useBook();
+  const confirm = useConfirm();
+  const remove = useAction(async () => {
+    const question = { title: t('askDelete.title'), message: t('askDelete.message') };
+    if (!(await confirm({ ...question, confirmLabel: t('common:delete'), danger: true }))) return;
+    await deleteDelivery(book, shown);
+    onDeleted();
+  });
+  return <IconButton icon={Trash} color="danger" label={t('delete')} onPress={remove.run} />;
+}
