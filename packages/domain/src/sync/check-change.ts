@@ -61,15 +61,14 @@ function carriedGroups(table: SyncedTable, { op, values }: Change): string[] {
 function offeredFields(
   { numberField }: SyncedTable,
   values: Values,
-  { now, rewoundFrom, membership }: PushContext,
+  { now, rewoundFrom }: PushContext,
 ): CheckedChange['offered'] {
   const { data } = offeredSchema.safeParse(values);
-  if (!data) return null;
+  if (!data || rewoundFrom === null) return null;
   const updatedAt = Math.min(data.updatedAt, now);
   // Edits within one millisecond run a row's savedAt a little ahead of the clock.
   const savedAt = Math.min(data.savedAt, now + CLOCK_TOLERANCE_MS);
   const fields = { ...data, updatedAt, savedAt };
-  if (rewoundFrom === null) return { ...fields, createdBy: membership.userId };
   if (numberField === undefined) return fields;
   // Each number used up a version, so no true number is above the lost one.
   const number = z.int().min(1).max(rewoundFrom).safeParse(values[numberField]).data ?? null;
@@ -91,7 +90,9 @@ export function checkChange(
   const logOnly =
     change.op === 'create' && table.logOnly ? table.logOnly.safeParse(change.values).data : {};
   const offered = change.op === 'offer' ? offeredFields(table, change.values, context) : null;
-  if (!values || !logOnly || (change.op === 'offer' && !offered)) return 'invalid';
+  if (!values || !logOnly) return 'invalid';
+  // Without proof that the server lost it, an offered row is taken as any other new row is.
+  const op = change.op === 'offer' && !offered ? 'create' : change.op;
   const at = offered?.updatedAt ?? correctedTime(change.at, request.now, context.now);
-  return { ...change, table, deviceId: request.deviceId, at, values, logOnly, offered };
+  return { ...change, table, op, deviceId: request.deviceId, at, values, logOnly, offered };
 }
