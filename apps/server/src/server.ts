@@ -4,6 +4,7 @@ import websocket from '@fastify/websocket';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { CodeDelivery } from './auth/code-delivery';
+import { limitSignedInRequests } from './auth/request-limit';
 import { authRoutes } from './auth/routes';
 import type { SocialContext } from './auth/social/flow';
 import { socialRoutes } from './auth/social/routes';
@@ -81,6 +82,7 @@ async function createApp(parts: ServerParts): Promise<FastifyInstance> {
     brotliOptions: { params: { [zlib.BROTLI_PARAM_QUALITY]: 4 } },
   });
   await addSecurityHeaders(app, parts.publicUrl, parts.webOrigin);
+  await limitSignedInRequests(app);
   requireFormat(app);
   return app;
 }

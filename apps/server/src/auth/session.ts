@@ -62,6 +62,7 @@ export function requireSession(scope: FastifyInstance, context: ServerContext): 
     const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
     request.setDecorator<Session>('session', await verifySessionToken(context, token));
   });
+  scope.addHook('onRequest', scope.rateLimit());
 }
 
 export function sessionOf(request: FastifyRequest): Session {
