@@ -8,7 +8,7 @@ import { createWorld } from './world';
 
 const RUNS = Number(process.env.SIMULATION_RUNS ?? 25);
 const FIRST_SEED = Number(process.env.SIMULATION_SEED ?? 1);
-const STEPS = 50;
+const STEPS = 60;
 
 let clock = manualClock();
 const server = await startTestServer({ clock: { now: () => clock.now() } });

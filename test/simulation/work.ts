@@ -1,8 +1,13 @@
+import { randomBytes } from 'node:crypto';
 import { fromStored } from '@dealbook/book/store/stored-row';
 import { contactsTable, newContact } from '@dealbook/domain/contacts/contact';
 import { addDays } from '@dealbook/domain/dates/calendar-date';
 import { dealsTable } from '@dealbook/domain/deals/deals-table';
 import { nextStatuses } from '@dealbook/domain/deals/status';
+import { deliveriesTable } from '@dealbook/domain/deliveries/delivery';
+import { termsFingerprint } from '@dealbook/domain/sending/fingerprint';
+import { newLinkToken } from '@dealbook/domain/sending/link-token';
+import { sendsTable } from '@dealbook/domain/sending/send';
 import { chanaDeal } from '../support/entries';
 
 /** The rows that the phone shows, in the order in which the run made them: ids are not seeded. */
@@ -83,6 +88,35 @@ function nextStatus(world, _, deal) {
   return status && { status };
 }
 
+const load = (world) => ({ quantityMilli: mark(world) * 1000, netWeightGrams: mark(world) });
+
+async function newDelivery(world, phone) {
+  const deal = world.chance.pick(await shownRows(world, phone, dealsTable));
+  const rest = { deliveryDate: '2026-04-09', quantityUnit: 'bag', truckNo: null, billNo: null };
+  return deal && { dealId: deal.id, ...load(world), ...rest };
+}
+
+async function newSend(world, phone) {
+  const deal = world.chance.pick(await shownRows(world, phone, dealsTable));
+  if (!deal) return null;
+  const link = { fingerprint: termsFingerprint(deal), token: newLinkToken(randomBytes) };
+  const message = {
+    text: `Message ${mark(world)}`,
+    channel: 'whatsapp',
+    toName: null,
+    toPhone: null,
+  };
+  return { dealId: deal.id, partyId: deal.buyerId, ...link, ...message };
+}
+
+/** The party may tap before the send has synced, or after the terms have changed. */
+async function confirmByLink(world) {
+  const send = world.chance.pick(world.saves.filter(({ table }) => table === sendsTable));
+  if (!send) return;
+  await world.server.request('POST', `/c/${send.values.token}`, { body: { answer: 'confirmed' } });
+  world.announce();
+}
+
 /** What users do, with how often. */
 export const work = [
   [5, creating(dealsTable, newDeal)],
@@ -100,4 +134,9 @@ export const work = [
   ],
   [2, editing(contactsTable, (world) => ({ city: `City ${mark(world)}` }))],
   [1, deleting(contactsTable)],
+  [2, creating(deliveriesTable, newDelivery)],
+  [2, editing(deliveriesTable, load)],
+  [1, deleting(deliveriesTable)],
+  [2, creating(sendsTable, newSend)],
+  [1, confirmByLink],
 ];

@@ -1,3 +1,4 @@
+import { derivations } from '@dealbook/book/store/derivations';
 import { fromStored } from '@dealbook/book/store/stored-row';
 import { fieldsOf } from '@dealbook/domain/sync/synced-table';
 import { readableTables } from '@dealbook/domain/sync/tables';
@@ -14,10 +15,21 @@ export function serverRows(server, workspaceId, table) {
     .execute();
 }
 
+/** Whatever order rows and their children came in, the computed columns must be up to date. */
+async function expectFreshColumns(book, table, stored, rows) {
+  const asStored = (value) => (typeof value === 'boolean' ? Number(value) : value);
+  for (const { columns, compute } of derivations.filter((derived) => derived.table === table)) {
+    const cells = (row) => columns.map((column) => [column, asStored(row[column])]);
+    expect(stored.map(cells)).toEqual((await compute(rows, book)).map(cells));
+  }
+}
+
 export async function expectLevel(server, book) {
   for (const table of readableTables(book.membership.role)) {
     const stored = await book.db.selectFrom(table.name).selectAll().execute();
+    const rows = stored.map((row) => fromStored(table, row));
     const onServer = await serverRows(server, book.scope.workspaceId, table);
-    expect(byId(stored.map((row) => fromStored(table, row))), table.name).toEqual(byId(onServer));
+    expect(byId(rows), table.name).toEqual(byId(onServer));
+    await expectFreshColumns(book, table, stored, rows);
   }
 }
