@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { Divider } from './divider';
 import { EmptyState, type EmptyStateProps } from './empty-state';
+import { Resting } from './resting';
 
 /** Lets the last row scroll clear of a floating button. */
 const END_ROOM = { paddingBottom: 88 };
@@ -42,7 +43,7 @@ export function List<Item>({
     ? { icon: SearchX, title: t('list.noMatch'), message: t('list.noMatchHint'), ...noMatch }
     : empty;
   return (
-    <FlashList
+    <Resting><FlashList
       ItemSeparatorComponent={Divider}
       ListEmptyComponent={props.data ? <EmptyState {...nothing} /> : null}
       contentContainerStyle={END_ROOM}
@@ -52,6 +53,6 @@ export function List<Item>({
       maintainVisibleContentPosition={FOLLOW_TOP}
       onEndReachedThreshold={1.5}
       {...props}
-    />
+    /></Resting>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { themedStyles } from '../theme/themed-styles';
+import { CoveredContext } from './covered';
 
 /** The column of a list that stands beside its details. Hiding it keeps its state. */
 export function SidePane({
@@ -11,7 +12,11 @@ export function SidePane({
   children: ReactNode;
 }): ReactNode {
   const styles = useStyles();
-  return <View style={[styles.pane, hidden && styles.hidden]}>{children}</View>;
+  return (
+    <View style={[styles.pane, hidden && styles.hidden]}>
+      <CoveredContext value={hidden}>{children}</CoveredContext>
+    </View>
+  );
 }
 
 const useStyles = themedStyles((colors) => ({
