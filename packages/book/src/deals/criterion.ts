@@ -4,9 +4,11 @@ import { jsonList } from '../store/json-list';
 import type { BookDb, BookSchema } from '../store/schema';
 
 /** A test of one indexed column of the deals. */
-export interface ColumnTest {
+interface ColumnTest {
   column: keyof BookSchema['deals'];
   test: RawBuilder<unknown>;
+  /** Its index then has the deals in order of date. */
+  isOneValue?: boolean;
 }
 
 /** A deal meets it by passing any one of the tests. */
@@ -16,12 +18,13 @@ export type Criterion = readonly ColumnTest[];
  * Fewer deals than this are quickest fetched by index and then sorted. More are dense enough that
  * going down the book by date soon fills a page.
  */
-const FEW_DEALS = 2000;
+export const FEW_DEALS = 2000;
 
 export function oneOf(
   column: ColumnTest['column'],
   values: readonly (string | number)[],
 ): Criterion {
+  if (values.length === 1) return [{ column, test: sql`= ${values[0]}`, isOneValue: true }];
   return values.length === 0 ? [] : [{ column, test: sql`in ${jsonList(values)}` }];
 }
 
@@ -43,12 +46,14 @@ function lookUp(criterion: Criterion): RawBuilder<unknown> {
   return sql.join(selects, sql` union all `);
 }
 
-async function findRare(db: BookDb, criteria: readonly Criterion[]): Promise<Criterion | null> {
+/** The condition that leads SQLite to the deals, so that it tests as few of them as it can. */
+async function wayIn(db: BookDb, criteria: readonly Criterion[]): Promise<RawBuilder<unknown>> {
   for (const criterion of criteria) {
     const beyond = await sql`${lookUp(criterion)} limit 1 offset ${sql.lit(FEW_DEALS)}`.execute(db);
-    if (beyond.rows.length === 0) return criterion;
+    if (beyond.rows.length === 0) return sql`deals.rowid in (${lookUp(criterion)})`;
   }
-  return null;
+  const dated = criteria.find((tests) => tests.length === 1 && tests[0]?.isOneValue)?.[0];
+  return dated ? sql`${sql.id('deals', dated.column)} ${dated.test}` : sql`true`;
 }
 
 /** The condition that a deal meets every criterion, in the form that is quickest on this book. */
@@ -57,7 +62,6 @@ export async function meetsAll(
   criteria: readonly Criterion[],
 ): Promise<RawBuilder<SqlBool>> {
   if (criteria.some((criterion) => criterion.length === 0)) return sql`false`;
-  const rare = await findRare(db, criteria);
-  const start = rare ? sql`deals.rowid in (${lookUp(rare)})` : sql`true`;
+  const start = await wayIn(db, criteria);
   return sql`${sql.join([start, ...criteria.map(isMet)], sql` and `)}`;
 }

@@ -8,7 +8,7 @@ it('reads back the filter that it wrote to an address', () => {
     to: '2027-03-31',
     statuses: ['open', 'confirmed'],
     contactId: 'a-contact',
-    item: 'Chana, Kabuli',
+    item: 'Rice, 5% broken',
     createdBy: 'a-user',
   };
   expect(filterFromParams(filterToParams(filter))).toEqual(filter);

@@ -18,23 +18,28 @@ export interface DealFilter {
 
 type ParamName = 'search' | 'from' | 'to' | 'status' | 'contact' | 'item' | 'creator';
 
+// The router decodes a value twice, which would turn "%41" into "A".
+const PERCENT_IN_ADDRESS = '％';
+
 /** Every name is present, so that setting these also clears what the filter no longer has. */
 export function filterToParams(filter: DealFilter): Record<ParamName, string | undefined> {
-  const given = (text: string | undefined): string | undefined => (text?.trim() ? text : undefined);
+  const given = (text: string | undefined): string | undefined =>
+    text?.trim() ? text.replaceAll('%', PERCENT_IN_ADDRESS) : undefined;
   return {
     search: given(filter.search),
     from: filter.from,
     to: filter.to,
     status: given(filter.statuses?.join(',')),
     contact: filter.contactId,
-    item: filter.item,
+    item: given(filter.item),
     creator: filter.createdBy,
   };
 }
 
 /** An address can be typed by hand, so whatever makes no sense in it is left out. */
 export function filterFromParams(params: Partial<Record<string, string | string[]>>): DealFilter {
-  const text = (name: ParamName): string | undefined => [params[name]].flat().find(Boolean);
+  const text = (name: ParamName): string | undefined =>
+    [params[name]].flat().find(Boolean)?.replaceAll(PERCENT_IN_ADDRESS, '%');
   const named = text('status')?.split(',') ?? [];
   const statuses = dealStatuses.filter((status) => named.includes(status));
   return {

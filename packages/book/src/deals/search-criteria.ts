@@ -7,7 +7,7 @@ import {
 import { sql } from 'kysely';
 import type { Book } from '../book';
 import { contactHasWord } from './contact-search-key';
-import { hasParty, oneOf, type Criterion } from './criterion';
+import { FEW_DEALS, hasParty, oneOf, type Criterion } from './criterion';
 import { distinctValues } from './distinct-values';
 
 const DEAL_NUMBER = /^#?(\d{1,15})$/;
@@ -42,9 +42,14 @@ function byNumber({ text }: SearchWord): Criterion {
   return [...oneOf('dealNo', [Number(digits)]), ...oneOf('reference', [digits])];
 }
 
-function byReference({ text }: SearchWord): Criterion {
+async function byReference({ db }: Book, { text }: SearchWord): Promise<Criterion> {
   const pattern = `%${text.replace(/[%_!]/g, '!$&')}%`;
-  return [{ column: 'reference', test: sql`like ${pattern} escape '!'` }];
+  const test = sql`like ${pattern} escape '!'`;
+  const { rows } = await sql<{ reference: string }>`
+    select reference from deals
+    where reference is not null and reference ${test} limit ${sql.lit(FEW_DEALS)}`.execute(db);
+  const found = rows.map(({ reference }) => reference);
+  return found.length < FEW_DEALS ? oneOf('reference', found) : [{ column: 'reference', test }];
 }
 
 /** One criterion for each word. Words are looked up among the few names, not the many deals. */
@@ -60,7 +65,7 @@ export async function searchCriteria(book: Book, search: string): Promise<Criter
       ...byQuality(word),
       ...(await byParty(book, word)),
       ...byNumber(word),
-      ...byReference(word),
+      ...(await byReference(book, word)),
     ]),
   );
 }
