@@ -34,7 +34,7 @@ export function DealRow({ deal, note, selected, onOpen = openDeal }: DealRowProp
     <RowFrame selected={selected} onPress={() => onOpen(deal)}>
       <Stack style={styles.lines}>
         <Row wrap align="baseline" style={styles.wrapping}>
-          <Text variant="heading" color={ink} numberOfLines={1} style={styles.first}>
+          <Text variant="heading" color={ink} numberOfLines={2} style={styles.goods}>
             {words.goods(deal)}
           </Text>
           <Text variant="heading" color={ink}>
@@ -49,7 +49,7 @@ export function DealRow({ deal, note, selected, onOpen = openDeal }: DealRowProp
           {words.parties(deal)}
         </Text>
         <Row wrap style={styles.wrapping}>
-          <Text variant="caption" color="muted" style={styles.first}>
+          <Text variant="caption" color="muted" style={styles.facts}>
             {[words.number(deal), formatQuantity(deal, language), note].filter(Boolean).join(' · ')}
           </Text>
           <QueueMark rowId={deal.id} />
@@ -64,5 +64,6 @@ export function DealRow({ deal, note, selected, onOpen = openDeal }: DealRowProp
 const styles = StyleSheet.create({
   lines: { gap: 2 },
   wrapping: { rowGap: 0 },
-  first: { flexGrow: 1, flexBasis: 120 },
+  goods: { flexGrow: 1, flexBasis: 120 },
+  facts: { flexGrow: 1 },
 });

@@ -1,4 +1,5 @@
-import { filterToParams, type DealFilter } from '@dealbook/book/deals/deal-filter';
+import { filterToParams, isFiltered, type DealFilter } from '@dealbook/book/deals/deal-filter';
+import { countDeals } from '@dealbook/book/deals/filtered-deals';
 import { router } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import Plus from 'lucide-react-native/icons/plus';
@@ -10,6 +11,7 @@ import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen/screen';
 import { ToDeliverChip } from '../deliveries/to-deliver-links';
 import { SendingChips } from '../sharing/sending-chips';
+import { useBookQuery } from '../session/use-book-query';
 import { DealSearch } from './filter/deal-search';
 import { FilterChips } from './filter/filter-chips';
 import { FilteredDealList, type FilteredDealListProps } from './filtered-deal-list';
@@ -23,6 +25,8 @@ function setFilter(filter: DealFilter): void {
 export function DealsPane(list: Omit<FilteredDealListProps, 'onShowAll'>): ReactNode {
   const { t } = useTranslation('deals');
   const { filter } = list;
+  const { data: count } = useBookQuery(['anyDeal'], (book) => countDeals(book, {}, 1));
+  const isEmpty = count === 0 && !isFiltered(filter);
   return (
     <Screen
       title={t('title')}
@@ -35,17 +39,19 @@ export function DealsPane(list: Omit<FilteredDealListProps, 'onShowAll'>): React
         />
       }
       toolbar={
-        <>
-          <DealSearch
-            search={filter.search ?? ''}
-            onChange={(search) => setFilter({ ...filter, search })}
-          />
-          <ChipRow>
-            <FilterChips filter={filter} onChange={setFilter} />
-            <SendingChips />
-            <ToDeliverChip />
-          </ChipRow>
-        </>
+        !isEmpty && (
+          <>
+            <DealSearch
+              search={filter.search ?? ''}
+              onChange={(search) => setFilter({ ...filter, search })}
+            />
+            <ChipRow>
+              <FilterChips filter={filter} onChange={setFilter} />
+              <SendingChips />
+              <ToDeliverChip />
+            </ChipRow>
+          </>
+        )
       }
     >
       <FilteredDealList {...list} onShowAll={() => setFilter({})} />

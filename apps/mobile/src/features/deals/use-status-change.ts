@@ -13,6 +13,7 @@ export function useStatusChange(deal: Deal): Action<[DealStatus]> {
   const book = useBook();
   const confirm = useConfirm();
   const closing = useClosingWords(deal);
+  const save = useAction((status: DealStatus) => setDealStatus(book, deal, status));
   const mayReopen = maySetStatus(book.membership.role, 'open');
 
   function ask(status: 'delivered' | 'cancelled'): Promise<boolean> {
@@ -25,8 +26,10 @@ export function useStatusChange(deal: Deal): Action<[DealStatus]> {
     });
   }
 
-  return useAction(async (status: DealStatus) => {
+  async function change(status: DealStatus): Promise<void> {
     const isFinal = status === 'delivered' || (status === 'cancelled' && !mayReopen);
-    if (!isFinal || (await ask(status))) await setDealStatus(book, deal, status);
-  });
+    if (!isFinal || (await ask(status))) save.run(status);
+  }
+
+  return { ...save, run: (status) => void change(status) };
 }

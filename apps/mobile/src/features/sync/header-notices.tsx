@@ -1,7 +1,8 @@
-import { router, usePathname } from 'expo-router';
+import { router, usePathname, useSegments } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Stack } from '../../ui/layout';
 import { NoticeLine } from '../../ui/notice-line';
+import { useIsWide } from '../../ui/use-is-wide';
 import { useSyncStatus } from '../session/book-context';
 import { RestoreProgress } from './restore-progress';
 import { ServerNoticeLine } from './server-notices';
@@ -12,9 +13,14 @@ export function HeaderNotices(): ReactNode {
   const { trouble, restore } = useSyncStatus();
   const { name, line, icon, tone } = useSyncCondition();
   const isExplained = usePathname() === '/sync';
+  const onTab = useSegments().includes('(tabs)');
+  const wide = useIsWide();
+  // A weak signal comes and goes, and a form must not jump under the thumb each time.
+  const canWait = name === 'offline' || name === 'refused';
+  const isWorthSaying = canWait ? onTab || wide : trouble !== null;
   return (
     <>
-      {(trouble !== null || name === 'refused') && !isExplained && (
+      {isWorthSaying && !isExplained && (
         <NoticeLine message={line} icon={icon} tone={tone} onPress={() => router.push('/sync')} />
       )}
       {restore && (

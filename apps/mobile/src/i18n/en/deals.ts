@@ -38,7 +38,7 @@ export const deals = {
       week: 'Last 7 days',
       month: 'This month',
       lastMonth: 'Last month',
-      year: 'This financial year',
+      year: 'FY {{year}}',
     },
     from: 'From',
     to: 'To',

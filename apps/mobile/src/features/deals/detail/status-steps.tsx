@@ -19,6 +19,7 @@ export function StatusSteps({ deal }: { deal: Deal }): ReactNode {
           key={status}
           variant={status === 'cancelled' ? 'outline' : 'secondary'}
           label={t(`step.${status}`)}
+          busy={change.busy}
           onPress={() => change.run(status)}
         />
       ))}

@@ -1,3 +1,4 @@
+import { financialYearName } from '@dealbook/domain/reports/period';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDates } from '../../../i18n/use-dates';
@@ -11,12 +12,13 @@ import { periodOf, periodRanges, periods } from './periods';
 export function DateFilter({ filter, onChange }: FilterProps): ReactNode {
   const { t } = useTranslation('deals');
   const today = useDates().today();
+  const year = financialYearName(today);
   const { from = null, to = null } = filter;
   return (
     <Stack gap="xs">
       <ChoiceChips
         label={t('filter.dates')}
-        options={periods.map((value) => ({ value, label: t(`filter.period.${value}`) }))}
+        options={periods.map((value) => ({ value, label: t(`filter.period.${value}`, { year }) }))}
         value={periodOf(filter, today)}
         onChange={(period) => onChange({ ...filter, ...periodRanges(today)[period] })}
       />

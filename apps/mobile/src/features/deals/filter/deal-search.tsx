@@ -19,6 +19,12 @@ export function DealSearch({ search, onChange }: DealSearchProps): ReactNode {
   }
 
   return (
-    <SearchField label={t('search')} value={ahead ?? search} maxLength={100} onChangeText={type} />
+    <SearchField
+      label={t('search')}
+      value={ahead ?? search}
+      maxLength={100}
+      onChangeText={type}
+      onBlur={() => setAhead(null)}
+    />
   );
 }
