@@ -76,6 +76,13 @@ test('nobody is sent a deal that is not theirs, and a general message has no lin
   expect(await buyerState()).toBe('not_sent');
 });
 
+test('the message for a cancelled deal says so first, and has no link', async () => {
+  await amend(book, dealId, { status: 'cancelled' });
+  const { text } = await compose(book, buyerId, dealId);
+  expect(text).toMatch(/^\*This deal is cancelled\*\n/);
+  expect(text).not.toContain('https');
+});
+
 test.each([
   ['the terms change back', { ratePaise: 590_000 }, { ratePaise: 585_000 }],
   ['a cancelled deal is reopened', { status: 'cancelled' }, { status: 'open' }],

@@ -17,7 +17,7 @@ dt, small { color: var(--muted) }
 small { display: block; font-size: 14px }
 dl, .notice { background: var(--surface); border: 1px solid var(--line); border-radius: 14px; padding: 4px 16px }
 .notice { padding: 16px }
-dl div { display: flex; justify-content: space-between; gap: 16px; padding: 8px 0 }
+dl div { display: flex; justify-content: space-between; gap: 16px; padding: 6px 0 }
 dl div + div { border-top: 1px solid var(--line) }
 dt { flex: none }
 dd { font-weight: 600; text-align: right }
@@ -25,6 +25,9 @@ button, summary, textarea, .confirmed, .disputed { width: 100%; padding: 12px 16
 button, summary { font-weight: 600; text-align: center; cursor: pointer }
 button { background: var(--accent); color: var(--ground) }
 textarea { background: var(--surface); border: 1px solid var(--outline); color: inherit }
+summary { list-style: none; border: 1px solid var(--outline) }
+[open] summary { margin-bottom: 12px; border: 0; list-style: inside disclosure-open }
+main:has([open]) > form { display: none }
 summary, [role=alert] { color: var(--danger) }
 .confirmed { background: var(--good); color: var(--accent) }
 .disputed { background: var(--bad); color: var(--danger) }

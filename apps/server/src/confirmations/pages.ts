@@ -59,11 +59,11 @@ function disputeForm(words: PageWords, refusedRemark: string | null): Html {
   // prettier-ignore
   const field = html`<textarea id="remark" name="remark" rows="3" maxlength="${MAX_REMARK_LENGTH}" required>${refusedRemark}</textarea>`;
   return html`<details ${isRefused && 'open'}>
-    <summary>${words.somethingWrong}</summary>
+    <summary>${words.dispute}</summary>
     <form method="post">
       <label for="remark">${words.remark}</label>
       ${field} ${isRefused && html`<p role="alert">${words.remarkProblem}</p>`}
-      <button class="disputed" name="answer" value="disputed">${words.dispute}</button>
+      <button class="disputed" name="answer" value="disputed">${words.sendDispute}</button>
     </form>
   </details>`;
 }

@@ -170,3 +170,10 @@ test('a link takes ten answers an hour', async () => {
   expect([status, page.includes('too many tries')]).toEqual([429, true]);
   expect(await answers()).toHaveLength(10);
 });
+
+test('one address gets a thousand visits an hour', async () => {
+  const guess = () =>
+    server.app.inject({ url: confirmLink('', 'guess'), remoteAddress: '127.0.0.2' });
+  const replies = await Promise.all(Array.from({ length: 1001 }, guess));
+  expect(replies.filter(({ statusCode }) => statusCode === 429)).toHaveLength(1);
+});

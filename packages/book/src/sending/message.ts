@@ -3,6 +3,7 @@ import type { NamedDeal } from '@dealbook/domain/deals/named-deal';
 import { termsFingerprint } from '@dealbook/domain/sending/fingerprint';
 import { confirmLink } from '@dealbook/domain/sending/link-path';
 import { sendsTable, type Channel, type MessagingApp } from '@dealbook/domain/sending/send';
+import { CANCELLED_NOTICE } from '@dealbook/domain/templates/default-body';
 import { placeholderValues } from '@dealbook/domain/templates/placeholders';
 import { renderMessage } from '@dealbook/domain/templates/render';
 import type { TemplateKind } from '@dealbook/domain/templates/template';
@@ -44,10 +45,14 @@ export async function composeMessage(
     .flatMap((deal) => {
       const kind = kindFor(deal, partyId);
       if (deal.deleted || !kind) return [];
-      const token = kind === 'general' || deal.status === 'cancelled' ? null : tokenFor(deal.id);
+      const isCancelled = deal.status === 'cancelled';
+      const notice = isCancelled
+        ? CANCELLED_NOTICE[stationery.business.messageLanguage]
+        : undefined;
+      const token = kind === 'general' || isCancelled ? null : tokenFor(deal.id);
       const link = token && confirmLink(serverUrl, token);
       const values = placeholderValues(deal, stationery.business, link);
-      return [{ deal, token, values, body: bodyFor(stationery, kind) }];
+      return [{ deal, token, values, notice, body: bodyFor(stationery, kind) }];
     });
   if (parts.length === 0) return null;
   return {

@@ -5,7 +5,6 @@ import { termFields } from './fingerprint';
 import { readKeptCorrespondence } from './kept-correspondence';
 import { standingSends } from './party-state';
 import { responsesTable, type SendResponse } from './response';
-import { sendsTable } from './send';
 
 function startsAfresh({ tableName, op, before, after }: LogEntry): boolean {
   if (tableName !== dealsTable.name || op !== 'update') return false;

@@ -21,3 +21,10 @@ export function defaultBody(kind: TemplateKind, language: Language): string {
   const link = kind === 'general' ? [] : [`${ASK_TO_CONFIRM[language]}: {confirmLink}`];
   return [`*${HEADINGS[kind][language]}*`, terms.join('\n'), '{business}', ...link].join('\n\n');
 }
+
+/** Templates word a deal as agreed, so a cancelled one goes out under this line. */
+export const CANCELLED_NOTICE: Record<Language, string> = {
+  en: '*This deal is cancelled*',
+  hi: '*यह सौदा रद्द है*',
+  gu: '*આ સોદો રદ થયો છે*',
+};

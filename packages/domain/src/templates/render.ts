@@ -4,6 +4,8 @@ import { BRACED, isPlaceholder, placeholdersIn, type PlaceholderValues } from '.
 export interface MessagePart {
   body: string;
   values: PlaceholderValues;
+  /** Stands above the deal, whatever the template says. */
+  notice?: string;
 }
 
 interface Sections {
@@ -48,18 +50,22 @@ function sectionsOf(body: string): Sections {
   };
 }
 
+function renderPart({ body, values, notice }: MessagePart): string {
+  return [notice, renderTemplate(body, values)].filter(Boolean).join('\n');
+}
+
 /** For several deals, the paragraphs about a deal repeat; a heading or a signature comes once. */
 export function renderMessage(parts: readonly MessagePart[]): string {
   const [only] = parts;
-  if (only && parts.length === 1) return renderTemplate(only.body, only.values);
+  if (only && parts.length === 1) return renderPart(only);
 
   const termsByOpening = new Map<string, string[]>();
   const closings = new Set<string>();
-  for (const { body, values } of parts) {
+  for (const { body, values, notice } of parts) {
     const { opening, terms, closing } = sectionsOf(body);
     const heading = renderTemplate(opening, values);
     const earlier = termsByOpening.get(heading) ?? [];
-    termsByOpening.set(heading, [...earlier, renderTemplate(terms, values)]);
+    termsByOpening.set(heading, [...earlier, renderPart({ body: terms, values, notice })]);
     closings.add(renderTemplate(closing, values));
   }
   return [...[...termsByOpening].flat(2), ...closings].filter(Boolean).join('\n\n');

@@ -7,6 +7,7 @@ import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Chip } from '../../ui/chip';
 import { CheckboxRow } from '../../ui/fields/checkbox-row';
+import { Row } from '../../ui/layout';
 import { Sheet } from '../../ui/overlays/sheet';
 import { useDealWords } from '../deals/use-deal-words';
 import { useBookQuery } from '../session/use-book-query';
@@ -29,6 +30,10 @@ export function DealChooser({ partyId, given, chosen, onChange }: DealChooserPro
   );
   if (deals.length < 2) return null;
   const isFull = chosen.length >= MAX_DEALS_IN_MESSAGE;
+  const all = [...new Set([...chosen, ...deals.map(({ id }) => id)])].slice(
+    0,
+    MAX_DEALS_IN_MESSAGE,
+  );
   const close = (): void => setOpen(false);
   return (
     <>
@@ -41,7 +46,18 @@ export function DealChooser({ partyId, given, chosen, onChange }: DealChooserPro
         open={open}
         title={t('deals.title')}
         onClose={close}
-        footer={<Button label={t('common:done')} onPress={close} />}
+        footer={
+          <Row>
+            <Button
+              grow
+              variant="secondary"
+              label={t('deals.all')}
+              disabled={all.length === chosen.length}
+              onPress={() => onChange(all)}
+            />
+            <Button grow label={t('common:done')} onPress={close} />
+          </Row>
+        }
       >
         {deals.map((deal) => (
           <CheckboxRow

@@ -20,10 +20,8 @@ function termsIn({ deals }: Message): string {
 
 export function MessageBody({ composed, draft, error, onEdit }: MessageBodyProps): ReactNode {
   const { t } = useTranslation('sharing');
-  const hasCancelled = composed.deals.some(({ deal }) => deal.status === 'cancelled');
   return (
     <>
-      {hasCancelled && <Banner tone="warning" message={t('preview.cancelled')} />}
       {draft && termsIn(draft) !== termsIn(composed) && (
         <Banner tone="warning" message={t('preview.outdated')} />
       )}
@@ -34,7 +32,7 @@ export function MessageBody({ composed, draft, error, onEdit }: MessageBodyProps
           error={error}
           multiline
           autoFocus
-          lines={18}
+          lines={composed.text.split('\n').length + 2}
           value={draft.text}
           onChangeText={(text) => onEdit({ ...draft, text })}
         />

@@ -1,6 +1,7 @@
 import { readDealSending } from '@dealbook/book/sending/deal-sending';
 import type { NamedDeal } from '@dealbook/domain/deals/named-deal';
 import { partySlots } from '@dealbook/domain/deals/parties';
+import { awaitsMessage } from '@dealbook/domain/sending/party-state';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +11,7 @@ import { Icon } from '../../ui/icon';
 import { Row, Stack } from '../../ui/layout';
 import { RowFrame } from '../../ui/list-row';
 import { Text } from '../../ui/text';
-import { useBook } from '../session/book-context';
+import { useBook, useSyncStatus } from '../session/book-context';
 import { useBookQuery } from '../session/use-book-query';
 import { openShare } from './open-share';
 import { PartyRow } from './party-row';
@@ -19,8 +20,12 @@ export function PartiesCard({ deal }: { deal: NamedDeal }): ReactNode {
   const { t } = useTranslation('sharing');
   const { ownerRole } = useBook().membership.workspace;
   const { moment } = useDates();
+  const { restore } = useSyncStatus();
   const { data } = useBookQuery(['dealSending', deal.id], (book) => readDealSending(book, deal.id));
   const slots = partySlots(ownerRole).filter(({ field }) => deal[field] !== null);
+  // A restore brings the deals before their sends, so "not sent" is not yet known.
+  const states = data?.parties.filter(({ state }) => !restore || state !== 'not_sent') ?? [];
+  const next = states.find((party) => awaitsMessage(deal, party));
   return (
     <RowsCard>
       {slots.map(({ side }) => (
@@ -28,7 +33,8 @@ export function PartiesCard({ deal }: { deal: NamedDeal }): ReactNode {
           key={side}
           deal={deal}
           side={side}
-          state={data?.parties.find((party) => party.side === side)}
+          isNext={side === next?.side}
+          state={states.find((party) => party.side === side)}
         />
       ))}
       <RowFrame onPress={() => openShare({ partyId: null, dealIds: [deal.id] })}>

@@ -30,15 +30,16 @@ const LOOKS = {
 interface PartyRowProps {
   deal: NamedDeal;
   side: TradeRole;
-  /** Undefined until it has been read. */
+  /** Undefined while it is not known. */
   state: PartyState | undefined;
+  /** The party to send to next has the screen's main button. */
+  isNext: boolean;
 }
 
-export function PartyRow({ deal, side, state }: PartyRowProps): ReactNode {
+export function PartyRow({ deal, side, state, isNext }: PartyRowProps): ReactNode {
   const { t } = useTranslation(['sharing', 'deals']);
   const { name = '', contact } = deal.parties[side] ?? {};
   if (!contact) return null;
-  const isDue = state !== undefined && awaitsMessage(deal, state);
   return (
     <Row gap="none" style={styles.row}>
       <Stack grow>
@@ -47,12 +48,12 @@ export function PartyRow({ deal, side, state }: PartyRowProps): ReactNode {
             {t(`deals:side.${side}`)}
           </Text>
           <Text variant="strong">{name}</Text>
-          {state && <StateLine party={state} isDue={isDue} />}
+          {state && <StateLine party={state} isDue={awaitsMessage(deal, state)} />}
         </RowFrame>
       </Stack>
 
       <Button
-        variant={isDue ? 'primary' : 'secondary'}
+        variant={isNext ? 'primary' : 'secondary'}
         label={t('share')}
         accessibilityLabel={t('shareWith', { name })}
         onPress={() => openShare({ partyId: contact.id, dealIds: [deal.id] })}

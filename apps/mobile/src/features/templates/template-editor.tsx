@@ -3,6 +3,7 @@ import { defaultBody } from '@dealbook/domain/templates/default-body';
 import type { Business } from '@dealbook/domain/templates/placeholders';
 import { templateFormSchema, type Template } from '@dealbook/domain/templates/template';
 import { zodResolver } from '@hookform/resolvers/zod';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,13 +11,16 @@ import { Button } from '../../ui/button';
 import { Columns } from '../../ui/columns';
 import { useAction } from '../../ui/form/use-action';
 import { useLeaveGuard } from '../../ui/form/use-leave-guard';
+import { Row, Stack } from '../../ui/layout';
 import { useConfirm } from '../../ui/overlays/use-confirm';
 import { useToast } from '../../ui/overlays/use-toast';
 import { goBack } from '../../ui/screen/go-back';
 import { Screen } from '../../ui/screen/screen';
 import { useBook } from '../session/book-context';
 import { BodyField } from './body-field';
+import { PlaceholderChips } from './placeholder-chips';
 import { TemplatePreview } from './template-preview';
+import { useCursor } from './use-cursor';
 
 const PARENT = '/settings/templates';
 
@@ -39,6 +43,7 @@ export function TemplateEditor({ template, business }: TemplateEditorProps): Rea
   });
   const { field, fieldState } = useController({ control, name: 'body' });
   const { value: body, onChange } = field;
+  const { inputProps, insert } = useCursor(body, onChange);
   const leave = useLeaveGuard(fieldState.isDirty);
 
   const save = useAction(async (text: string, message: string) => {
@@ -59,24 +64,30 @@ export function TemplateEditor({ template, business }: TemplateEditorProps): Rea
       title={t('editorTitle', { kind: t(`kind.${shown.kind}`) })}
       back={PARENT}
       footer={
-        <Columns>
-          <Button
-            variant="outline"
-            label={t('reset')}
-            disabled={body === standard}
-            onPress={() => void reset()}
-          />
+        <>
+          <PlaceholderChips onInsert={insert} />
           <Button
             label={t('common:save')}
             disabled={fieldState.invalid}
             busy={save.busy}
             onPress={() => save.run(body, t('saved'))}
           />
-        </Columns>
+        </>
       }
     >
       <Columns minWidth={320}>
-        <BodyField body={body} problem={fieldState.error?.message} onChange={onChange} />
+        <Stack gap="sm">
+          <BodyField {...inputProps} value={body} problem={fieldState.error?.message} />
+          <Row>
+            <Button
+              variant="text"
+              icon={RotateCcw}
+              label={t('reset')}
+              disabled={body === standard}
+              onPress={() => void reset()}
+            />
+          </Row>
+        </Stack>
         <TemplatePreview body={body} kind={shown.kind} business={business} />
       </Columns>
     </Screen>

@@ -23,7 +23,6 @@ export const sharing = {
     undoEdit: 'Undo edits',
     outdated:
       'The deal has changed since you began editing. Undo your edits to send its new terms.',
-    cancelled: 'This deal is cancelled, and the message does not say so.',
     blank: 'The template leaves nothing to say of this deal. Tap Edit to write the message.',
     sendOn: 'Send on {{app}}',
     copy: 'Copy text',
@@ -33,6 +32,7 @@ export const sharing = {
   deals: {
     title: 'Deals in this message',
     chosen: '{{chosen}} of {{total}} deals',
+    all: 'Add all',
     most: 'One message holds up to {{most}} deals.',
   },
   handOff: {

@@ -12,9 +12,8 @@ export const templates = {
   customised: 'Customised',
   editorTitle: '{{kind}} template',
   body: 'Template',
-  length: '{{length}} of 2,000 characters',
+  length: '{{length}} of 2,000 characters. A line with an empty value is left out.',
   tooLong: 'A template holds at most 2,000 characters. Remove {{excess}}.',
-  insertHint: 'Tap to insert at the cursor. A line with an empty value is left out.',
   insert: '{{placeholder}}, insert',
   warning: {
     unknown: '{{placeholder}} is not a known placeholder, so it is sent as typed.',
