@@ -74,6 +74,15 @@ test('one reload brings a new release, which then opens offline', async ({
   await expect(firstScreen(page)).toBeVisible();
 });
 
+test("confirm: the service worker leaves a link's page to the server", async ({ device, page }) => {
+  await keptForOffline(page);
+  device.allowConsoleError(/404.*\/c\//);
+  const reply = await page.goto('/c/0123456789abcdef');
+
+  expect(reply?.fromServiceWorker()).toBe(false);
+  await expect(page.getByText('Try again shortly')).toBeVisible();
+});
+
 test('a second tab waits, and takes over when the first closes', async ({ device, page }) => {
   await expect(firstScreen(page)).toBeVisible();
   const second = await device.context.newPage();
