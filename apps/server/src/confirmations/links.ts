@@ -9,7 +9,7 @@ import type { Database, Db } from '../db/database';
 /** The send that a token belongs to. */
 export type Link = Database['sends'];
 
-export interface OpenLink {
+interface OpenLink {
   deal: Deal;
   party: PartyState;
 }

@@ -1,8 +1,8 @@
 import type { Deal } from '@dealbook/domain/deals/deal';
 import { dealsTable } from '@dealbook/domain/deals/deals-table';
 import type { NamedDeal } from '@dealbook/domain/deals/named-deal';
+import type { SendingMarks } from '@dealbook/domain/sending/marks';
 import type { Book } from '../book';
-import type { SendingMarks } from '../sending/sending-marks';
 import { fromStored } from '../store/stored-row';
 import type { DealFilter } from './deal-filter';
 import { filteredDeals, type DealsQuery } from './filtered-deals';

@@ -4,7 +4,7 @@ import type { Book } from '../book';
 import { findRow } from '../store/read-rows';
 import { readCorrespondence } from './correspondence';
 
-export interface DealSending {
+interface DealSending {
   parties: PartyState[];
   /** General messages count too. */
   lastSharedAt: number | null;

@@ -13,7 +13,7 @@ import { readNamedDeals } from '../deals/named-deals';
 import { findRow } from '../store/read-rows';
 import { bodyFor, readStationery } from '../templates/templates';
 
-export interface MessageRequest {
+interface MessageRequest {
   dealIds: readonly string[];
   /** Null for a general message. */
   partyId: string | null;

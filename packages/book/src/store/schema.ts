@@ -1,6 +1,7 @@
 import type { Contact } from '@dealbook/domain/contacts/contact';
 import type { Deal } from '@dealbook/domain/deals/deal';
 import type { Delivery } from '@dealbook/domain/deliveries/delivery';
+import type { SendingMarks } from '@dealbook/domain/sending/marks';
 import type { SendResponse } from '@dealbook/domain/sending/response';
 import type { MessagingApp, Send } from '@dealbook/domain/sending/send';
 import type { Notice } from '@dealbook/domain/sync/notice';
@@ -13,7 +14,6 @@ import type { ContactSearchKey } from '../deals/contact-search-key';
 import type { TradeFigures } from '../brokerage/trade-figures';
 import type { DealFigures } from '../deals/deal-figures';
 import type { ConsignmentKey } from '../deliveries/consignments';
-import type { SendingMarks } from '../sending/sending-marks';
 import type { Stored } from './stored-row';
 
 interface PendingChangeRow {

@@ -11,7 +11,7 @@ import { readRows } from '../store/read-rows';
 import { readProfile } from '../workspace/profile';
 
 /** All that a message needs beside its deals. */
-export interface Stationery {
+interface Stationery {
   business: Business;
   templates: Template[];
 }

@@ -1,7 +1,7 @@
 import { BRACED, isPlaceholder, placeholdersIn, type PlaceholderValues } from './placeholders';
 
 /** One deal of a message, with the template for the recipient's side of it. */
-export interface MessagePart {
+interface MessagePart {
   body: string;
   values: PlaceholderValues;
   /** Stands above the deal, whatever the template says. */

@@ -18,7 +18,7 @@ const LABELS = {
   '{payment}': { en: 'Payment', hi: 'भुगतान', gu: 'ચુકવણી' },
 } satisfies Record<string, Record<Language, string>>;
 
-export interface TermLine {
+interface TermLine {
   label: string;
   /** A template for the value. */
   body: string;

@@ -11,7 +11,7 @@ const OPTIONAL: readonly Placeholder[] = [
   'confirmLink',
 ];
 
-export interface TemplateWarning {
+interface TemplateWarning {
   /** `sharesLine`: when this value is empty, it takes another out of the message with it. */
   kind: 'unknown' | 'sharesLine';
   name: string;

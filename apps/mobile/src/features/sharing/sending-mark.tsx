@@ -1,5 +1,5 @@
-import type { SendingMarks } from '@dealbook/book/sending/sending-marks';
 import type { Deal } from '@dealbook/domain/deals/deal';
+import type { SendingMarks } from '@dealbook/domain/sending/marks';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../ui/badge';
