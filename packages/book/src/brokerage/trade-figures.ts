@@ -6,17 +6,7 @@ import { pendingQuantity, tradedGoods } from '@dealbook/domain/deliveries/goods'
 import type { TradeRole } from '@dealbook/domain/workspaces/workspace';
 import { deliveriesByDeal } from '../deliveries/read-deliveries';
 import type { Derivation } from '../store/derivation';
-
-export interface TradeFigures {
-  pendingMilli: number;
-  /** The quantity, weight and value that the deal counts for. */
-  tradedMilli: number | null;
-  tradedGrams: number | null;
-  tradedPaise: number | null;
-  /** Null where the side has no amount, or no brokerage in this book. */
-  sellerBrokeragePaise: number | null;
-  buyerBrokeragePaise: number | null;
-}
+import type { TradeFigures } from '../store/derived-columns';
 
 function figuresOf(
   deal: Deal,

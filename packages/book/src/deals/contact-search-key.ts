@@ -2,10 +2,7 @@ import { contactsTable, type Contact } from '@dealbook/domain/contacts/contact';
 import { searchKey, type SearchWord } from '@dealbook/domain/text/search-key';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Derivation } from '../store/derivation';
-
-export interface ContactSearchKey {
-  searchKey: string;
-}
+import type { ContactSearchKey } from '../store/derived-columns';
 
 export const contactSearchKey: Derivation<Contact, ContactSearchKey> = {
   table: contactsTable,

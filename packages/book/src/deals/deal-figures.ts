@@ -3,13 +3,7 @@ import { dealsTable } from '@dealbook/domain/deals/deals-table';
 import { dealValue, weightGrams } from '@dealbook/domain/deals/value';
 import { nameKey } from '@dealbook/domain/text/name-key';
 import type { Derivation } from '../store/derivation';
-
-export interface DealFigures {
-  itemKey: string;
-  weightGrams: number | null;
-  /** The contract value. */
-  valuePaise: number | null;
-}
+import type { DealFigures } from '../store/derived-columns';
 
 export const dealFigures: Derivation<Deal, DealFigures> = {
   table: dealsTable,

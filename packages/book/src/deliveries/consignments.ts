@@ -1,11 +1,8 @@
 import { consignmentKey } from '@dealbook/domain/deliveries/consignment-key';
 import { deliveriesTable, type Delivery } from '@dealbook/domain/deliveries/delivery';
 import type { Derivation } from '../store/derivation';
+import type { ConsignmentKey } from '../store/derived-columns';
 import type { BookDb } from '../store/schema';
-
-export interface ConsignmentKey {
-  consignmentKey: string | null;
-}
 
 export const consignmentKeys: Derivation<Delivery, ConsignmentKey> = {
   table: deliveriesTable,

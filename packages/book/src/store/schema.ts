@@ -10,10 +10,12 @@ import type { Refusal } from '@dealbook/domain/wire/sync';
 import type { Member } from '@dealbook/domain/workspaces/member';
 import type { Profile } from '@dealbook/domain/workspaces/profile';
 import type { Kysely } from 'kysely';
-import type { ContactSearchKey } from '../deals/contact-search-key';
-import type { TradeFigures } from '../brokerage/trade-figures';
-import type { DealFigures } from '../deals/deal-figures';
-import type { ConsignmentKey } from '../deliveries/consignments';
+import type {
+  ConsignmentKey,
+  ContactSearchKey,
+  DealFigures,
+  TradeFigures,
+} from './derived-columns';
 import type { Stored } from './stored-row';
 
 interface PendingChangeRow {
