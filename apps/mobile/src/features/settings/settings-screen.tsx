@@ -1,0 +1,59 @@
+import { readProfile } from '@dealbook/book/workspace/profile';
+import { router } from 'expo-router';
+import Building from 'lucide-react-native/icons/building';
+import CircleUser from 'lucide-react-native/icons/circle-user-round';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import UserPlus from 'lucide-react-native/icons/user-round-plus';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RowsCard } from '../../ui/card';
+import { ListRow } from '../../ui/list-row';
+import { Screen } from '../../ui/screen/screen';
+import { SectionHeader } from '../../ui/section-header';
+import { useAccount, useBook } from '../session/book-context';
+import { useBookQuery } from '../session/use-book-query';
+
+export function SettingsScreen(): ReactNode {
+  const { t } = useTranslation(['settings', 'common', 'templates']);
+  const { role, workspace } = useBook().membership;
+  const { email } = useAccount();
+  const profile = useBookQuery(['profile'], readProfile).data;
+  const isOwner = role === 'owner';
+
+  return (
+    <Screen title={t('common:tabs.settings')}>
+      <SectionHeader title={t('business')} />
+      <RowsCard>
+        <ListRow
+          icon={Building}
+          title={t('profile')}
+          subtitle={profile?.firmName ?? workspace.name}
+          onPress={() => router.push('/settings/profile')}
+        />
+        <ListRow
+          icon={MessageSquareText}
+          title={t('templates:title')}
+          subtitle={t('templates:summary')}
+          onPress={() => router.push('/settings/templates')}
+        />
+        {isOwner && (
+          <ListRow
+            icon={UserPlus}
+            title={t('staff')}
+            subtitle={t('staffSummary')}
+            onPress={() => router.push('/settings/staff')}
+          />
+        )}
+      </RowsCard>
+      <SectionHeader title={t('yours')} />
+      <RowsCard>
+        <ListRow
+          icon={CircleUser}
+          title={t('account')}
+          subtitle={email ?? t('accountSummary')}
+          onPress={() => router.push('/settings/account')}
+        />
+      </RowsCard>
+    </Screen>
+  );
+}
