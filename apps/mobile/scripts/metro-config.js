@@ -13,6 +13,14 @@ module.exports = function metroConfig(projectRoot) {
     config.cacheVersion = JSON.stringify(inlined.sort());
   }
 
+  // Kysely's ES build holds an `import()` that Hermes cannot parse. Its CommonJS build does not.
+  config.resolver.resolveRequest = (context, name, platform) =>
+    context.resolveRequest(
+      name === 'kysely' ? { ...context, isESMImport: false } : context,
+      name,
+      platform,
+    );
+
   // Every way of building (EAS, Gradle, Xcode, `expo export`) passes here with its platform.
   const { getTransformOptions } = config.transformer;
   config.transformer.getTransformOptions = (entryFiles, build, ...rest) => {
