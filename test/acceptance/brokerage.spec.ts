@@ -47,7 +47,7 @@ test("brokerage: one deal's rate can be changed, and a new party brings its own"
 
   await button(page, 'Edit').click();
   await fillDeal(page, { seller: narmada });
-  await expect(page.getByText('Leave empty for the usual 0.5%')).toBeVisible();
+  await expect(page.getByText('If empty, 0.5%')).toBeVisible();
   await saveDeal(page);
   await expect(card(page, 'Brokerage')).toContainText(/0\.5%₹7,312\.50.*₹2,000/);
 });

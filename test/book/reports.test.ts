@@ -1,10 +1,6 @@
 import { deleteDeal } from '@dealbook/book/deals/change-deal';
 import { addDelivery } from '@dealbook/book/deliveries/change-delivery';
-import {
-  figureDeals,
-  figureFromParams,
-  figureToParams,
-} from '@dealbook/book/reports/figure-filter';
+import { figureFromParams, figureToParams } from '@dealbook/book/reports/figure-filter';
 import { figureLines } from '@dealbook/book/reports/figure-lines';
 import { itemRates } from '@dealbook/book/reports/item-rates';
 import { readReport } from '@dealbook/book/reports/report';

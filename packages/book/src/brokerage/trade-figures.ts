@@ -14,7 +14,7 @@ function figuresOf(
   ownerRole: TradeRole,
 ): TradeFigures {
   const traded = tradedGoods(deal, deliveries);
-  const sides = dealBrokerage(deal, deliveries, ownerRole);
+  const sides = dealBrokerage(deal, deliveries, ownerRole, traded);
   const paidBy = (payer: PayingSide): number | null => {
     const amount = sides.find(({ side }) => side === payer)?.amount;
     return typeof amount === 'number' ? amount : null;

@@ -24,7 +24,7 @@ export async function countToDeliver(book: Book, atMost: number): Promise<number
   return (await query.select('id').limit(atMost).execute()).length;
 }
 
-/** Those with the most deals first. */
+/** Those with the most deals first. A side must be one that the workspace fills with contacts. */
 export async function pendingTotals(book: Book, by: PendingGroup): Promise<PendingTotal[]> {
   const column = by === 'item' ? 'itemKey' : (`${by}Id` as const);
   const query = await figureDeals(book, { only: 'pending' });
@@ -36,7 +36,6 @@ export async function pendingTotals(book: Book, by: PendingGroup): Promise<Pendi
       exactSum(eb.ref('pendingMilli')).as('pending'),
     ])
     .select(latestSpelling)
-    .where(column, 'is not', null)
     .groupBy([column, 'itemKey', 'quantityUnit'])
     .execute();
   const names = await partyNames(book, by === 'item' ? [] : rows.map(({ key }) => key));

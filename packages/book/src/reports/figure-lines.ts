@@ -10,6 +10,7 @@ import { figureDeals, slotsFor, type FigureFilter } from './figure-filter';
 export interface FigureLine {
   deal: NamedDeal;
   pendingMilli: number;
+  quantityMilli: number | null;
   value: number | null;
   brokerage: number;
 }
@@ -30,8 +31,8 @@ export async function figureLines(
     const brokerage = dealBrokerage(deal, loads, book.membership.workspace.ownerRole)
       .filter(({ side }) => sides.includes(side))
       .reduce((sum, { amount }) => (typeof amount === 'number' ? sum + amount : sum), 0);
-    const value = tradedGoods(deal, loads).valuePaise;
-    return { deal, pendingMilli: pendingQuantity(deal, loads), value, brokerage };
+    const { quantityMilli, valuePaise: value } = tradedGoods(deal, loads);
+    return { deal, pendingMilli: pendingQuantity(deal, loads), quantityMilli, value, brokerage };
   });
   return { rows, next };
 }

@@ -90,7 +90,8 @@ export async function tallyByItem(book: Book, period: DateRange): Promise<ItemTa
   const items = new Map<string, ItemTally>();
   for (const { itemKey, item, quantity, quantityUnit, ...row } of rows) {
     const earlier = items.get(itemKey) ?? { ...sumTallies([]), quantities: [] };
-    const quantities = [...earlier.quantities, { quantityMilli: BigInt(quantity), quantityUnit }];
+    const known = quantity === '0' ? [] : [{ quantityMilli: BigInt(quantity), quantityUnit }];
+    const quantities = [...earlier.quantities, ...known];
     items.set(itemKey, { ...sumTallies([earlier, readTally(row)]), item, quantities });
   }
   return [...items.values()];

@@ -74,9 +74,9 @@ export function dealBrokerage(
   deal: Load & Rate & Parties & Pick<Deal, 'status' | 'deleted' | 'brokerage'>,
   loads: readonly Truckload[],
   ownerRole: TradeRole,
+  goods = tradedGoods(deal, loads),
 ): SideBrokerage[] {
   if (deal.deleted || deal.status === 'cancelled') return [];
-  const goods = tradedGoods(deal, loads);
   return brokerageSlots(ownerRole).flatMap(({ side, field }) => {
     const partyId = deal[field];
     if (partyId === null) return [];

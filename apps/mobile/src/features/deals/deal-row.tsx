@@ -15,8 +15,8 @@ import { useDealWords } from './use-deal-words';
 
 export interface DealRowProps {
   deal: NamedDeal;
-  /** Follows the number and the quantity: "not sent". */
-  note?: string | null;
+  /** One more line under the deal. */
+  note?: ReactNode;
   selected?: boolean;
   /** Takes the place of opening the deal. */
   onOpen?: (deal: NamedDeal) => void;
@@ -50,12 +50,13 @@ export function DealRow({ deal, note, selected, onOpen = openDeal }: DealRowProp
         </Text>
         <Row wrap style={styles.wrapping}>
           <Text variant="caption" color="muted" style={styles.facts}>
-            {[words.number(deal), formatQuantity(deal, language), note].filter(Boolean).join(' · ')}
+            {`${words.number(deal)} · ${formatQuantity(deal, language)}`}
           </Text>
           <QueueMark rowId={deal.id} />
           <SendingMark deal={deal} />
           <StatusBadge status={deal.status} />
         </Row>
+        {note}
       </Stack>
     </RowFrame>
   );

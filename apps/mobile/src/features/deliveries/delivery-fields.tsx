@@ -82,11 +82,6 @@ function QuantityField({ form, deal, pending }: DeliveryFieldsProps): ReactNode 
   }
   return (
     <Stack>
-      {pending > 0 && (
-        <Row>
-          <Chip label={t('allPending', { pending: inWords(pending) })} onPress={takeAll} />
-        </Row>
-      )}
       <FormTextField
         control={form.control}
         name="quantity"
@@ -96,6 +91,11 @@ function QuantityField({ form, deal, pending }: DeliveryFieldsProps): ReactNode 
         autoFocus={!form.formState.defaultValues?.quantity}
         {...leadsTo(form, counted ? 'netWeight' : 'truckNo')}
       />
+      {pending > 0 && (
+        <Row>
+          <Chip label={t('allPending', { pending: inWords(pending) })} onPress={takeAll} />
+        </Row>
+      )}
     </Stack>
   );
 }

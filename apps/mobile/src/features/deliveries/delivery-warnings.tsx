@@ -4,11 +4,14 @@ import { consignmentKey } from '@dealbook/domain/deliveries/consignment-key';
 import type { DeliveryEntry } from '@dealbook/domain/deliveries/delivery-form';
 import { excessQuantity, type Truckload } from '@dealbook/domain/deliveries/goods';
 import { expectedInsteadOfNet, formatWeight } from '@dealbook/domain/deliveries/weighing';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDates } from '../../i18n/use-dates';
 import { useLanguage } from '../../i18n/use-language';
-import { Banner } from '../../ui/banner';
+import { Icon } from '../../ui/icon';
+import { Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
 import { useDealWords } from '../deals/use-deal-words';
 import { useBookQuery } from '../session/use-book-query';
 import { useQuantityWords } from './use-quantity-words';
@@ -51,5 +54,12 @@ export function DeliveryWarnings({
         date: dates.short(same.deliveryDate),
       }),
   ];
-  return <Banner tone="warning" message={warnings.filter(Boolean).join(' ')} />;
+  return warnings.filter(Boolean).map((warning, index) => (
+    <Row key={index} role="status" aria-live="polite" align="flex-start">
+      <Icon icon={TriangleAlert} color="warning" size={18} />
+      <Text grow variant="label" color="warning">
+        {warning}
+      </Text>
+    </Row>
+  ));
 }

@@ -3,7 +3,7 @@ import { partySlots } from '@dealbook/domain/deals/parties';
 import { formatQuantity } from '@dealbook/domain/deals/unit-words';
 import { formatAmount } from '@dealbook/domain/reports/tally';
 import type { TradeRole } from '@dealbook/domain/workspaces/workspace';
-import { useState, type ComponentProps, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n/use-language';
 import { Chip } from '../../ui/chip';
@@ -12,12 +12,9 @@ import { Text } from '../../ui/text';
 import { useBook } from '../session/book-context';
 import type { CardProps } from './card-props';
 import { CountedApart } from './counted-apart';
-import { Ranking } from './ranking';
+import { Ranking, type Ranked } from './ranking';
 
-function partyRows(
-  { parties, period }: PeriodReport,
-  side: TradeRole,
-): ComponentProps<typeof Ranking>['rows'] {
+function partyRows({ parties, period }: PeriodReport, side: TradeRole): Ranked[] {
   return parties
     .filter((party) => party.side === side)
     .map((party) => ({ ...party, filter: { ...period, side, contactId: party.partyId } }));

@@ -1,6 +1,7 @@
 import type { FigureFilter } from '@dealbook/book/reports/figure-filter';
 import {
   formatAmount,
+  LACKING,
   largestFirst,
   type Measure,
   type Tally,
@@ -10,7 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Divider } from '../../ui/divider';
-import { Row } from '../../ui/layout';
+import { Row, Stack } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
 import { openFigure } from './open-figure';
@@ -18,11 +19,17 @@ import { openFigure } from './open-figure';
 const FIRST_ROWS = 5;
 const MORE_ROWS = 20;
 
+export interface Ranked extends Tally {
+  name: string;
+  details?: string[];
+  filter: FigureFilter;
+}
+
 interface RankingProps {
   title: string;
   /** At the far end of the title. */
   aside?: ReactNode;
-  rows: readonly (Tally & { name: string; details?: string[]; filter: FigureFilter })[];
+  rows: readonly Ranked[];
   measure: Measure;
   children?: ReactNode;
 }
@@ -32,28 +39,20 @@ export function Ranking({ title, aside, rows, measure, children }: RankingProps)
   const [shown, setShown] = useState(FIRST_ROWS);
   return (
     <Card role="group" aria-label={title} gap="none" padding="none">
-      <Row
-        wrap
-        paddingX="lg"
-        justify="space-between"
-        style={{ minHeight: 56, alignContent: 'center' }}
-      >
-        <Text role="heading" aria-level={2} variant="heading">
-          {title}
-        </Text>
+      <Row wrap gap="none" paddingX="lg" paddingY="xs" justify="space-between">
+        <Stack paddingY="md">
+          <Text role="heading" aria-level={2} variant="heading">
+            {title}
+          </Text>
+        </Stack>
         {aside}
       </Row>
       {largestFirst(rows, measure)
         .slice(0, shown)
-        .map(({ name, details = [], filter, ...tally }) => (
-          <Fragment key={filter.contactId ?? name}>
+        .map((row) => (
+          <Fragment key={row.filter.contactId ?? row.name}>
             <Divider />
-            <ListRow
-              title={name}
-              subtitle={[t('deals', { count: tally.deals }), ...details].join(' · ')}
-              value={formatAmount(tally, measure)}
-              onPress={() => openFigure(filter)}
-            />
+            <RankedRow row={row} measure={measure} />
           </Fragment>
         ))}
       {rows.length > shown && (
@@ -68,5 +67,19 @@ export function Ranking({ title, aside, rows, measure, children }: RankingProps)
       )}
       {children}
     </Card>
+  );
+}
+
+function RankedRow({ row, measure }: { row: Ranked; measure: Measure }): ReactNode {
+  const { t } = useTranslation('reports');
+  const lack = LACKING[measure];
+  const lacking = row[lack] > 0 ? [t(`lacking.${lack}`, { deals: row[lack] })] : [];
+  return (
+    <ListRow
+      title={row.name}
+      subtitle={[t('deals', { count: row.deals }), ...lacking, ...(row.details ?? [])].join(' · ')}
+      value={formatAmount(row, measure)}
+      onPress={() => openFigure(row.filter)}
+    />
   );
 }

@@ -20,7 +20,11 @@ export function RateChart({ item, trend }: { item: string; trend: RateTrend }): 
   const day = days[selected];
   if (!day) return null;
 
-  const points = days.map(({ date, rate }) => ({ x: Date.parse(date), y: Number(rate) }));
+  const points = days.map(({ date, rate }) => ({
+    x: Date.parse(date),
+    y: Number(rate),
+    tick: dates.short(date),
+  }));
   const rates = points.map(({ y }) => y);
   const low = formatRupees(Math.min(...rates));
   const high = formatRupees(Math.max(...rates));

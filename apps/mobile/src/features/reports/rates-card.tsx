@@ -26,7 +26,7 @@ export function RatesCard({ report: { period, items } }: Pick<CardProps, 'report
   }));
   return (
     <Card style={{ paddingTop: space.xs }}>
-      <Row justify="space-between" style={{ marginRight: -space.sm }}>
+      <Row justify="space-between" style={{ marginRight: -space.sm, marginBottom: -space.sm }}>
         <Text role="heading" aria-level={2} variant="heading">
           {t('rates.title')}
         </Text>

@@ -10,7 +10,7 @@ export const brokerage = {
   },
   basis: '{{label}}, basis',
   ownRate: 'Add own brokerage rate',
-  usual: 'Leave empty for the usual {{rate}}. Enter 0 for none.',
+  usual: 'If empty, {{rate}}. Enter 0 for none.',
   noUsual: 'Enter 0 if none is paid.',
   noRate: 'No rate',
   notComputable: {

@@ -46,6 +46,7 @@ export const reports = {
   },
   sides: { title: 'Side', seller: 'Sellers', buyer: 'Buyers', broker: 'Brokers' },
   owed: 'Brokerage owed',
+  lacking: { unvalued: '{{deals}} without value', unrated: '{{deals}} without brokerage' },
   showMore: 'Show more',
   figure: {
     pending: 'To deliver',
@@ -56,8 +57,8 @@ export const reports = {
   },
   line: {
     pending: '{{quantity}} pending',
-    allPending: 'all pending',
-    noValue: 'no value',
-    withBrokerage: '{{worth}} · brokerage\u00a0{{amount}}',
+    noValue: 'No value',
+    closed: '{{worth}} for {{quantity}}',
+    brokerage: 'Brokerage {{amount}}',
   },
 } as const;

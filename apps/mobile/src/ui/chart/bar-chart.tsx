@@ -47,8 +47,7 @@ export function BarChart({
       />,
       <SvgText
         key="tick"
-        x={x}
-        y={TALLEST + LABEL_ROOM - 4}
+        transform={`translate(${x} ${TALLEST + LABEL_ROOM - 4})`}
         textAnchor="middle"
         fill={isSelected ? colors.text : colors.muted}
         {...{ fontFamily, fontSize, fontWeight }}

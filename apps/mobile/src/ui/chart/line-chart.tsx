@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { Circle, Line, Polygon, Polyline } from 'react-native-svg';
+import { Row, Stack } from '../layout';
+import { Text } from '../text';
 import { useColors } from '../theme/themed-styles';
 import { Plot, type ChartProps } from './plot';
 
@@ -21,11 +23,12 @@ function outline(points: readonly Point[]): string {
   return points.map(({ x, y }) => `${x},${y}`).join(' ');
 }
 
+/** Only the first and the last tick are shown. */
 export function LineChart({
   points,
   selected,
   ...plot
-}: ChartProps & { points: readonly Point[] }): ReactNode {
+}: ChartProps & { points: readonly (Point & { tick: string })[] }): ReactNode {
   const colors = useColors();
   const across = spread(points.map(({ x }) => x));
   const up = spread(points.map(({ y }) => y));
@@ -54,5 +57,16 @@ export function LineChart({
     );
   }
 
-  return <Plot {...plot} height={HEIGHT} positions={across} draw={draw} />;
+  return (
+    <Stack gap="xs">
+      <Plot {...plot} height={HEIGHT} positions={across} draw={draw} />
+      <Row aria-hidden justify="space-between">
+        {[0, -1].map((end) => (
+          <Text key={end} variant="caption" color="muted">
+            {points.at(end)?.tick}
+          </Text>
+        ))}
+      </Row>
+    </Stack>
+  );
 }
