@@ -6,6 +6,7 @@ import { IconTile } from './icon-tile';
 import { Row, Stack } from './layout';
 import { Tappable } from './tappable';
 import { Text } from './text';
+import type { Tone } from './theme/colors';
 import { space } from './theme/metrics';
 import { themedStyles } from './theme/themed-styles';
 
@@ -47,6 +48,8 @@ interface ListRowProps extends RowFrameProps {
   title: string;
   subtitle?: string | null;
   icon?: Glyph;
+  /** The colour of the icon's tile. */
+  tone?: Tone;
   value?: string;
   /** Takes the chevron's place. It may be a button only when the row has no `onPress`. */
   trailing?: ReactNode;
@@ -60,10 +63,10 @@ export function ListRow({
   value,
   trailing,
   danger,
+  tone = danger ? 'danger' : 'success',
   ...frame
 }: ListRowProps): ReactNode {
   const ink = danger ? 'danger' : 'text';
-  const tone = danger ? 'danger' : 'success';
   const leadsOn = frame.onPress && !frame.disabled && trailing === undefined;
   return (
     <RowFrame {...frame}>

@@ -25,3 +25,9 @@ export function troubleFrom(error: unknown): SyncStatus['trouble'] {
   if (code === undefined) return 'storage';
   return code === 'update_required' ? code : 'offline';
 }
+
+/** The changes that only this device holds, refused ones included. */
+export async function countUnsent(db: BookDb): Promise<number> {
+  const { pending, refused } = await countQueue(db);
+  return pending + refused;
+}

@@ -56,7 +56,13 @@ export function placeholdersIn(text: string): Placeholder[] {
   return bracedNames(text).filter(isPlaceholder);
 }
 
-function businessLines({ firmName, addressLine, phone, taxId, signature }: Business): string {
+export function businessLines({
+  firmName,
+  addressLine,
+  phone,
+  taxId,
+  signature,
+}: Business): string {
   return [firmName, addressLine, phone && formatPhone(phone), taxId, signature]
     .filter(Boolean)
     .join('\n');

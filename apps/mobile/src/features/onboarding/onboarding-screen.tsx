@@ -17,6 +17,7 @@ import { FormTextField } from '../../ui/form/form-fields';
 import { useAction } from '../../ui/form/use-action';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen/screen';
+import { DeleteAccountButton } from '../account/delete-account-button';
 import { useSession, useSessionState } from '../session/session-context';
 import { PersonFields, typedPerson } from './person-fields';
 
@@ -88,6 +89,7 @@ export function OnboardingScreen(): ReactNode {
       <FormProvider {...form}>
         <PersonFields onSubmit={submit} />
       </FormProvider>
+      <DeleteAccountButton />
     </Screen>
   );
 }

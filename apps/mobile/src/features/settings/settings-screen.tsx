@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import Building from 'lucide-react-native/icons/building';
 import CircleUser from 'lucide-react-native/icons/circle-user-round';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import Percent from 'lucide-react-native/icons/percent';
 import UserPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,13 +11,20 @@ import { RowsCard } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen/screen';
 import { SectionHeader } from '../../ui/section-header';
-import { useAccount, useBook } from '../session/book-context';
+import { useBook } from '../session/book-context';
 import { useBookQuery } from '../session/use-book-query';
 
 export function SettingsScreen(): ReactNode {
-  const { t } = useTranslation(['settings', 'common', 'templates']);
+  const { t } = useTranslation([
+    'settings',
+    'common',
+    'templates',
+    'brokerage',
+    'profile',
+    'staff',
+    'account',
+  ]);
   const { role, workspace } = useBook().membership;
-  const { email } = useAccount();
   const profile = useBookQuery(['profile'], readProfile).data;
   const isOwner = role === 'owner';
 
@@ -26,7 +34,7 @@ export function SettingsScreen(): ReactNode {
       <RowsCard>
         <ListRow
           icon={Building}
-          title={t('profile')}
+          title={t('profile:title')}
           subtitle={profile?.firmName ?? workspace.name}
           onPress={() => router.push('/settings/profile')}
         />
@@ -36,11 +44,17 @@ export function SettingsScreen(): ReactNode {
           subtitle={t('templates:summary')}
           onPress={() => router.push('/settings/templates')}
         />
+        <ListRow
+          icon={Percent}
+          title={t('brokerage:title')}
+          subtitle={t('brokerage:summary')}
+          onPress={() => router.push('/settings/brokerage')}
+        />
         {isOwner && (
           <ListRow
             icon={UserPlus}
-            title={t('staff')}
-            subtitle={t('staffSummary')}
+            title={t('staff:title')}
+            subtitle={t('staff:summary')}
             onPress={() => router.push('/settings/staff')}
           />
         )}
@@ -49,8 +63,8 @@ export function SettingsScreen(): ReactNode {
       <RowsCard>
         <ListRow
           icon={CircleUser}
-          title={t('account')}
-          subtitle={email ?? t('accountSummary')}
+          title={t('account:title')}
+          subtitle={t('account:summary')}
           onPress={() => router.push('/settings/account')}
         />
       </RowsCard>

@@ -31,7 +31,10 @@ export const problems = {
   date: { invalid: 'Choose a date', tooFar: 'The date can be at most 30 days ahead' },
   email: { invalid: 'Enter an e-mail address, like name@example.com' },
   netWeight: { range: 'Enter more than 0, up to 10,00,000 tonnes' },
-  gstin: { invalid: 'This GSTIN is mistyped. Check all 15 characters.' },
+  gstin: {
+    invalid: 'This GSTIN is mistyped. Check all 15 characters.',
+    required: 'Enter your GSTIN, or turn off GST registered',
+  },
   number: { unreadable: 'Enter a number, like 5850 or 25.5' },
   party: {
     required: 'Choose a party',
@@ -55,6 +58,7 @@ export const problems = {
     tooLong: 'This is too long',
     unreadable: "This has a character that can't be saved",
   },
+  upi: { invalid: 'Enter a UPI ID, like name@bank' },
   value: { tooLarge: 'The total is too large. Check the quantity and the rate.' },
   weight: {
     range: 'Enter more than 0, up to 1,00,000 kg',

@@ -1,1 +1,24 @@
-export const profile = {} as const;
+export const profile = {
+  title: 'Business Profile',
+  coming: 'The profile is still on its way to this device',
+  ownerOnly: 'Only the owner can change these details.',
+  firmName: 'Firm name',
+  addressLine: 'Address line',
+  phone: 'Phone',
+  taxId: 'Tax ID',
+  taxIdHint: 'GSTIN or PAN',
+  signature: 'Signature line',
+  preview: 'How it reads in your messages',
+  messageLanguage: 'Message language',
+  messageLanguageHint: 'A template that you have edited keeps your own words',
+  saved: 'Business Profile saved',
+  bills: {
+    add: 'Add GST and bank details for bills',
+    title: 'On your brokerage bills',
+    gstRegistered: 'GST registered',
+    gstHint: 'Adds GST to your bills',
+    bankDetails: 'Bank details',
+    bankHint: 'Bank, account number and IFSC',
+    upiId: 'UPI ID',
+  },
+} as const;

@@ -1,0 +1,68 @@
+import { formatPhone } from '@dealbook/domain/contacts/phone';
+import { localDate } from '@dealbook/domain/dates/calendar-date';
+import type { Member } from '@dealbook/domain/workspaces/member';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDates } from '../../i18n/use-dates';
+import { useServices } from '../../services/services-context';
+import { Badge } from '../../ui/badge';
+import { Button } from '../../ui/button';
+import { useAction } from '../../ui/form/use-action';
+import { Row, Stack } from '../../ui/layout';
+import { RowFrame } from '../../ui/list-row';
+import { useConfirm } from '../../ui/overlays/use-confirm';
+import { Text } from '../../ui/text';
+import { useBook, useSync } from '../session/book-context';
+
+function RemoveButton({ member }: { member: Member }): ReactNode {
+  const { t } = useTranslation('staff');
+  const { syncClient } = useServices();
+  const { scope } = useBook();
+  const sync = useSync();
+  const confirm = useConfirm();
+  const name = member.displayName;
+  const remove = useAction(async () => {
+    const sure = await confirm({
+      title: t('remove.title', { name }),
+      message: t('remove.message'),
+      confirmLabel: t('remove.label'),
+      danger: true,
+    });
+    if (!sure) return;
+    await syncClient.removeMember(scope, member.id);
+    await sync.syncNow();
+  });
+  return (
+    <Button
+      variant="danger"
+      label={t('remove.label')}
+      accessibilityLabel={t('remove.named', { name })}
+      onPress={remove.run}
+    />
+  );
+}
+
+export function StaffRow({ member }: { member: Member }): ReactNode {
+  const { t } = useTranslation('staff');
+  const dates = useDates();
+  const isActive = member.status === 'active';
+  const joined = t('joined', { date: dates.short(localDate(member.joinedAt)) });
+  return (
+    <RowFrame>
+      <Row role="group" aria-label={member.displayName} gap="md">
+        <Stack grow>
+          <Row wrap>
+            <Text variant="strong" color={isActive ? 'text' : 'muted'}>
+              {member.displayName}
+            </Text>
+            <Badge label={t(`status.${member.status}`)} tone={isActive ? 'success' : 'neutral'} />
+          </Row>
+          <Text variant="caption" color="muted">
+            {member.phone ? `${formatPhone(member.phone)} · ${joined}` : joined}
+          </Text>
+        </Stack>
+        {isActive && <RemoveButton member={member} />}
+      </Row>
+    </RowFrame>
+  );
+}
