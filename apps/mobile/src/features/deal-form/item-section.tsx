@@ -50,14 +50,14 @@ export function ItemSection({ form, editedId }: ItemProps): ReactNode {
         suggestions={suggestions?.item}
         onBlur={settle}
         onTaken={goToQuantity}
-        {...leadsTo(form, 'quality')}
+        {...leadsTo(form.inputs, 'quality')}
       />
       <SuggestingField
         form={form}
         name="quality"
         suggestions={history?.qualities}
         onTaken={goToQuantity}
-        {...leadsTo(form, 'quantity')}
+        {...leadsTo(form.inputs, 'quantity')}
       />
     </>
   );

@@ -1,7 +1,7 @@
 import { findContact } from '@dealbook/book/contacts/find-contacts';
 import { partyName } from '@dealbook/domain/contacts/contact';
 import type { PartySlot } from '@dealbook/domain/deals/parties';
-import { useState, type KeyboardEvent, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type KeyboardEvent, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useProblems } from '../../i18n/use-problems';
@@ -30,6 +30,7 @@ export function PartyField({ form, slot, onChosen }: PartyFieldProps): ReactNode
   const contact = useBookQuery(['contact', id], (book) => findContact(book, id ?? '')).data;
   /** Null while the sheet is closed. */
   const [search, setSearch] = useState<string | null>(null);
+  const [closed, setClosed] = useState<{ chosen: boolean }>();
 
   function openByTyping({ key, ctrlKey, metaKey, altKey }: KeyboardEvent): boolean {
     const isLetter = /^\S$/u.test(key) && !ctrlKey && !metaKey && !altKey;
@@ -43,14 +44,21 @@ export function PartyField({ form, slot, onChosen }: PartyFieldProps): ReactNode
     if (paying && id !== null && chosen !== id)
       form.setValue(`brokerage.${paying.side}.rate`, '', AS_IF_TYPED);
     onChange(chosen);
-    setSearch(null);
-    onChosen();
+    close({ chosen: true });
   }
 
-  function close(): void {
+  function close(how: { chosen: boolean }): void {
     setSearch(null);
-    form.setFocus(slot.field);
+    setClosed(how);
   }
+
+  // A sheet holds on to the focus for as long as it is there.
+  const moveOn = useEffectEvent((chosen: boolean) =>
+    chosen ? onChosen() : form.setFocus(slot.field),
+  );
+  useEffect(() => {
+    if (closed) moveOn(closed.chosen);
+  }, [closed]);
 
   return (
     <>
@@ -73,7 +81,7 @@ export function PartyField({ form, slot, onChosen }: PartyFieldProps): ReactNode
           search={search}
           onSearch={setSearch}
           onChoose={choose}
-          onClose={close}
+          onClose={() => close({ chosen: false })}
         />
       )}
     </>

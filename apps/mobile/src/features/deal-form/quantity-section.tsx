@@ -20,10 +20,11 @@ export function QuantitySection({ form }: SectionProps): ReactNode {
       <FormTextField
         control={control}
         name="quantity"
+        ref={form.inputs.at('quantity')}
         label={t('fields.quantity')}
         inputMode={counted ? 'numeric' : 'decimal'}
         selectTextOnFocus
-        {...leadsTo(form, counted && weight === '' ? 'unitWeight' : 'rate')}
+        {...leadsTo(form.inputs, counted && weight === '' ? 'unitWeight' : 'rate')}
         suffix={
           <FormUnitChooser
             control={control}
@@ -37,12 +38,13 @@ export function QuantitySection({ form }: SectionProps): ReactNode {
         <FormTextField
           control={control}
           name="unitWeight"
+          ref={form.inputs.at('unitWeight')}
           label={t('weightPer', { unit: unitName(unit, language) })}
           placeholder={t('optional')}
           suffix={unitName('kg', language)}
           inputMode="decimal"
           selectTextOnFocus
-          {...leadsTo(form, 'rate')}
+          {...leadsTo(form.inputs, 'rate')}
         />
       )}
     </Columns>

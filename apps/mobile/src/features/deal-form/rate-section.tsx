@@ -26,12 +26,13 @@ export function RateSection({ form, editedId }: ItemProps): ReactNode {
     <FormTextField
       control={form.control}
       name="rate"
+      ref={form.inputs.at('rate')}
       label={t('fields.rate')}
       prefix="₹"
       hint={hint}
       inputMode="decimal"
       selectTextOnFocus
-      {...leadsTo(form, 'deliveryTerms')}
+      {...leadsTo(form.inputs, 'deliveryTerms')}
       suffix={
         <FormUnitChooser
           control={form.control}

@@ -76,6 +76,7 @@ export function SuggestingField({
       <FormTextField
         control={form.control}
         name={name}
+        ref={form.inputs.at(name)}
         label={t(`fields.${name}`)}
         autoCorrect={false}
         onChangeText={setTyped}

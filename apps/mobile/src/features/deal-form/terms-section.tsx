@@ -13,7 +13,7 @@ export function TermsSection({ form, onDone }: SectionProps & { onDone: () => vo
         form={form}
         name="deliveryTerms"
         suggestions={suggestions?.deliveryTerms}
-        {...leadsTo(form, 'paymentTerms')}
+        {...leadsTo(form.inputs, 'paymentTerms')}
       />
       <SuggestingField
         form={form}

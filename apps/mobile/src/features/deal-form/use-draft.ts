@@ -8,14 +8,18 @@ import type { DealFormApi } from './use-deal-form';
 function ignoreFailure(): void {}
 
 /** Keeps the form on disk until `end`. There is no delay, since Android stops timers during a call. */
-export function useDraft(form: DealFormApi, key: string, fresh: TypedDeal): { end: () => void } {
+export function useDraft(
+  { subscribe }: DealFormApi,
+  key: string,
+  fresh: TypedDeal,
+): { end: () => void } {
   const book = useBook();
   const ended = useRef(false);
   const untouched = JSON.stringify(fresh);
 
   useEffect(
     () =>
-      form.subscribe({
+      subscribe({
         formState: { values: true },
         callback: ({ values }) => {
           if (ended.current) return;
@@ -26,7 +30,7 @@ export function useDraft(form: DealFormApi, key: string, fresh: TypedDeal): { en
           write.catch(ignoreFailure);
         },
       }),
-    [book, form, key, untouched],
+    [book, subscribe, key, untouched],
   );
 
   function end(): void {

@@ -51,7 +51,7 @@ export const contacts = {
   party: {
     call: 'Call',
     whatsApp: 'WhatsApp',
-    noWhatsApp: 'WhatsApp is not installed',
+    noWhatsApp: "Couldn't open WhatsApp. Check that it is installed.",
     addNumber: 'Add a number',
     newDeal: 'New deal',
     dealAs: { buyer: 'As the buyer', seller: 'As the seller', broker: 'As the broker' },

@@ -1,5 +1,5 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { space, TARGET } from '../theme/metrics';
 import { themedStyles, useColors } from '../theme/themed-styles';
 import { typography } from '../theme/typography';
@@ -30,6 +30,7 @@ export function InputBox({
   after,
   code,
   lines = 3,
+  selectTextOnFocus,
   onFocus,
   onBlur,
   ...input
@@ -47,7 +48,15 @@ export function InputBox({
         cursorColor={colors.accent}
         aria-invalid={invalid}
         {...input}
+        selectTextOnFocus={selectTextOnFocus && Platform.OS !== 'web'}
         onFocus={(event) => {
+          // react-native-web selects on a timer, which would take in a digit typed meanwhile.
+          if (
+            selectTextOnFocus &&
+            Platform.OS === 'web' &&
+            event.target instanceof HTMLInputElement
+          )
+            event.target.select();
           setFocused(true);
           onFocus?.(event);
         }}
