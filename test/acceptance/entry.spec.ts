@@ -283,7 +283,7 @@ test('desk: a whole deal is entered and saved by keyboard alone', async ({ page 
 
   await enter('Item', 'ch', 'ArrowDown', 'Tab');
   await enter('Quality', 'Desi', 'Tab');
-  await enter('Quantity', '200\n5900', 'Enter');
+  await enter('Quantity', '200\n\n5900', 'Enter');
   await enter('Delivery terms', '', 'ArrowDown', 'Enter');
   await enter('Payment terms', '7 days', 'Enter');
 
@@ -291,4 +291,24 @@ test('desk: a whole deal is entered and saved by keyboard alone', async ({ page 
   for (const text of ['₹5,90,000', 'Mahavir Traders', 'Kaveri Mills', 'Ex-godown', '7 days']) {
     await expect(shown(page, text).first()).toBeVisible();
   }
+});
+
+test('desk: Escape returns to the picker, and Ctrl+Enter saves from any field', async ({
+  page,
+}) => {
+  await recordDeal(page);
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await button(page, 'Repeat').press('Enter');
+  await expect(field(page, 'Rate')).toBeFocused();
+  await picker(page, 'Buyer').press('Enter');
+  await expect(page.getByRole('dialog').getByRole('searchbox')).toBeFocused();
+  await page.keyboard.press('Escape');
+  await expect(picker(page, 'Buyer')).toBeFocused();
+
+  await page.keyboard.press('Control+Shift+Enter');
+  await expect(field(page, 'Item')).toBeFocused();
+  await page.keyboard.type('Wheat\n\n600\n100\n2960');
+  await page.keyboard.press('Control+Enter');
+  await expect(page.getByRole('heading', { name: 'Deal #3' })).toBeVisible();
+  await expect(shown(page, '₹17,76,000')).toBeVisible();
 });

@@ -72,8 +72,13 @@ export async function chooseParty(page: Page, side: Side, party: Party) {
   const shownAs = party.firm ?? party.name;
   const sheet = page.getByRole('dialog');
   await picker(page, side).click();
-  await sheet.getByRole('searchbox').fill(shownAs);
   const row = sheet.getByRole('button').filter({ has: page.getByText(shownAs, { exact: true }) });
+  const anyRow = sheet
+    .getByRole('button')
+    .filter({ hasText: /^(?!New contact|From phonebook|No broker)./ });
+  await expect(anyRow.first().or(sheet.getByText('No contacts yet'))).toBeVisible();
+  // Searching for a row that is in view could move it away just as it is clicked.
+  if (await row.isHidden()) await sheet.getByRole('searchbox').fill(shownAs);
   await expect(row.or(sheet.getByText('Nothing matches'))).toBeVisible();
   if (await row.isVisible()) {
     await row.click();

@@ -3,6 +3,7 @@ import type { Quantity } from '@dealbook/domain/deals/value';
 import type { TradeRole } from '@dealbook/domain/workspaces/workspace';
 import { sql } from 'kysely';
 import type { Book } from '../book';
+import { exactSum } from '../store/exact-sum';
 
 export interface SideTotals {
   side: TradeRole;
@@ -17,12 +18,12 @@ export interface SideTotals {
 async function sideTotals({ db }: Book, contactId: string, side: TradeRole): Promise<SideTotals> {
   const units = await db
     .selectFrom('deals')
-    .select([
+    .select((eb) => [
       'quantityUnit',
       sql<number>`count(*)`.as('deals'),
-      sql<number>`count(*) - count(valuePaise)`.as('unvalued'),
-      sql<string>`cast(sum(quantityMilli) as text)`.as('quantity'),
-      sql<string>`cast(coalesce(sum(valuePaise), 0) as text)`.as('value'),
+      sql<number>`count(*) - count(tradedPaise)`.as('unvalued'),
+      exactSum(eb.ref('tradedMilli')).as('quantity'),
+      exactSum(eb.ref('tradedPaise')).as('value'),
     ])
     .where(`${side}Id`, '=', contactId)
     .where('deleted', '=', 0)
@@ -41,7 +42,7 @@ async function sideTotals({ db }: Book, contactId: string, side: TradeRole): Pro
   };
 }
 
-/** What the party has contracted on each side that it has taken, cancelled deals aside. */
+/** What the party has traded on each side that it has taken, cancelled deals aside. */
 export async function partyTotals(book: Book, contactId: string): Promise<SideTotals[]> {
   const slots = partySlots(book.membership.workspace.ownerRole);
   const totals = await Promise.all(slots.map(({ side }) => sideTotals(book, contactId, side)));

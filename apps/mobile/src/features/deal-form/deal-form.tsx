@@ -1,11 +1,14 @@
 import type { TypedDeal } from '@dealbook/domain/deals/deal-form';
 import { partySlots } from '@dealbook/domain/deals/parties';
 import { useEffect, useEffectEvent, type KeyboardEvent, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { KeyScope } from '../../ui/form/key-scope';
 import { Screen } from '../../ui/screen/screen';
+import { Text } from '../../ui/text';
 import { useIsWide } from '../../ui/use-is-wide';
 import { useBook } from '../session/book-context';
 import { DateChip } from './date-chip';
+import { DeskPair } from './desk-pair';
 import { FoldedSection } from './folded-section';
 import { ItemSection } from './item-section';
 import { PartyField } from './party-field';
@@ -21,11 +24,21 @@ interface DealFormProps extends SectionProps {
   save: SaveDeal;
   /** Absent for a new deal. */
   editedId?: string;
+  /** A repeat opens on its rate, which is what changes. */
+  isRepeat?: boolean;
   /** Notices above the fields. */
   children?: ReactNode;
 }
 
-export function DealForm({ title, form, save, editedId, children }: DealFormProps): ReactNode {
+export function DealForm({
+  title,
+  form,
+  save,
+  editedId,
+  isRepeat,
+  children,
+}: DealFormProps): ReactNode {
+  const { t } = useTranslation('dealForm');
   const slots = partySlots(useBook().membership.workspace.ownerRole);
   const atDesk = useIsWide();
 
@@ -37,10 +50,8 @@ export function DealForm({ title, form, save, editedId, children }: DealFormProp
   }
 
   const focusFirst = useEffectEvent(() => {
-    if (editedId) return;
-    // A deal that opens complete is a repeat, and its rate is what changes.
-    if (form.getValues('rate') === '') focusNextGap();
-    else form.setFocus('rate');
+    if (isRepeat) form.setFocus('rate');
+    else if (!editedId) focusNextGap();
   });
   useEffect(() => focusFirst(), []);
 
@@ -59,14 +70,21 @@ export function DealForm({ title, form, save, editedId, children }: DealFormProp
         footer={<SaveBar form={form} save={save} offersAnother={!editedId} />}
       >
         {children}
-        {slots.map((slot) => (
-          <PartyField key={slot.side} form={form} slot={slot} onChosen={focusNextGap} />
-        ))}
+        <DeskPair>
+          {slots.map((slot) => (
+            <PartyField key={slot.side} form={form} slot={slot} onChosen={focusNextGap} />
+          ))}
+        </DeskPair>
         <ItemSection form={form} editedId={editedId} />
         <QuantitySection form={form} />
         <RateSection form={form} editedId={editedId} />
         <TermsSection form={form} onDone={() => atDesk && save.run('show')} />
         <FoldedSection form={form} editedId={editedId} />
+        {atDesk && (
+          <Text variant="caption" color="muted">
+            {t('keys')}
+          </Text>
+        )}
       </Screen>
     </KeyScope>
   );

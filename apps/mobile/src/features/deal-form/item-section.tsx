@@ -6,6 +6,7 @@ import { useProblems } from '../../i18n/use-problems';
 import { leadsTo } from '../../ui/form/leads-to';
 import { useToast } from '../../ui/overlays/use-toast';
 import { useBook } from '../session/book-context';
+import { DeskPair } from './desk-pair';
 import { SuggestingField } from './suggesting-field';
 import { AS_IF_TYPED } from './use-deal-form';
 import { useItemHistory, useSuggestions, type ItemProps } from './use-suggestions';
@@ -43,7 +44,7 @@ export function ItemSection({ form, editedId }: ItemProps): ReactNode {
   }
 
   return (
-    <>
+    <DeskPair>
       <SuggestingField
         form={form}
         name="item"
@@ -59,6 +60,6 @@ export function ItemSection({ form, editedId }: ItemProps): ReactNode {
         onTaken={goToQuantity}
         {...leadsTo(form.inputs, 'quantity')}
       />
-    </>
+    </DeskPair>
   );
 }

@@ -67,7 +67,12 @@ function NewDealForm({
   }
 
   return (
-    <DealForm title={t('newTitle')} form={form} save={save}>
+    <DealForm
+      title={t('newTitle')}
+      form={form}
+      save={save}
+      isRepeat={!unfinished && fresh.rate !== ''}
+    >
       {unfinished && (
         <Banner
           message={t('draft.resumed')}

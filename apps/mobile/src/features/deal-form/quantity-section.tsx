@@ -7,6 +7,7 @@ import { useLanguage } from '../../i18n/use-language';
 import { Columns } from '../../ui/columns';
 import { FormTextField, FormUnitChooser } from '../../ui/form/form-fields';
 import { leadsTo } from '../../ui/form/leads-to';
+import { useIsWide } from '../../ui/use-is-wide';
 import type { SectionProps } from './use-deal-form';
 
 export function QuantitySection({ form }: SectionProps): ReactNode {
@@ -15,6 +16,8 @@ export function QuantitySection({ form }: SectionProps): ReactNode {
   const { control } = form;
   const [unit, weight] = useWatch({ control, name: ['quantityUnit', 'unitWeight'] });
   const counted = isCounted(unit);
+  // At a desk people type without looking, so there Enter always takes the same path.
+  const stopsAtWeight = (useIsWide() || weight === '') && counted;
   return (
     <Columns>
       <FormTextField
@@ -24,7 +27,7 @@ export function QuantitySection({ form }: SectionProps): ReactNode {
         label={t('fields.quantity')}
         inputMode={counted ? 'numeric' : 'decimal'}
         selectTextOnFocus
-        {...leadsTo(form.inputs, counted && weight === '' ? 'unitWeight' : 'rate')}
+        {...leadsTo(form.inputs, stopsAtWeight ? 'unitWeight' : 'rate')}
         suffix={
           <FormUnitChooser
             control={control}

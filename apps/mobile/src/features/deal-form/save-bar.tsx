@@ -10,6 +10,7 @@ import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { space } from '../../ui/theme/metrics';
 import type { SectionProps } from './use-deal-form';
 import { useObstacle } from './use-obstacle';
 import type { SaveDeal } from './use-save-deal';
@@ -25,13 +26,13 @@ export function SaveBar({ form, save, offersAnother }: SaveBarProps): ReactNode 
   const obstacle = useObstacle(typed);
   const { goods } = readGoods(typed);
   const value = goods && dealValue(goods);
-  const hasTotal = !isTotalHidden(typed);
-  const caption = goods && value === null ? t('totalNeedsWeight') : t('total');
+  const hasTotal = goods !== null && !isTotalHidden(goods);
+  const caption = value === null ? t('totalNeedsWeight') : t('total');
   const state = { disabled: obstacle !== null, busy: save.busy };
   return (
     <>
       <Banner tone="danger" message={save.problem} />
-      <Row wrap>
+      <Row wrap style={{ columnGap: space.xl }}>
         <Row justify="space-between" style={styles.half}>
           <Text grow role="status" variant="caption" color="muted">
             {obstacle ?? (hasTotal && caption)}
@@ -59,4 +60,6 @@ export function SaveBar({ form, save, offersAnother }: SaveBarProps): ReactNode 
 }
 
 // Side by side at a desk, one above the other on a phone.
-const styles = StyleSheet.create({ half: { flexGrow: 1, flexShrink: 1, flexBasis: 320 } });
+const styles = StyleSheet.create({
+  half: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
+});

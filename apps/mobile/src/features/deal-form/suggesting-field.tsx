@@ -78,6 +78,7 @@ export function SuggestingField({
         name={name}
         ref={form.inputs.at(name)}
         label={t(`fields.${name}`)}
+        placeholder={t(name === 'item' ? 'itemExamples' : 'optional')}
         autoCorrect={false}
         onChangeText={setTyped}
         {...input}

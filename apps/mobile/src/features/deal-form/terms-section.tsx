@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { leadsTo } from '../../ui/form/leads-to';
+import { DeskPair } from './desk-pair';
 import { SuggestingField } from './suggesting-field';
 import type { SectionProps } from './use-deal-form';
 import { useSuggestions } from './use-suggestions';
@@ -8,7 +9,7 @@ import { useSuggestions } from './use-suggestions';
 export function TermsSection({ form, onDone }: SectionProps & { onDone: () => void }): ReactNode {
   const suggestions = useSuggestions();
   return (
-    <>
+    <DeskPair>
       <SuggestingField
         form={form}
         name="deliveryTerms"
@@ -22,6 +23,6 @@ export function TermsSection({ form, onDone }: SectionProps & { onDone: () => vo
         enterKeyHint="done"
         onSubmitEditing={onDone}
       />
-    </>
+    </DeskPair>
   );
 }

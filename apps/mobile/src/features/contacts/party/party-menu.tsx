@@ -28,7 +28,10 @@ function useDeletion(contact: Contact): Action<[]> {
   const name = partyName(contact);
 
   async function offerArchive(): Promise<void> {
-    if (contact.archived) return toast({ message: t('remove.blockedArchived', { name }) });
+    if (contact.archived) {
+      toast({ message: t('remove.blockedArchived', { name }) });
+      return;
+    }
     const title = t('remove.blockedTitle', { name });
     if (await confirm({ title, message: t('remove.blocked'), confirmLabel: t('archive.action') })) {
       await setArchived(book, contact, true);

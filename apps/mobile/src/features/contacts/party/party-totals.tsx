@@ -6,12 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../../i18n/use-language';
 import { Card } from '../../../ui/card';
 import { Text } from '../../../ui/text';
-import { useBookQuery } from '../../session/use-book-query';
+import { useTotalsQuery } from '../../reports/use-totals-query';
 
 export function PartyTotals({ contactId }: { contactId: string }): ReactNode {
   const { t } = useTranslation('contacts');
   const language = useLanguage();
-  const totals = useBookQuery(['partyTotals', contactId], (book) => partyTotals(book, contactId));
+  const totals = useTotalsQuery(['partyTotals', contactId], (book) => partyTotals(book, contactId));
   return totals.data?.map(({ side, deals, quantities, valuePaise, unvalued }) => (
     <Card key={side} gap="xs">
       <Text variant="caption" color="muted">
