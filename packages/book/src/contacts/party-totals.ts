@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import type { Book } from '../book';
 import { exactSum } from '../store/exact-sum';
 
-export interface SideTotals {
+interface SideTotals {
   side: TradeRole;
   deals: number;
   /** One for each unit, since bags and tonnes do not add up. */

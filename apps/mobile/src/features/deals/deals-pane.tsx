@@ -9,6 +9,7 @@ import { ChipRow } from '../../ui/chip';
 import { FloatingButton } from '../../ui/floating-button';
 import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen/screen';
+import { DraftReminder } from '../deal-form/draft-reminder';
 import { ToDeliverChip } from '../deliveries/to-deliver-links';
 import { SendingChips } from '../sharing/sending-chips';
 import { useBookQuery } from '../session/use-book-query';
@@ -54,6 +55,7 @@ export function DealsPane(list: Omit<FilteredDealListProps, 'onShowAll'>): React
         )
       }
     >
+      <DraftReminder />
       <FilteredDealList {...list} onShowAll={() => setFilter({})} />
       <FloatingButton icon={Plus} label={t('newDeal')} onPress={() => router.push('/deals/new')} />
     </Screen>
