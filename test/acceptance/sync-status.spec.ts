@@ -58,6 +58,26 @@ test('the device that loses a conflict says "Deal updated elsewhere"', async ({ 
   await expect(shownText(page, 'Deal updated elsewhere')).toBeHidden();
 });
 
+test('several lost conflicts are listed together and dismissed at once', async ({ page, device, backend }) => {
+  const { owner, staff } = await listedBook(backend);
+  await signIn(page, backend, owner.email);
+  await expectListed(page, [4, 3, 2, 1]);
+  await device.goOffline();
+  for (const deal of (await listDeals(staff, { statuses: ['confirmed'] })).deals) {
+    await dealRow(page, Number(deal.dealNo)).click();
+    await button(page, 'Cancel deal').click();
+    await button(page, 'Back').click();
+    await setDealStatus(staff, deal, 'delivered');
+  }
+  await staff.sync();
+  await device.goOnline();
+
+  await button(page, 'Deal updated elsewhere (+1 more)').click();
+  await expect(button(page, /^Deal updated elsewhere/)).toHaveText([/#4 Toor dal/, /#2 Chana/]);
+  await button(page, 'Dismiss all').click();
+  await expect(button(page, /^Deal updated elsewhere/)).toHaveCount(0);
+});
+
 test('a refused change shows "Not allowed" until it is retried or discarded', async ({ page, backend }) => {
   const { owner } = await listedBook(backend);
   // The screens offer nothing that the server refuses, so the role changes behind their back.

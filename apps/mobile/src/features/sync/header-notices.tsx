@@ -28,7 +28,7 @@ export function HeaderNotices(): ReactNode {
           <RestoreProgress {...restore} />
         </Stack>
       )}
-      <ServerNoticeLine />
+      {!isExplained && <ServerNoticeLine />}
     </>
   );
 }

@@ -11,6 +11,7 @@ import { Screen } from '../../ui/screen/screen';
 import { Text } from '../../ui/text';
 import { useSync, useSyncStatus } from '../session/book-context';
 import { RefusedChanges } from './refused-changes';
+import { NoticesCard } from './server-notices';
 import { useSyncCondition } from './sync-condition';
 
 export function SyncScreen(): ReactNode {
@@ -43,6 +44,7 @@ export function SyncScreen(): ReactNode {
         />
       </Card>
       <RefusedChanges />
+      <NoticesCard />
     </Screen>
   );
 }

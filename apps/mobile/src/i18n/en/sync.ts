@@ -38,6 +38,7 @@ export const sync = {
     other: 'One of your changes was updated elsewhere',
     renumbered: 'Deal has a new number',
     more: '{{notice}} (+{{count}} more)',
+    dismissAll: 'Dismiss all',
     why: {
       lost_conflict:
         'A change from another device took the place of yours. Yours is kept in the history.',
