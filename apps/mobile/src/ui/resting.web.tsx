@@ -1,5 +1,6 @@
 import { useIsFocused } from 'expo-router';
-import { Activity, useContext, type ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
+import { Freeze } from 'react-freeze';
 import { CoveredContext } from './screen/covered';
 
 /**
@@ -9,5 +10,6 @@ import { CoveredContext } from './screen/covered';
 export function Resting({ children }: { children: ReactNode }): ReactNode {
   const inFront = useIsFocused();
   const covered = useContext(CoveredContext);
-  return <Activity mode={inFront && !covered ? 'visible' : 'hidden'}>{children}</Activity>;
+  // Not React's Activity: that ends FlashList's effects, after which it throws on a removed row.
+  return <Freeze freeze={covered || !inFront}>{children}</Freeze>;
 }
