@@ -3,11 +3,15 @@ import { createSyncedTable } from './synced-table';
 
 // A deal brings its own number when a device offers it back to a restored server. It keeps that
 // number unless another deal has taken it meanwhile. An upsert fires the trigger for edits too.
+// The range and order lead the planner to the number's index. Asked for equality in a workspace
+// that its statistics have not seen, it takes any index and reads the whole book for each deal.
 const numbering = sql`
   create function number_deal() returns trigger language plpgsql as $$
   begin
     if new."dealNo" is null or (
-      select id from deals where "workspaceId" = new."workspaceId" and "dealNo" = new."dealNo"
+      select id from deals
+      where "workspaceId" = new."workspaceId" and "dealNo" between new."dealNo" and new."dealNo"
+      order by "dealNo"
     ) <> new.id then
       update counters set "lastDealNo" = "lastDealNo" + 1
       where "workspaceId" = new."workspaceId"
