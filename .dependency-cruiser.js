@@ -35,7 +35,7 @@ export default {
   ],
   options: {
     doNotFollow: { path: 'node_modules' },
-    exclude: { path: '^(apps|dev)/[^/]+/(dist|dist-phone|public|android|ios|\\.expo)/' },
+    exclude: { path: '^((apps|dev)/[^/]+|bench)/(dist|dist-phone|public|android|ios|\\.expo)/' },
     tsPreCompilationDeps: true,
     enhancedResolveOptions: {
       exportsFields: ['exports'],
