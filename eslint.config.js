@@ -7,7 +7,7 @@ import tseslint from 'typescript-eslint';
 
 const TYPESCRIPT = ['**/*.{ts,tsx}'];
 const TESTS_AND_CONFIG = ['**/*.{test,spec}.{ts,tsx}', '**/test/**', '**/*.config.ts'];
-const APP = ['apps/mobile/**/*.{ts,tsx}', 'dev/app/**/*.{ts,tsx}'];
+const APP = ['apps/mobile/**/*.{ts,tsx}', 'dev/{app,demo}/**/*.{ts,tsx}'];
 
 const TEXT_AND_NUMBERS = { allowAny: false, allowBoolean: false, allowNullish: false };
 

@@ -4,9 +4,9 @@ import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-const APP_FOLDER = join(import.meta.dirname, 'app');
-
 interface ExpoOptions {
+  /** The Expo project's folder, beside this file. */
+  project: 'app' | 'demo';
   port: number;
   lan: boolean;
   /** The `EXPO_PUBLIC_` settings that the app reads. */
@@ -14,18 +14,19 @@ interface ExpoOptions {
 }
 
 interface Expo {
-  /** Resolves once the page and its script are served. */
-  ready: Promise<void>;
-  exited: Promise<unknown>;
+  /** Prints the notes and the address once the app is served, and fails if Expo stops. */
+  serve: (notes: string[]) => Promise<never>;
   stop: () => Promise<void>;
 }
 
 /** Expo's dev server for the app with stand-ins, set to need no internet. */
-export function startExpo({ port, lan, settings }: ExpoOptions): Expo {
-  const cli = createRequire(join(APP_FOLDER, 'package.json')).resolve('expo/bin/cli');
+export function startExpo({ project, port, lan, settings }: ExpoOptions): Expo {
+  const folder = join(import.meta.dirname, project);
+  const url = `http://localhost:${port}`;
+  const cli = createRequire(join(folder, 'package.json')).resolve('expo/bin/cli');
   const flags = ['--web', '--dev-client', '--port', String(port), lan ? '--lan' : '--localhost'];
   const child = spawn(process.execPath, [cli, 'start', ...flags], {
-    cwd: APP_FOLDER,
+    cwd: folder,
     stdio: ['ignore', 'inherit', 'inherit'],
     env: {
       ...process.env,
@@ -42,8 +43,12 @@ export function startExpo({ port, lan, settings }: ExpoOptions): Expo {
   });
 
   return {
-    ready: untilServed(`http://localhost:${port}`, running.signal),
-    exited,
+    async serve(notes) {
+      await untilServed(url, running.signal);
+      console.log(['', ...notes, `Deal Book is ready at ${url}`].join('\n'));
+      await exited;
+      throw new Error('Expo stopped.');
+    },
     async stop() {
       child.kill();
       await exited;

@@ -1,10 +1,13 @@
 import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
-import { failureText } from '@dealbook/server/operating/failure-text';
+import { choosePort, interruption, reportFailure } from './command';
 import { startExpo } from './expo';
-import { freePort } from './stack/ports';
+import { loadSampleIfEmpty } from './sample-book/load-sample';
+import { SAMPLE_EMAILS } from './sample-book/sample-book';
 import { createDatabaseIfMissing, localDatabaseUrl } from './stack/postgres';
 import { startStack } from './stack/stack';
+
+const SAMPLE = { size: 800, seed: 1 };
 
 async function prepareDatabase(): Promise<string> {
   try {
@@ -21,15 +24,6 @@ async function prepareDatabase(): Promise<string> {
   }
 }
 
-async function choosePort(setting: string, usual: number): Promise<number> {
-  const port = Number(process.env[setting] || usual);
-  return freePort(port).catch(() => {
-    throw new Error(
-      `Port ${port} is not free. Choose another: ${setting}=${usual + 1} npm run dev`,
-    );
-  });
-}
-
 function lanAddress(): string {
   const found = Object.values(networkInterfaces())
     .flat()
@@ -41,42 +35,37 @@ function lanAddress(): string {
 async function main(): Promise<void> {
   const { lan } = parseArgs({ options: { lan: { type: 'boolean', default: false } } }).values;
   const databaseUrl = await prepareDatabase();
-  const appPort = await choosePort('APP_PORT', 8081);
-  const appUrl = `http://localhost:${appPort}`;
+  const appPort = await choosePort('dev', 'APP_PORT', 8081);
+  let isLoading = true;
   const stack = await startStack({
     databaseUrl,
-    port: await choosePort('API_PORT', 4000),
+    port: await choosePort('dev', 'API_PORT', 4000),
     lanAddress: lan ? lanAddress() : undefined,
-    webOrigin: appUrl,
+    webOrigin: `http://localhost:${appPort}`,
     onCode: ({ email, code }) => {
-      console.log(`Sign-in code for ${email}: ${code}`);
+      if (!isLoading) console.log(`Sign-in code for ${email}: ${code}`);
     },
   });
   const expo = startExpo({
+    project: 'app',
     port: appPort,
     lan,
     settings: { EXPO_PUBLIC_SERVER_URL: stack.url, EXPO_PUBLIC_MAIL_SINK_URL: stack.mail.url },
   });
 
-  async function serve(): Promise<never> {
-    await expo.ready;
-    console.log(`\nThe API is at ${stack.url}. Sign-in codes are printed here.`);
-    console.log(`Deal Book is ready at ${appUrl}`);
-    await expo.exited;
-    throw new Error('Expo stopped.');
-  }
-
-  const interrupted = new Promise((heard) =>
-    process.on('SIGINT', heard).on('SIGTERM', heard).on('SIGHUP', heard),
-  );
+  // Heard from here on but obeyed after the load, so that Ctrl-C leaves no half of a sample.
+  const interrupted = interruption();
   try {
-    await Promise.race([interrupted, serve()]);
+    const notes = [`The API is at ${stack.url}. Sign-in codes are printed here.`];
+    if (await loadSampleIfEmpty(stack, SAMPLE)) {
+      const { owner, staff } = SAMPLE_EMAILS;
+      notes.push(`For the sample book, sign in as ${owner} (or ${staff}, his staff).`);
+    }
+    isLoading = false;
+    await Promise.race([interrupted, expo.serve(notes)]);
   } finally {
     await Promise.all([expo.stop(), stack.stop()]);
   }
 }
 
-main().catch((error: unknown) => {
-  console.error(`Deal Book cannot run. ${failureText(error)}`);
-  process.exitCode = 1;
-});
+main().catch(reportFailure);

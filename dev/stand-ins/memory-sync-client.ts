@@ -38,10 +38,9 @@ function listen(
 }
 
 /** The shared database with no server: tables in memory, under the server's own merge. */
-export function createMemorySyncClient(clock: Clock): SyncClient {
+export function createMemorySyncClient(clock: Clock, newId: () => string = uuidV7): SyncClient {
   const server = createMemoryServer();
   const { access, handle } = server;
-  const newId = (): string => uuidV7();
 
   return {
     ...memoryWorkspaces(server, clock, newId),

@@ -1,7 +1,7 @@
 import { createHttpAuthProvider } from '@dealbook/api-client/auth-provider';
 import { createHttpSyncClient } from '@dealbook/api-client/sync-client';
 import { WebSocket } from 'ws';
-import { memorySecrets } from '../support/memory-secrets';
+import { memorySecrets } from '../../dev/stand-ins/memory-secrets';
 import type { Backend } from './support/backend';
 import { button, field, GANESH, recordDeal } from './support/entry';
 import { expect, newEmail, test } from './support/fixtures';

@@ -6,7 +6,7 @@ import { WebSocket } from 'ws';
 import { createLocalAuth } from '../../dev/stand-ins/local-auth';
 import { createMemorySyncClient } from '../../dev/stand-ins/memory-sync-client';
 import { manualClock } from '../support/manual-clock';
-import { memorySecrets } from '../support/memory-secrets';
+import { memorySecrets } from '../../dev/stand-ins/memory-secrets';
 import { openTestBook } from '../support/test-book';
 import { startTestServer } from '../support/test-server';
 

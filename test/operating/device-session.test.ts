@@ -5,7 +5,7 @@ import { deleteUser } from '@dealbook/server/auth/users';
 import { DAY, MINUTE } from '@dealbook/server/clock';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { systemClock } from '../../apps/mobile/platform/system-clock';
-import { memorySecrets } from '../support/memory-secrets';
+import { memorySecrets } from '../../dev/stand-ins/memory-secrets';
 import { startTestServer, type TestServer } from '../support/test-server';
 
 let server: TestServer;

@@ -9,7 +9,7 @@ import { systemClock } from '../../apps/mobile/platform/system-clock';
 import { openSqlite } from '../../dev/sqlite/sqlite-databases';
 import { asOwner, listenAs } from '../support/api-user';
 import { addContact, addDeal } from '../support/entries';
-import { memorySecrets } from '../support/memory-secrets';
+import { memorySecrets } from '../../dev/stand-ins/memory-secrets';
 import { createProductionSite, type Instance, type ProductionSite } from './production-site';
 
 let site: ProductionSite;

@@ -5,7 +5,7 @@ import { createLogger } from '@dealbook/server/operating/logger';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { systemClock } from '../../apps/mobile/platform/system-clock';
 import { startStack, type Stack } from '../../dev/stack/stack';
-import { memorySecrets } from '../support/memory-secrets';
+import { memorySecrets } from '../../dev/stand-ins/memory-secrets';
 import { createTestDatabase, type TestDatabase } from '../support/test-database';
 
 const APP_RETURN = 'dealbook://social-return';

@@ -7,7 +7,7 @@ import type { Change, PushReply, PushRequest, SyncEvent } from '@dealbook/domain
 import { WebSocket } from 'ws';
 import { systemClock } from '../../apps/mobile/platform/system-clock';
 import { chanaDeal } from './entries';
-import { memorySecrets } from './memory-secrets';
+import { memorySecrets } from '../../dev/stand-ins/memory-secrets';
 import type { TestServer } from './test-server';
 
 /** Someone who calls the API directly, with no book on a device. */

@@ -4,7 +4,7 @@ import { createHttpSyncClient } from '@dealbook/api-client/sync-client';
 import { createSession } from '@dealbook/book/session/session';
 import { findRow } from '@dealbook/book/store/read-rows';
 import { dealsTable } from '@dealbook/domain/deals/deals-table';
-import { memorySecrets } from './memory-secrets';
+import { memorySecrets } from '../../dev/stand-ins/memory-secrets';
 import { phoneDisk } from './phone-disk';
 import { phoneNetwork } from './phone-network';
 

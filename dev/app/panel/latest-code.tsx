@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 
-interface SentCode {
+export interface SentCode {
   email: string;
   code: string;
 }

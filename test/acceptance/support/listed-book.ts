@@ -10,7 +10,7 @@ import { WebSocket } from 'ws';
 import { openSqlite } from '../../../dev/sqlite/sqlite-databases';
 import { addContact, addDeal, addParties } from '../../support/entries';
 import { manualClock } from '../../support/manual-clock';
-import { memorySecrets } from '../../support/memory-secrets';
+import { memorySecrets } from '../../../dev/stand-ins/memory-secrets';
 import type { Backend } from './backend';
 import { newEmail } from './fixtures';
 

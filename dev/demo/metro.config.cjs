@@ -1,0 +1,1 @@
+module.exports = require('@dealbook/mobile/scripts/metro-config')(__dirname);

@@ -1,0 +1,61 @@
+import { randomBytes } from 'node:crypto';
+import { createHttpAuthProvider } from '@dealbook/api-client/auth-provider';
+import { createHttpSyncClient } from '@dealbook/api-client/sync-client';
+import { openBook, type Book } from '@dealbook/book/book';
+import { confirmLink } from '@dealbook/domain/sending/link-path';
+import { systemClock as clock } from '@dealbook/mobile/platform/system-clock';
+import { WebSocket } from 'ws';
+import { openSqlite } from '../sqlite/sqlite-databases';
+import type { Stack } from '../stack/stack';
+import { memorySecrets } from '../stand-ins/memory-secrets';
+import { SAMPLE_EMAILS, writeSampleBook, type SampleSite } from './sample-book';
+import type { SampleSize } from './sittings';
+
+const ANSWERED_MESSAGES = 9;
+const DISPUTE = { answer: 'disputed', remark: 'We agreed on 30 days to pay.' };
+
+/** The parties of the latest deals answer on their links, as from a browser. One disputes. */
+async function answerLinks({ db }: Book, serverUrl: string): Promise<void> {
+  const sends = await db
+    .selectFrom('sends')
+    .innerJoin('deals', 'deals.id', 'sends.dealId')
+    .select('sends.token')
+    .where('deals.status', 'in', ['open', 'confirmed'])
+    .where('deals.needsSending', '=', 0)
+    .orderBy('sends.version', 'desc')
+    .limit(ANSWERED_MESSAGES)
+    .execute();
+  for (const [index, token] of sends.flatMap((send) => send.token ?? []).entries()) {
+    const body = new URLSearchParams(index === 0 ? DISPUTE : { answer: 'confirmed' });
+    const page = await fetch(confirmLink(serverUrl, token), { method: 'POST', body });
+    if (!page.ok) throw new Error(`A confirmation link answered ${page.status}`);
+  }
+}
+
+function siteOn({ url: serverUrl, mail }: Stack): SampleSite {
+  const connection = { serverUrl, fetch, clock };
+  return {
+    serverUrl,
+    randomBytes,
+    openBook: (membership) =>
+      openBook({ database: openSqlite(':memory:'), membership, clock, randomBytes }),
+    async signIn(email) {
+      const auth = createHttpAuthProvider({ ...connection, secrets: memorySecrets() });
+      await auth.requestCode(email);
+      const { userId } = await auth.verifyCode(email, mail.latestCode(email)?.code ?? '');
+      return { userId, client: createHttpSyncClient({ ...connection, auth, WebSocket }) };
+    },
+  };
+}
+
+/**
+ * Writes the sample book through the server's own API, unless the database has any account.
+ * Returns whether the sample's owner is there to sign in as.
+ */
+export async function loadSampleIfEmpty(stack: Stack, sample: SampleSize): Promise<boolean> {
+  const users = stack.server.db.selectFrom('users').select('id').limit(1);
+  if (!(await users.executeTakeFirst())) {
+    await writeSampleBook(siteOn(stack), sample, (book) => answerLinks(book, stack.url));
+  }
+  return (await users.where('email', '=', SAMPLE_EMAILS.owner).executeTakeFirst()) !== undefined;
+}
