@@ -13,7 +13,7 @@ export interface EmptyStateProps {
   message?: string;
   tone?: Tone;
   action?: Offer;
-  secondaryAction?: Offer;
+  secondaryAction?: Offer | Offer[];
 }
 
 export function EmptyState({
@@ -22,7 +22,7 @@ export function EmptyState({
   message,
   tone,
   action,
-  secondaryAction,
+  secondaryAction = [],
 }: EmptyStateProps): ReactNode {
   return (
     <Stack
@@ -46,7 +46,9 @@ export function EmptyState({
       </Stack>
       <Stack gap="xs">
         {action && <Button {...action} />}
-        {secondaryAction && <Button variant="text" {...secondaryAction} />}
+        {[secondaryAction].flat().map((offer) => (
+          <Button key={offer.label} variant="text" {...offer} />
+        ))}
       </Stack>
     </Stack>
   );

@@ -19,6 +19,7 @@ import { IconButton } from '../../ui/icon-button';
 import { List } from '../../ui/list';
 import { Screen } from '../../ui/screen/screen';
 import { SectionHeader } from '../../ui/section-header';
+import { useImportOffer } from '../import/use-import-offer';
 import { usePagedBookQuery } from '../session/use-book-query';
 import { ContactRow } from './contact-row';
 
@@ -60,6 +61,8 @@ export function ContactsScreen(): ReactNode {
     label: t('phonebook.import'),
     onPress: () => router.push('/contacts/phonebook'),
   };
+  const fromPhonebook = importing ? [{ ...importing, label: t('phonebook.title') }] : [];
+  const fromFile = useImportOffer('contacts');
   const toolbar = (
     <>
       <SearchField label={t('search')} value={search} onChangeText={setSearch} />
@@ -95,8 +98,7 @@ export function ContactsScreen(): ReactNode {
           icon: Users,
           title: t(only ? 'empty.group' : 'empty.title'),
           message: only ? undefined : t('empty.message'),
-          secondaryAction:
-            importing && !only ? { ...importing, label: t('phonebook.title') } : undefined,
+          secondaryAction: only ? undefined : [...fromPhonebook, fromFile],
         }}
       />
       <FloatingButton icon={Plus} label={t('new')} onPress={addContact} />

@@ -6,6 +6,7 @@ import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useImportOffer } from '../import/use-import-offer';
 import { useSyncStatus } from '../session/book-context';
 import { usePagedBookQuery } from '../session/use-book-query';
 import { DealList, type DealListLine } from './deal-list';
@@ -41,6 +42,7 @@ export function FilteredDealList({
     title: t('empty.title'),
     message: t('empty.message'),
     action: { label: t('empty.create'), onPress: () => router.push('/deals/new') },
+    secondaryAction: useImportOffer('deals'),
   };
   return (
     <DealList

@@ -1,6 +1,7 @@
 import type { Deal } from '@dealbook/domain/deals/deal';
 import type { NamedDeal } from '@dealbook/domain/deals/named-deal';
 import { formatKilograms, formatQuantity, rateUnitName } from '@dealbook/domain/deals/unit-words';
+import type { Load, Rate } from '@dealbook/domain/deals/value';
 import { formatRupees } from '@dealbook/domain/numbers/money';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n/use-language';
@@ -12,7 +13,7 @@ interface DealWords {
   /** "Chana · Desi" */
   goods: (deal: Pick<Deal, 'item' | 'quality'>) => string;
   /** "500 bags × 50 kg at ₹5,850 per quintal" */
-  bargain: (deal: Deal) => string;
+  bargain: (deal: Load & Rate) => string;
   /** "Malwa Agro → Ganesh Dal Mill" for a broker, "To Ganesh Dal Mill · via Ramesh" for a seller */
   parties: (deal: NamedDeal) => string;
 }

@@ -1,11 +1,11 @@
 import type { DealFilter } from '@dealbook/book/deals/deal-filter';
 import { countDeals } from '@dealbook/book/deals/filtered-deals';
 import { dealsCsv, dealsWorkbook } from '@dealbook/book/export/export-deals';
-import { groupDigits } from '@dealbook/domain/numbers/decimal';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { counted } from '../../i18n/counted';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -37,9 +37,7 @@ export function DealsExport({ filter }: { filter: DealFilter }): ReactNode {
     <Card gap="lg">
       <Stack gap="none">
         <Text color="muted">{summary}</Text>
-        <Text variant="display">
-          {t('deals.rows', { count, number: groupDigits(String(count)) })}
-        </Text>
+        <Text variant="display">{t('deals.rows', counted(count))}</Text>
       </Stack>
       <Stack gap="sm">
         <Button

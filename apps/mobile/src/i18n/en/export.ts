@@ -3,8 +3,8 @@ export const exporting = {
   writing: 'Writing the file',
   failed: "Couldn't write the file. Free some space on this device, then try again.",
   deals: {
-    rows_one: '{{number}} row',
-    rows_other: '{{number}} rows',
+    rows_one: '{{amount}} row',
+    rows_other: '{{amount}} rows',
     csv: 'Export CSV',
     excel: 'Export Excel',
     hint: 'One row for each deal. The Excel file adds firms, cities, deliveries and brokerage.',

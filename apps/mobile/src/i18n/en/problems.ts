@@ -27,6 +27,24 @@ export const problems = {
   invalid: 'Check this entry',
   brokerage: { decimals: 'Use at most 3 decimal places' },
   categories: { required: 'Choose at least one category' },
+  cell: {
+    date: 'This is not a date. Write the day, month and year, like 05/04/2026.',
+    empty: 'This cell is empty. Fill it in.',
+    error: 'Excel has an error or no result here. Mend the cell and save the file again.',
+    extra:
+      'This row has more cells than there are headings. Put quotes around any number or name that has a comma.',
+    lostLetters:
+      'The letters were lost when the file was saved. Save the original again as CSV UTF-8 or .xlsx.',
+    namesakes:
+      'Your book has more than one party of this name. Write the firm and its city, like Mehta Traders, Akola.',
+    rateUnit:
+      'This unit is not known. Use quintal, kg, tonne, bag, bale, tin, candy, or 10, 20 or 40 kg.',
+    roundedPhone:
+      'Excel has rounded this number, and its last digits are lost. Format the column as Text and type it again, beginning with +91.',
+    status: 'This status is not known. Use Open, Confirmed, Delivered or Cancelled.',
+    twoUnits: 'The unit column says something else. Make the two agree.',
+    unit: 'This unit is not known. Use bags, bales, tins, trucks, kg, quintals or tonnes.',
+  },
   code: { invalid: 'Enter the 6 digits from the e-mail' },
   date: { invalid: 'Choose a date', tooFar: 'The date can be at most 30 days ahead' },
   email: { invalid: 'Enter an e-mail address, like name@example.com' },

@@ -1,0 +1,32 @@
+import { commitImport } from '@dealbook/book/import/commit-import';
+import type { Plan } from '@dealbook/domain/import/plan';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAction, type Action } from '../../ui/form/use-action';
+import { useProgress } from '../export/use-progress';
+import { useBook } from '../session/book-context';
+
+interface Commit extends Action<[Plan]> {
+  done: number;
+  isSaved: boolean;
+  /** Takes back all that has been written. Leaving the screen does the same. */
+  stop: () => void;
+}
+
+export function useCommit(): Commit {
+  const { t } = useTranslation('import');
+  const book = useBook();
+  const { done, begin } = useProgress();
+  const writing = useRef<AbortController>(null);
+  const [isSaved, setSaved] = useState(false);
+  useEffect(() => () => writing.current?.abort(), []);
+  const action = useAction(
+    async (plan: Plan) => {
+      writing.current = new AbortController();
+      await commitImport(book, plan, begin(writing.current.signal));
+      setSaved(true);
+    },
+    { explain: () => t('working.unsaved') },
+  );
+  return { ...action, done, isSaved, stop: () => writing.current?.abort() };
+}
