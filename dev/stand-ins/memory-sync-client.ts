@@ -1,5 +1,6 @@
 import type { Clock } from '@dealbook/book/ports/clock';
 import type { Scope, SyncClient, SyncListener } from '@dealbook/book/ports/sync-client';
+import { cancelBill, issueBill } from '@dealbook/domain/bills/issue';
 import { applyPush } from '@dealbook/domain/sync/apply-push';
 import { may } from '@dealbook/domain/sync/synced-table';
 import { tableNamed } from '@dealbook/domain/sync/tables';
@@ -72,6 +73,16 @@ export function createMemorySyncClient(clock: Clock, newId: () => string = uuidV
           .entries()
           .filter(({ subjectId, verdict }) => subjectId === rowId && verdict !== 'refused')
           .filter(({ tableName }) => may(membership.role, 'read', tableNamed(tableName)));
+      }),
+    issueBill: (scope, order) =>
+      handle(() => {
+        const { book, membership } = access(scope);
+        return issueBill(book, order, { membership, now: clock.now(), newId });
+      }),
+    cancelBill: (scope, billId) =>
+      handle(() => {
+        const { book, membership } = access(scope);
+        return cancelBill(book, billId, { membership, now: clock.now() });
       }),
     listen: (scope, listener) => listen(server, clock, scope, listener),
   };

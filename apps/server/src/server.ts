@@ -8,6 +8,7 @@ import { limitSignedInRequests } from './auth/request-limit';
 import { authRoutes } from './auth/routes';
 import type { SocialContext } from './auth/social/flow';
 import { socialRoutes } from './auth/social/routes';
+import { billRoutes } from './bills/routes';
 import { MINUTE } from './clock';
 import { confirmationRoutes } from './confirmations/routes';
 import type { ServerContext } from './context';
@@ -55,6 +56,7 @@ export async function buildServer(parts: ServerParts): Promise<FastifyInstance> 
   await app.register(eventRoutes, { context });
   await app.register(historyRoutes, { context });
   await app.register(confirmationRoutes, { context });
+  await app.register(billRoutes, { context });
 
   return app;
 }

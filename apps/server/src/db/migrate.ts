@@ -7,6 +7,7 @@ import * as contacts from './migrations/004-contacts';
 import * as deals from './migrations/005-deals';
 import * as deliveries from './migrations/006-deliveries';
 import * as sending from './migrations/007-sending';
+import * as bills from './migrations/008-bills';
 
 const migrations: Record<string, Migration> = {
   '001-accounts': accounts,
@@ -16,6 +17,7 @@ const migrations: Record<string, Migration> = {
   '005-deals': deals,
   '006-deliveries': deliveries,
   '007-sending': sending,
+  '008-bills': bills,
 };
 
 /** Instances may run this together: the migrator holds an advisory lock in one transaction. */

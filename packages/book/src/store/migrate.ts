@@ -1,4 +1,5 @@
 import { sql, type Kysely } from 'kysely';
+import { billsMigration } from './migrations/bills';
 import { contactsMigration } from './migrations/contacts';
 import { dealsMigration } from './migrations/deals';
 import { deliveriesMigration } from './migrations/deliveries';
@@ -19,6 +20,7 @@ export const bookMigrations: readonly Migration[] = [
   draftsMigration,
   deliveriesMigration,
   sendingMigration,
+  billsMigration,
 ];
 
 /** Runs the missing steps in one transaction, so that an interrupted upgrade changes nothing. */

@@ -1,6 +1,10 @@
+import type { Bill } from '@dealbook/domain/bills/bill';
+import type { BillLine } from '@dealbook/domain/bills/bill-line';
 import type { Contact } from '@dealbook/domain/contacts/contact';
 import type { Deal } from '@dealbook/domain/deals/deal';
 import type { Delivery } from '@dealbook/domain/deliveries/delivery';
+import type { OpeningBalance } from '@dealbook/domain/receipts/opening-balance';
+import type { Receipt } from '@dealbook/domain/receipts/receipt';
 import type { SendingMarks } from '@dealbook/domain/sending/marks';
 import type { SendResponse } from '@dealbook/domain/sending/response';
 import type { MessagingApp, Send } from '@dealbook/domain/sending/send';
@@ -39,6 +43,10 @@ export interface BookSchema {
   deliveries: Stored<Delivery> & ConsignmentKey;
   sends: Stored<Send>;
   responses: Stored<SendResponse>;
+  bills: Stored<Bill>;
+  billLines: Stored<BillLine>;
+  receipts: Stored<Receipt>;
+  openingBalances: Stored<OpeningBalance>;
   notices: Stored<Notice>;
 
   /** `typed` is the deal form's fields, in JSON. */

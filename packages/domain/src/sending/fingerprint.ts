@@ -1,6 +1,5 @@
-import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import type { Deal } from '../deals/deal';
+import { fingerprint } from '../text/fingerprint';
 
 /** What the parties agree on. Stored fingerprints depend on this list and on its order. */
 export const termFields = [
@@ -22,6 +21,5 @@ export const termFields = [
 export type Terms = Pick<Deal, (typeof termFields)[number]>;
 
 export function termsFingerprint(terms: Terms): string {
-  const text = JSON.stringify(termFields.map((field) => terms[field]));
-  return bytesToHex(sha256(utf8ToBytes(text)).subarray(0, 8));
+  return fingerprint(termFields.map((field) => terms[field]));
 }

@@ -1,6 +1,10 @@
+import { billsTable } from '../bills/bill';
+import { billLinesTable } from '../bills/bill-line';
 import { contactsTable } from '../contacts/contact';
 import { dealsTable } from '../deals/deals-table';
 import { deliveriesTable } from '../deliveries/delivery';
+import { openingBalancesTable } from '../receipts/opening-balance';
+import { receiptsTable } from '../receipts/receipt';
 import { lapseRevivedSends } from '../sending/lapses';
 import { responsesTable } from '../sending/response';
 import { sendsTable } from '../sending/send';
@@ -21,6 +25,10 @@ export const syncedTables: readonly SyncedTable[] = [
   deliveriesTable,
   sendsTable,
   responsesTable,
+  billsTable,
+  billLinesTable,
+  receiptsTable,
+  openingBalancesTable,
   noticesTable,
 ];
 

@@ -11,6 +11,7 @@ export const errorStatus = {
   not_found: 404,
   already_in_workspace: 409,
   rewound: 409,
+  bill_outdated: 409,
   workspace_deleted: 410,
   too_large: 413,
   update_required: 426,

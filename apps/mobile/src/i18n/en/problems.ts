@@ -3,6 +3,7 @@ import type { ErrorCode } from '@dealbook/domain/wire/errors';
 const service = {
   already_in_workspace: 'This account is already in a workspace',
   bad_request: "That wasn't accepted. Check what you entered.",
+  bill_outdated: 'Your book changed just now, so no bill was issued. Check it and issue it again.',
   code_not_valid: 'That code is wrong or has expired',
   invite_not_valid: 'Invite not valid',
   member_removed: 'Access removed',
@@ -25,6 +26,11 @@ export const problems = {
   service,
   unexpected: "That didn't work. Try again.",
   invalid: 'Check this entry',
+  amount: {
+    required: 'Enter the amount',
+    decimals: 'Use at most 2 decimal places',
+    tooLarge: 'This amount is too large',
+  },
   brokerage: { decimals: 'Use at most 3 decimal places' },
   categories: { required: 'Choose at least one category' },
   cell: {
@@ -46,7 +52,11 @@ export const problems = {
     unit: 'This unit is not known. Use bags, bales, tins, trucks, kg, quintals or tonnes.',
   },
   code: { invalid: 'Enter the 6 digits from the e-mail' },
-  date: { invalid: 'Choose a date', tooFar: 'The date can be at most 30 days ahead' },
+  date: {
+    invalid: 'Choose a date',
+    future: 'Choose today or an earlier day',
+    tooFar: 'The date can be at most 30 days ahead',
+  },
   email: { invalid: 'Enter an e-mail address, like name@example.com' },
   netWeight: { range: 'Enter more than 0, up to 10,00,000 tonnes' },
   gstin: {

@@ -1,0 +1,51 @@
+import {
+  draftBill,
+  MAX_BILL_LINES,
+  type BillChoices,
+  type Draft,
+} from '@dealbook/domain/bills/draft';
+import type { PayingSide } from '@dealbook/domain/brokerage/brokerage';
+import { contactsTable } from '@dealbook/domain/contacts/contact';
+import type { Deal } from '@dealbook/domain/deals/deal';
+import { dealsTable } from '@dealbook/domain/deals/deals-table';
+import type { Book } from '../book';
+import { findRow, readRows } from '../store/read-rows';
+import { readProfile } from '../workspace/profile';
+import { presentLines } from './present-lines';
+import { unbilledSides, type BillScope } from './unbilled';
+
+export type BillTerms = BillScope & Omit<BillChoices, 'periodFrom' | 'periodTo'>;
+
+export interface Preview extends Draft {
+  choices: BillChoices;
+  /** Left off the bill, never taken as zero. */
+  unpriced: { deal: Deal; side: PayingSide }[];
+  /** How many deals did not fit on this bill. */
+  overflow: number;
+}
+
+/** Null if the party is gone. */
+export async function previewBill(
+  book: Book,
+  partyId: string,
+  terms: BillTerms,
+): Promise<Preview | null> {
+  const profile = await readProfile(book);
+  const party = await findRow(book.db, contactsTable, partyId);
+  if (!profile || !party) return null;
+  const sides = await unbilledSides(book, partyId, terms);
+  const priced = sides.filter(({ paise }) => paise !== null);
+  const unpricedIds = sides.flatMap(({ dealId, paise }) => (paise === null ? dealId : []));
+  const lines = await presentLines(book, partyId, priced.slice(0, MAX_BILL_LINES));
+  const { period, withUndelivered, ...chosen } = terms;
+  const choices = { ...chosen, periodFrom: period.from, periodTo: period.to };
+  return {
+    ...draftBill(profile, party, lines, choices),
+    choices,
+    unpriced: (await readRows(book.db, dealsTable, unpricedIds)).map((deal) => ({
+      deal,
+      side: deal.sellerId === partyId ? 'seller' : 'buyer',
+    })),
+    overflow: Math.max(0, priced.length - MAX_BILL_LINES),
+  };
+}

@@ -1,0 +1,71 @@
+import type { PayingSide } from '@dealbook/domain/brokerage/brokerage';
+import type { DateRange } from '@dealbook/domain/dates/calendar-date';
+import { sql, type RawBuilder } from 'kysely';
+import type { Book } from '../book';
+import { partyNames } from '../reports/group-names';
+import { exactSum } from '../store/exact-sum';
+
+/** Which deals go on the bills. */
+export interface BillScope {
+  period: DateRange;
+  withUndelivered: boolean;
+}
+
+export interface UnbilledParty {
+  partyId: string;
+  name: string;
+  /** Those that have an amount. */
+  deals: number;
+  paise: bigint;
+  /** Those with no rate, or with one that cannot be computed. */
+  unpriced: number;
+}
+
+interface UnbilledSide {
+  dealId: string;
+  paise: number | null;
+}
+
+/** A side that does not pay is not among them. */
+function sidesQuery({ period, withUndelivered }: BillScope, partyId?: string): RawBuilder<unknown> {
+  const select = (side: PayingSide): RawBuilder<unknown> => sql`
+    select id as dealId, dealDate,
+      ${sql.id(`${side}Id`)} as payerId, ${sql.id(`${side}BrokeragePaise`)} as paise
+    from deals
+    where dealDate between ${period.from} and ${period.to} and deleted = 0 and paise is not 0
+      and ${withUndelivered ? sql`status != 'cancelled'` : sql`status = 'delivered'`}
+      and ${partyId === undefined ? sql`true` : sql`payerId = ${partyId}`}
+      and not exists (
+        select 1 from billLines join bills on bills.id = billId
+        where billLines.dealId = deals.id and side = ${side} and cancelledAt is null
+      )`;
+  return sql`(${select('seller')} union all ${select('buyer')})`;
+}
+
+/** The largest amount first. */
+export async function unbilledParties(book: Book, scope: BillScope): Promise<UnbilledParty[]> {
+  const { rows } = await sql<Omit<UnbilledParty, 'name' | 'paise'> & { total: string }>`
+    select payerId as partyId, count(paise) as deals, count(*) - count(paise) as unpriced,
+      ${exactSum(sql.ref('paise'))} as total
+    from ${sidesQuery(scope)} group by payerId order by sum(paise) desc, payerId`.execute(book.db);
+  const names = await partyNames(
+    book,
+    rows.map(({ partyId }) => partyId),
+  );
+  return rows.map(({ total, ...row }) => ({
+    ...row,
+    name: names.get(row.partyId) ?? '',
+    paise: BigInt(total),
+  }));
+}
+
+/** Oldest first. */
+export async function unbilledSides(
+  { db }: Book,
+  partyId: string,
+  scope: BillScope,
+): Promise<UnbilledSide[]> {
+  const { rows } = await sql<UnbilledSide>`
+    select dealId, paise from ${sidesQuery(scope, partyId)} order by dealDate, dealId`.execute(db);
+  return rows;
+}
