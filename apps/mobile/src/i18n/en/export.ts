@@ -11,4 +11,15 @@ export const exporting = {
     none: 'There are no deals to export. Go back to record one or to change the filter.',
     uncounted: "Couldn't count these deals",
   },
+  register: {
+    title: 'Bills and receipts',
+    hint: 'For your accountant: the bill register with CGST, SGST and IGST, and the receipts with TDS.',
+    excel: 'Export bill register',
+    none: 'There are no bills or receipts in this period.',
+  },
+  allData: {
+    title: 'Download all my data',
+    summary: 'The whole book in one Excel file',
+    writing: 'Writing the file: {{percent}}%',
+  },
 } as const;
