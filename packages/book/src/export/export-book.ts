@@ -24,6 +24,7 @@ import { creatorNames } from '../deals/creators';
 import { standingRows } from '../store/standing-rows';
 import { bodyFor, readStationery } from '../templates/templates';
 import { listMembers } from '../workspace/members';
+import { billingTables } from './export-bills';
 import { tableOfDeals } from './export-deals';
 import { workbookFile, type ExportFile } from './export-file';
 import { partyNamer } from './party-namer';
@@ -90,6 +91,7 @@ export async function bookWorkbook(
   const others = [
     tableOf('Contacts', contactColumns, await standingRows(book.db, contactsTable)),
     ...(await dealingTables(book)),
+    ...(await billingTables(book)),
     { ...deleted, name: 'Deleted Deals' },
     ...(await settingTables(book)),
   ];
