@@ -1,16 +1,21 @@
 import { REQUESTS_A_MINUTE } from '@dealbook/server/auth/request-limit';
-import { syncedTables } from '@dealbook/domain/sync/tables';
+import { syncedTables, tableNamed } from '@dealbook/domain/sync/tables';
 import { MAX_PUSH_BYTES, MAX_PUSH_CHANGES } from '@dealbook/domain/wire/sync';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { serverRows } from '../support/agreement';
+import { issuedBill } from './bill-order';
 import { change, newRows, pushBody, startSite } from './site';
 
 const { server, newWorkspace } = await startSite();
+
+/** Only the server makes these, though a device may hand them back after a rewind. */
+const ISSUED = ['bills', 'billLines'];
 
 const refusalsOf = (results) => results.map(({ refusal }) => refusal);
 
 test('these tests have a sample row for every table in which a device can make one', () => {
   const creatable = syncedTables.filter(
-    ({ access, kind }) => access.create && kind !== 'server_written',
+    ({ access, name }) => access.create && !ISSUED.includes(name),
   );
   expect(new Set(Object.values(newRows()).map(({ table }) => table))).toEqual(
     new Set(creatable.map(({ name }) => name)),
@@ -100,6 +105,37 @@ test('staff cannot delete or reopen a deal, change the business or promote thems
     change('members', 'update', { role: 'owner' }, staff.memberId),
   ]);
   expect(refusalsOf(results)).toEqual([null, ...Array(4).fill('not_allowed')]);
+});
+
+test('staff learn nothing of bills and receipts, by any route', async () => {
+  const workspace = await newWorkspace();
+  const { path, rows } = workspace;
+  await issuedBill(workspace);
+  const staff = await workspace.newStaff();
+  const page = { head: null, cursor: 0, after: null, limit: 100 };
+  for (const call of ['pull', 'restore']) {
+    const tablesFor = async ({ post }) =>
+      (await post(`${path}/${call}`, page)).tables.map(({ name }) => name);
+    const shared = await tablesFor(staff);
+    const ownersOwn = (await tablesFor(workspace.owner)).filter((name) => !shared.includes(name));
+    expect(ownersOwn).toEqual([...ISSUED, 'receipts', 'openingBalances']);
+  }
+  expect(await workspace.push(staff, [rows.receipt])).toMatchObject([
+    { refusal: 'not_allowed', row: null },
+  ]);
+  const history = await server.request('GET', `${path}/history/${rows.receipt.rowId}`, staff);
+  expect(history.body).toEqual({ changes: [] });
+});
+
+test.each(ISSUED)('not even the owner can push %s that the server never issued', async (name) => {
+  const workspace = await newWorkspace();
+  await issuedBill(workspace);
+  const [row] = await serverRows(server, workspace.id, tableNamed(name));
+  const results = await workspace.push(
+    workspace.owner,
+    ['create', 'offer'].map((op) => change(name, op, row)),
+  );
+  expect(refusalsOf(results)).toEqual(['not_allowed', 'not_allowed']);
 });
 
 test('no device writes a table that is not synced, or one that only the server writes', async () => {

@@ -1,4 +1,5 @@
 import { PERSON } from '../support/api-user';
+import { billOrder, issuedBill } from './bill-order';
 import { newRows, pushBody } from './site';
 
 const page = { head: null, limit: 100 };
@@ -63,6 +64,8 @@ export const routeRules = {
   },
   'GET /v1/workspaces/:workspaceId/history/:rowId': { who: 'member' },
 
+  'POST /v1/workspaces/:workspaceId/bills': { who: 'owner', body: billOrder },
+  'POST /v1/workspaces/:workspaceId/bills/:billId/cancel': { who: 'owner' },
   'POST /v1/workspaces/:workspaceId/invites': { who: 'owner' },
   'DELETE /v1/workspaces/:workspaceId/members/:memberId': { who: 'owner' },
   'POST /v1/workspaces/:workspaceId/delete_workspace': { who: 'owner' },
@@ -75,6 +78,7 @@ export async function soundRequest(route, workspace) {
     ':workspaceId': () => workspace.id,
     ':rowId': () => workspace.rows.deal.rowId,
     ':memberId': async () => (await workspace.newStaff()).memberId,
+    ':billId': () => issuedBill(workspace),
     ':provider': () => 'google',
     '*': () => 'A'.repeat(16),
   };

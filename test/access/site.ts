@@ -7,6 +7,7 @@ import { newLinkToken } from '@dealbook/domain/sending/link-token';
 import { afterAll } from 'vitest';
 import { createWebFolder } from '../operating/web-folder';
 import { PERSON } from '../support/api-user';
+import { receiptOf } from '../support/billing';
 import { chanaDeal } from '../support/entries';
 import { startTestServer } from '../support/test-server';
 
@@ -57,7 +58,14 @@ export function newRows() {
     truckNo: null,
     billNo: SECRET,
   });
-  return { seller, buyer, deal, send, delivery };
+  const partyId = buyer.rowId;
+  const receipt = change('receipts', 'create', receiptOf(100, { partyId, reference: SECRET }));
+  const balance = change('openingBalances', 'create', {
+    partyId,
+    balanceDate: '2026-04-01',
+    balancePaise: 100,
+  });
+  return { seller, buyer, deal, send, delivery, receipt, balance };
 }
 
 /** The whole server for one test file, with the list of routes that it really registered. */
@@ -81,11 +89,12 @@ export async function startSite() {
 
   async function newWorkspace() {
     const owner = await newPerson();
-    const { workspace } = await owner.post('/v1/workspaces', {
+    const membership = await owner.post('/v1/workspaces', {
       ...PERSON,
       name: 'Brokers',
       ownerRole: 'broker',
     });
+    const { workspace } = membership;
     const path = `/v1/workspaces/${workspace.id}`;
     const push = async (person, changes) =>
       (await person.post(`${path}/push`, pushBody(changes))).results;
@@ -115,7 +124,17 @@ export async function startSite() {
         .selectAll()
         .where('workspaceId', '=', workspace.id)
         .execute();
-    return { id: workspace.id, path, owner, rows, push, newStaff, newRemovedMember, version };
+    return {
+      id: workspace.id,
+      membership,
+      path,
+      owner,
+      rows,
+      push,
+      newStaff,
+      newRemovedMember,
+      version,
+    };
   }
 
   return { server, routes, newPerson, newWorkspace };

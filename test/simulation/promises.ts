@@ -1,6 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 import { refusedChanges } from '@dealbook/book/queue/pending-changes';
 import { openNotices } from '@dealbook/book/sync/notices';
+import { billsTable } from '@dealbook/domain/bills/bill';
+import { billLinesTable } from '@dealbook/domain/bills/bill-line';
 import { contactsTable } from '@dealbook/domain/contacts/contact';
 import { dealsTable } from '@dealbook/domain/deals/deals-table';
 import { syncedTables } from '@dealbook/domain/sync/tables';
@@ -31,13 +33,17 @@ async function expectPhonesLevel({ server, phones, removed }) {
   }
 }
 
+function expectGapless(numbers) {
+  const sorted = numbers.toSorted((one, other) => one - other);
+  expect(sorted, 'numbers have no gap or twin').toEqual(numbers.map((_, index) => index + 1));
+}
+
 function expectSoundRows(rowsOf) {
   for (const table of syncedTables) {
     for (const row of rowsOf.get(table)) expect(table.schema.safeParse(row).error).toBeUndefined();
   }
   const deals = rowsOf.get(dealsTable);
-  const numbers = deals.map(({ dealNo }) => dealNo).sort((one, other) => one - other);
-  expect(numbers, 'deal numbers have no gap or twin').toEqual(deals.map((_, index) => index + 1));
+  expectGapless(deals.map(({ dealNo }) => dealNo));
   const living = rowsOf.get(contactsTable).flatMap(({ id, deleted }) => (deleted ? [] : id));
   for (const deal of deals) {
     expect(deal.item, 'an item keeps its own rate').toBe(`Item ${deal.ratePaise}`);
@@ -46,6 +52,16 @@ function expectSoundRows(rowsOf) {
       expect.arrayContaining([deal.buyerId, deal.sellerId]),
     );
   }
+}
+
+function expectSoundBills(rowsOf) {
+  const bills = rowsOf.get(billsTable);
+  expectGapless(bills.map(({ serial }) => serial));
+  const standing = bills.flatMap(({ id, cancelledAt }) => (cancelledAt === null ? id : []));
+  const sides = rowsOf
+    .get(billLinesTable)
+    .flatMap(({ billId, dealId, side }) => (standing.includes(billId) ? dealId + side : []));
+  expect(sides, 'a side of a deal is billed once').toEqual([...new Set(sides)]);
 }
 
 /** An edit holds, or its user was told, or someone who knew of it replaced or deleted it. */
@@ -92,6 +108,7 @@ export async function expectPromisesKept(world) {
   for (const table of syncedTables)
     rowsOf.set(table, await serverRows(world.server, world.workspaceId, table));
   expectSoundRows(rowsOf);
+  expectSoundBills(rowsOf);
 
   for (const save of world.saves) {
     const { phone, table, rowId, shown } = save;

@@ -1,63 +1,21 @@
 import { randomBytes } from 'node:crypto';
-import { fromStored } from '@dealbook/book/store/stored-row';
+import { cancelIssued, issuePreviewed } from '@dealbook/book/bills/issue-bills';
+import { billsTable } from '@dealbook/domain/bills/bill';
 import { contactsTable, newContact } from '@dealbook/domain/contacts/contact';
 import { addDays } from '@dealbook/domain/dates/calendar-date';
 import { dealsTable } from '@dealbook/domain/deals/deals-table';
 import { nextStatuses } from '@dealbook/domain/deals/status';
 import { deliveriesTable } from '@dealbook/domain/deliveries/delivery';
+import { openingBalancesTable } from '@dealbook/domain/receipts/opening-balance';
+import { receiptsTable } from '@dealbook/domain/receipts/receipt';
 import { termsFingerprint } from '@dealbook/domain/sending/fingerprint';
 import { newLinkToken } from '@dealbook/domain/sending/link-token';
 import { sendsTable } from '@dealbook/domain/sending/send';
+import { errorCode } from '@dealbook/domain/wire/errors';
+import { previewFor, receiptOf } from '../support/billing';
 import { chanaDeal } from '../support/entries';
-
-/** The rows that the phone shows, in the order in which the run made them: ids are not seeded. */
-async function shownRows({ saves }, { book }, table) {
-  const rows = await book.db
-    .selectFrom(table.name)
-    .selectAll()
-    .where('deleted', '=', 0)
-    .orderBy('id')
-    .execute();
-  const place = ({ id }) => saves.findIndex(({ rowId }) => rowId === id);
-  return rows.map((row) => fromStored(table, row)).sort((one, other) => place(one) - place(other));
-}
-
-function note(world, phone, table, rowId, shown, values) {
-  world.saves.push({ phone, table, rowId, shown, values, at: world.clock.now() });
-}
-
-/** `valuesOf` may give null when the phone shows nothing that would do. */
-const creating = (table, valuesOf) => async (world, phone) => {
-  const values = await valuesOf(world, phone);
-  if (!values) return;
-  note(
-    world,
-    phone,
-    table,
-    await phone.book.write((writer) => writer.create(table, values)),
-    null,
-    values,
-  );
-};
-
-const editing = (table, valuesOf) => async (world, phone) => {
-  // Mostly the same few rows, so that edits collide.
-  const rows = await shownRows(world, phone, table);
-  const shown = world.chance.pick(world.chance.happens(0.7) ? rows.slice(0, 2) : rows);
-  const values = shown && (await valuesOf(world, phone, shown));
-  if (!values) return;
-  // The form stays open a while.
-  await world.flow(world.chance.between(0, 2));
-  await phone.book.write((writer) => writer.update(table, shown, values));
-  note(world, phone, table, shown.id, shown, values);
-};
-
-const deleting = (table) => async (world, phone) => {
-  const shown = world.chance.pick(await shownRows(world, phone, table));
-  if (!shown) return;
-  await phone.book.write((writer) => writer.delete(table, shown));
-  note(world, phone, table, shown.id, shown, { deleted: true });
-};
+import { USUAL_BROKERAGE } from '../support/trucks';
+import { creating, deleting, editing, shownRows } from './saving';
 
 /** No two saves have the same mark, so that a value tells who wrote it. */
 const mark = ({ saves }) => saves.length + 1;
@@ -74,7 +32,9 @@ const goods = (world) => ({ item: `Item ${mark(world)}`, ratePaise: mark(world) 
 async function newDeal(world, phone) {
   const parties = await twoParties(world, phone);
   const dealDate = addDays('2026-04-01', world.chance.between(0, 5));
-  return parties && chanaDeal({ ...parties, ...goods(world), dealDate });
+  return (
+    parties && chanaDeal({ ...parties, ...goods(world), dealDate, brokerage: USUAL_BROKERAGE })
+  );
 }
 
 async function otherParties(world, phone, deal) {
@@ -117,6 +77,37 @@ async function confirmByLink(world) {
   world.announce();
 }
 
+const forAParty = (valuesOf) => async (world, phone) => {
+  const party = world.chance.pick(await shownRows(world, phone, contactsTable));
+  return party && { partyId: party.id, ...valuesOf(mark(world)) };
+};
+
+const balanceOf = (balancePaise) => ({ balanceDate: '2026-04-01', balancePaise });
+
+/** Bills need the server, so the user may be told to try again. */
+async function withServer(world, { book, client, sync }, act) {
+  const [{ reason }] = await world.finish(
+    Promise.allSettled([act({ book, client, syncNow: sync })]),
+  );
+  if (reason && !['unreachable', 'bill_outdated'].includes(errorCode(reason))) throw reason;
+  world.announce();
+}
+
+async function issueBill(world, phone) {
+  const deal = world.chance.pick(await shownRows(world, phone, dealsTable));
+  const preview = deal && (await previewFor(phone.book, deal.buyerId));
+  if (preview?.lines.length)
+    await withServer(world, phone, (billing) => issuePreviewed(billing, preview));
+}
+
+async function cancelBill(world, phone) {
+  const bill = world.chance.pick(await shownRows(world, phone, billsTable));
+  if (bill) await withServer(world, phone, (billing) => cancelIssued(billing, bill.id));
+}
+
+const onAnOwnersPhone = (act) => (world) =>
+  act(world, world.chance.pick(world.phones.filter(({ email }) => email === world.owner.email)));
+
 /** What users do, with how often. */
 export const work = [
   [5, creating(dealsTable, newDeal)],
@@ -139,4 +130,9 @@ export const work = [
   [1, deleting(deliveriesTable)],
   [2, creating(sendsTable, newSend)],
   [1, confirmByLink],
+  [2, onAnOwnersPhone(issueBill)],
+  [1, onAnOwnersPhone(cancelBill)],
+  [1, onAnOwnersPhone(creating(receiptsTable, forAParty(receiptOf)))],
+  [1, onAnOwnersPhone(editing(receiptsTable, (world) => ({ amountPaise: mark(world) })))],
+  [1, onAnOwnersPhone(creating(openingBalancesTable, forAParty(balanceOf)))],
 ];
