@@ -5,10 +5,18 @@ import { expect, test } from './support/fixtures';
 import { listedBook, ownersBook } from './support/listed-book';
 import { signIn } from './support/sign-in';
 
-test("a seller's deal shows every field, and a total only where there is one", async ({ page, backend }) => {
+test("a seller's deal shows every field, and a total only where there is one", async ({
+  page,
+  backend,
+}) => {
   const mill = await ownersBook(backend, 'seller');
   const sale = { dealDate: '2025-04-01', buyerId: await addContact(mill, 'Mehta Traders') };
-  const terms = { deliveryTerms: 'Ex-godown', paymentTerms: '7 days', notes: '<b>Dry</b>', reference: 'SB-7' };
+  const terms = {
+    deliveryTerms: 'Ex-godown',
+    paymentTerms: '7 days',
+    notes: '<b>Dry</b>',
+    reference: 'SB-7',
+  };
   await addDeal(mill, { ...sale, ...terms, brokerId: await addContact(mill, 'Om Brokers') });
   const unweighed = await addDeal(mill, { ...sale, unitWeightGrams: null });
   const byBale = await addDeal(mill, { ...sale, rateUnit: 'per_bale' });
@@ -17,7 +25,12 @@ test("a seller's deal shows every field, and a total only where there is one", a
 
   await expect(dealRow(page, 1)).toContainText('To Mehta Traders · via Om Brokers');
   await dealRow(page, 1).click();
-  const facts = ['500 bags × 50 kg at ₹5,850 per quintal', '₹14,62,500', '1 Apr 2025', 'Sharma and Sons'];
+  const facts = [
+    '500 bags × 50 kg at ₹5,850 per quintal',
+    '₹14,62,500',
+    '1 Apr 2025',
+    'Sharma and Sons',
+  ];
   for (const fact of [...facts, ...Object.values(terms), /^Created by you · updated /]) {
     await expect(shownText(page, fact)).toBeVisible();
   }
@@ -48,7 +61,11 @@ test('the owner cancels, reopens, confirms and delivers a deal', async ({ page, 
   await expect(dealRow(page, 1)).toContainText('Delivered');
 });
 
-test('only the owner deletes a deal, and whoever has it open is told', async ({ page, backend, openDevice }) => {
+test('only the owner deletes a deal, and whoever has it open is told', async ({
+  page,
+  backend,
+  openDevice,
+}) => {
   const { owner, staff } = await listedBook(backend);
   const { page: staffPage } = await openDevice();
   await signIn(staffPage, backend, staff.email);
@@ -70,7 +87,10 @@ test('only the owner deletes a deal, and whoever has it open is told', async ({ 
   await expectListed(page, [4, 2, 1]);
 });
 
-test('desk: the list stands beside the open deal through Back and a reload', async ({ backend, openDevice }) => {
+test('desk: the list stands beside the open deal through Back and a reload', async ({
+  backend,
+  openDevice,
+}) => {
   const { page } = await openDevice({ viewport: { width: 1280, height: 800 } });
   await signIn(page, backend, (await listedBook(backend)).owner.email);
   await page.getByRole('searchbox').fill('chana');
@@ -89,6 +109,11 @@ test('desk: the list stands beside the open deal through Back and a reload', asy
   await expect(page).toHaveURL(/\/deals\/[\w-]+\?search=ramesh$/);
   await page.reload();
   await expect(shownText(page, 'Deal #2')).toBeVisible();
+  await expectListed(page, [3, 2]);
+
+  await button(page, 'Edit').click();
+  await expectListed(page, []);
+  await button(page, 'Back').click();
   await expectListed(page, [3, 2]);
 
   await page.setViewportSize({ width: 899, height: 800 });

@@ -13,7 +13,10 @@ test('an empty book says so and leads to the first deal', async ({ page, backend
   await expect(page).toHaveURL('/deals/new');
 });
 
-test('search finds deals by party, item and number, and survives a reload', async ({ page, backend }) => {
+test('search finds deals by party, item and number, and survives a reload', async ({
+  page,
+  backend,
+}) => {
   await signIn(page, backend, (await listedBook(backend)).owner.email);
   await expectListed(page, [4, 3, 2, 1]);
   const search = page.getByRole('searchbox');
@@ -70,7 +73,10 @@ test('the five filters combine with search, and go along to Export', async ({ pa
   await expect(page).toHaveURL(/\/export\?contact=[\w-]+&item=Wheat$/);
 });
 
-test('a long list keeps its place after Back, and shows a new top row', async ({ page, backend }) => {
+test('a long list keeps its place after Back, and shows a new top row', async ({
+  page,
+  backend,
+}) => {
   const { owner, parties } = await listedBook(backend);
   const old = chanaDeal({ ...parties, dealDate: '2024-06-01' });
   await owner.write((writer) => writer.createAll(dealsTable, Array(100).fill(old)));

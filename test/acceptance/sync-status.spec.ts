@@ -9,7 +9,11 @@ import { expect, test } from './support/fixtures';
 import { listedBook } from './support/listed-book';
 import { signIn, tab } from './support/sign-in';
 
-test('check 9: deals made offline are pending, and get their numbers on reconnecting', async ({ page, device, backend }) => {
+test('check 9: deals made offline are pending, and get their numbers on reconnecting', async ({
+  page,
+  device,
+  backend,
+}) => {
   await signIn(page, backend, (await listedBook(backend)).owner.email);
   await expectListed(page, [4, 3, 2, 1]);
   await device.goOffline();
@@ -35,7 +39,11 @@ test('check 9: deals made offline are pending, and get their numbers on reconnec
   await expect(shownText(page, /^Offline/)).toBeHidden();
 });
 
-test('the device that loses a conflict says "Deal updated elsewhere"', async ({ page, device, backend }) => {
+test('the device that loses a conflict says "Deal updated elsewhere"', async ({
+  page,
+  device,
+  backend,
+}) => {
   const { owner, staff } = await listedBook(backend);
   await signIn(page, backend, owner.email);
   await dealRow(page, 4).click();
@@ -58,7 +66,11 @@ test('the device that loses a conflict says "Deal updated elsewhere"', async ({ 
   await expect(shownText(page, 'Deal updated elsewhere')).toBeHidden();
 });
 
-test('several lost conflicts are listed together and dismissed at once', async ({ page, device, backend }) => {
+test('several lost conflicts are listed together and dismissed at once', async ({
+  page,
+  device,
+  backend,
+}) => {
   const { owner, staff } = await listedBook(backend);
   await signIn(page, backend, owner.email);
   await expectListed(page, [4, 3, 2, 1]);
@@ -78,11 +90,16 @@ test('several lost conflicts are listed together and dismissed at once', async (
   await expect(button(page, /^Deal updated elsewhere/)).toHaveCount(0);
 });
 
-test('a refused change shows "Not allowed" until it is retried or discarded', async ({ page, backend }) => {
+test('a refused change shows "Not allowed" until it is retried or discarded', async ({
+  page,
+  backend,
+}) => {
   const { owner } = await listedBook(backend);
   // The screens offer nothing that the server refuses, so the role changes behind their back.
   const setRole = (role: string) =>
-    sql`update members set role = ${role} where "userId" = ${owner.scope.userId}`.execute(backend.server.db);
+    sql`update members set role = ${role} where "userId" = ${owner.scope.userId}`.execute(
+      backend.server.db,
+    );
   await signIn(page, backend, owner.email);
   await dealRow(page, 3).click();
   await setRole('staff');
@@ -106,7 +123,11 @@ test('a refused change shows "Not allowed" until it is retried or discarded', as
   await expectListed(page, [4, 2, 1]);
 });
 
-test('the list can be used while the restore shows its progress', async ({ page, device, backend }) => {
+test('the list can be used while the restore shows its progress', async ({
+  page,
+  device,
+  backend,
+}) => {
   const { owner, parties } = await listedBook(backend);
   const old = chanaDeal({ ...parties, dealDate: '2024-06-01' });
   await owner.write((writer) => writer.createAll(dealsTable, Array(600).fill(old)));

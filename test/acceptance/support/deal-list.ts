@@ -15,5 +15,7 @@ export function dealRow(page: Page, dealNo: number) {
 }
 
 export function expectListed(page: Page, dealNos: number[]) {
-  return expect(button(page, /#\d+ · /)).toHaveText(dealNos.map((dealNo) => new RegExp(`#${dealNo} · `)));
+  return expect(button(page, /#\d+ · /)).toHaveText(
+    dealNos.map((dealNo) => new RegExp(`#${dealNo} · `)),
+  );
 }

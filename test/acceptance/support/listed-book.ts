@@ -54,7 +54,12 @@ export async function listedBook(backend: Backend) {
   const staff = await screenlessDevice(backend, (client, userId) =>
     client.redeemInvite(userId, { displayName: 'Sunil Verma', phone: '+919893054321', code }),
   );
-  await addDeal(staff, { ...parties, dealDate: '2025-04-02', item: 'Toor dal', status: 'confirmed' });
+  await addDeal(staff, {
+    ...parties,
+    dealDate: '2025-04-02',
+    item: 'Toor dal',
+    status: 'confirmed',
+  });
   await staff.sync();
   return { owner, staff, parties };
 }

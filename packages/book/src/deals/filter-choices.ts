@@ -45,7 +45,7 @@ export async function itemChoices(book: Book, search: string): Promise<FilterCho
   return rows.flatMap(({ item }) => (item === null ? [] : { value: item, label: item }));
 }
 
-export interface FilterNames {
+interface FilterNames {
   party: string | null;
   creator: string | null;
 }

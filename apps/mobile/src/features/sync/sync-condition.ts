@@ -22,7 +22,7 @@ const LOOKS = {
   level: { icon: CloudCheck, tone: 'success' },
 } as const;
 
-export interface SyncCondition {
+interface SyncCondition {
   name: keyof typeof LOOKS;
   icon: Glyph;
   tone: Tone;
