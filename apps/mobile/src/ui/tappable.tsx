@@ -1,4 +1,4 @@
-import { useState, type KeyboardEvent, type ReactNode, type Ref } from 'react';
+import { useLayoutEffect, useState, type KeyboardEvent, type ReactNode, type Ref } from 'react';
 import {
   Platform,
   Pressable,
@@ -32,6 +32,8 @@ export function Tappable({
 }: TappableProps): ReactNode {
   const styles = useStyles();
   const [hovered, setHovered] = useState(false);
+  // A row of a resting list never hears the pointer leave.
+  useLayoutEffect(() => () => setHovered(false), []);
 
   // react-native-web answers the space bar on buttons only.
   const needsSpaceBar = Platform.OS === 'web' && props.role !== 'button' && !props.disabled;
