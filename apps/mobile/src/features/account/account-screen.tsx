@@ -12,6 +12,7 @@ import { Row, Stack } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen/screen';
 import { Text } from '../../ui/text';
+import { AllDataRow } from '../export/all-data-row';
 import { useAccount, useBook } from '../session/book-context';
 import { useBookQuery } from '../session/use-book-query';
 import { useSyncCondition } from '../sync/sync-condition';
@@ -57,6 +58,7 @@ export function AccountScreen(): ReactNode {
           subtitle={condition.line}
           onPress={() => router.push('/sync')}
         />
+        {role === 'owner' && <AllDataRow />}
         <ListRow
           icon={LogOut}
           title={t('signOut.label')}

@@ -11,6 +11,7 @@ import { useAction } from '../../ui/form/use-action';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen/screen';
 import { SectionHeader } from '../../ui/section-header';
+import { AllDataRow } from '../export/all-data-row';
 import { useBook } from '../session/book-context';
 import { useDeleteMyData } from './use-delete-my-data';
 
@@ -40,6 +41,7 @@ export function DeleteWorkspace(): ReactNode {
       />
       <SectionHeader title={t('deletion.owner.keepCopy')} />
       <RowsCard>
+        <AllDataRow />
         <ListRow icon={Download} title={t('export:title')} onPress={() => router.push('/export')} />
       </RowsCard>
       <SectionHeader title={t('deletion.owner.confirm')} />

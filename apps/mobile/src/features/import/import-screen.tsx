@@ -31,7 +31,7 @@ export function ImportScreen(): ReactNode {
       <StartScreen
         kind={kind}
         onKind={(chosen) => router.setParams({ kind: chosen })}
-        onChoose={pick.run}
+        pick={pick}
         failure={failure}
       />
     );

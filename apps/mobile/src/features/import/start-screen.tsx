@@ -9,6 +9,7 @@ import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { RowsCard } from '../../ui/card';
 import { Segmented } from '../../ui/fields/segmented';
+import type { Action } from '../../ui/form/use-action';
 import { Stack } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen/screen';
@@ -17,12 +18,12 @@ import { Text } from '../../ui/text';
 interface StartScreenProps {
   kind: ImportKind;
   onKind: (kind: ImportKind) => void;
-  onChoose: () => void;
+  pick: Action<[]>;
   /** Why the last file was refused. */
   failure?: { title: string; message: string };
 }
 
-export function StartScreen({ kind, onKind, onChoose, failure }: StartScreenProps): ReactNode {
+export function StartScreen({ kind, onKind, pick, failure }: StartScreenProps): ReactNode {
   const { t } = useTranslation('import');
   const kinds = importKinds.map((value) => ({ value, label: t(`kind.${value}`) }));
   return (
@@ -30,7 +31,9 @@ export function StartScreen({ kind, onKind, onChoose, failure }: StartScreenProp
       title={t('title')}
       back="/settings"
       toolbar={<Segmented label={t('kind.label')} options={kinds} value={kind} onChange={onKind} />}
-      footer={<Button label={t('start.choose')} icon={FileUp} onPress={onChoose} />}
+      footer={
+        <Button label={t('start.choose')} icon={FileUp} busy={pick.busy} onPress={pick.run} />
+      }
     >
       {failure && <Banner tone="danger" {...failure} />}
       <Stack gap="xs" paddingY="sm">
