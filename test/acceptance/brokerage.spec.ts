@@ -13,6 +13,7 @@ test('brokerage: it is out of sight until set up, and an earlier deal takes a ra
   await expect(card(page, 'Deliveries')).toBeVisible();
   await expect(card(page, 'Brokerage')).toBeHidden();
 
+  await button(page, 'Back').click();
   await setUsualBrokerage(page);
   await page.goto(`/deals/${id}/edit`);
   await fillDeal(page, { quantity: '400' });

@@ -1,3 +1,5 @@
+import { addDeal, addParties } from './entries';
+
 /** Seller 10 a quintal, buyer 3 a bag. */
 export const USUAL_BROKERAGE = {
   seller: { basis: 'per_quintal', rateMilli: 10_000 },
@@ -21,3 +23,15 @@ export const TWO_TRUCKS = [
   truck(300, { netWeightGrams: 14_940_000 }),
   truck(180, { netWeightGrams: 8_975_000 }),
 ];
+
+/** The deal's row, with the columns that its deliveries decide. */
+export function storedDeal(book, id) {
+  return book.db.selectFrom('deals').selectAll().where('id', '=', id).executeTakeFirst();
+}
+
+export async function withRatedDeal(book) {
+  const parties = await addParties(book);
+  const id = await addDeal(book, { ...parties, brokerage: USUAL_BROKERAGE });
+  await book.sync();
+  return { book, parties, id };
+}

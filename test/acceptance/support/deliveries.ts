@@ -1,7 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 import { button, field, picker } from './entry';
+import { tab } from './sign-in';
 
-export interface Truck {
+interface Truck {
   quantity: string;
   netWeight?: string;
   truckNo?: string;
@@ -31,14 +32,15 @@ export async function fillRate(page: Page, label: string, rate: string, basis?: 
   await page.getByRole('radio', { name: basis }).click();
 }
 
-/** A broker's sellers pay 10 a quintal and buyers 3 a bag. Ends on the Deals list. */
+/** A broker's sellers pay 10 a quintal and buyers 3 a bag. From any tab to the Deals list. */
 export async function setUsualBrokerage(page: Page) {
-  await page.goto('/settings/brokerage');
+  await tab(page, 'Settings').click();
+  await button(page, /^Brokerage/).click();
   await fillRate(page, 'Seller pays', '10');
   await fillRate(page, 'Buyer pays', '3', 'per bag');
   await button(page, 'Save').click();
   await expect(page.getByText('Brokerage rates saved')).toBeVisible();
-  await page.goto('/');
+  await tab(page, 'Deals').click();
 }
 
 /** From Deal Detail to the filled form. */

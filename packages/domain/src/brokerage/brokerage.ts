@@ -56,7 +56,7 @@ function measure(
   }
 }
 
-export function brokerageAmount(
+function brokerageAmount(
   rate: BrokerageRate | null,
   goods: Goods,
   unit: QuantityUnit,

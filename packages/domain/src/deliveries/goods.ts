@@ -38,7 +38,7 @@ export function deliveredQuantity(deal: Load, loads: readonly Truckload[]): numb
   return loads.reduce((sum, load) => sum + (loadQuantity(deal, load) ?? 0), 0);
 }
 
-export function awaitsDelivery({ status, deleted }: Pick<Deal, 'status' | 'deleted'>): boolean {
+function awaitsDelivery({ status, deleted }: Pick<Deal, 'status' | 'deleted'>): boolean {
   return !deleted && (status === 'open' || status === 'confirmed');
 }
 

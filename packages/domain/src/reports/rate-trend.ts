@@ -4,10 +4,7 @@ import { ratePer, type RateUnit } from '../deals/units';
 import { divideHalfUp } from '../numbers/decimal';
 
 /** One day's deals in one item that were quoted alike. */
-export interface Quotes extends Pick<
-  Deal,
-  'dealDate' | 'rateUnit' | 'quantityUnit' | 'unitWeightGrams'
-> {
+interface Quotes extends Pick<Deal, 'dealDate' | 'rateUnit' | 'quantityUnit' | 'unitWeightGrams'> {
   deals: number;
   rateSum: bigint;
 }
