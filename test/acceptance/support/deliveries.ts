@@ -58,6 +58,8 @@ export async function fillDelivery(
 export async function saveDelivery(page: Page) {
   await button(page, 'Save delivery').click();
   await expect(card(page, 'Deliveries')).toBeVisible();
+  // The browser's history goes back a moment after the screen does.
+  await expect(page).not.toHaveURL(/\/delivery/);
 }
 
 /** Starts and ends on Deal Detail. */
