@@ -12,16 +12,14 @@ import {
 } from '@dealbook/domain/deliveries/delivery-form';
 import { pendingQuantity } from '@dealbook/domain/deliveries/goods';
 import { zodResolver } from '@hookform/resolvers/zod';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
+import { DeleteButton } from '../../ui/form/delete-button';
 import { useAction } from '../../ui/form/use-action';
 import { useLeaveGuard } from '../../ui/form/use-leave-guard';
-import { IconButton } from '../../ui/icon-button';
-import { useConfirm } from '../../ui/overlays/use-confirm';
 import { goBack } from '../../ui/screen/go-back';
 import { Screen } from '../../ui/screen/screen';
 import { useDealWords } from '../deals/use-deal-words';
@@ -57,7 +55,16 @@ export function DeliveryForm({ deal, shown }: { deal: Deal; shown?: Delivery }):
       title={t(shown ? 'edit' : 'add')}
       subtitle={`${words.number(deal)} · ${words.goods(deal)}`}
       back={parent}
-      actions={shown && <DeleteButton shown={shown} onDeleted={close} />}
+      actions={
+        shown && (
+          <DeleteButton
+            label={t('delete')}
+            title={t('askDelete.title')}
+            message={t('askDelete.message')}
+            onDelete={() => deleteDelivery(book, shown).then(close)}
+          />
+        )
+      }
       footer={
         <>
           {entry && others && (
@@ -76,17 +83,4 @@ export function DeliveryForm({ deal, shown }: { deal: Deal; shown?: Delivery }):
       />
     </Screen>
   );
-}
-
-function DeleteButton({ shown, onDeleted }: { shown: Delivery; onDeleted: () => void }): ReactNode {
-  const { t } = useTranslation(['deliveries', 'common']);
-  const book = useBook();
-  const confirm = useConfirm();
-  const remove = useAction(async () => {
-    const question = { title: t('askDelete.title'), message: t('askDelete.message') };
-    if (!(await confirm({ ...question, confirmLabel: t('common:delete'), danger: true }))) return;
-    await deleteDelivery(book, shown);
-    onDeleted();
-  });
-  return <IconButton icon={Trash} color="danger" label={t('delete')} onPress={remove.run} />;
 }

@@ -11,16 +11,21 @@ import { useBook } from '../session/book-context';
 
 export type HandOffAction = Action<[message: Message, channel: Channel, onSent: () => void]>;
 
+interface AddressedText {
+  text: string;
+  recipient: { phone: string | null } | null;
+}
+
 export function otherApp(app: MessagingApp): MessagingApp {
   return app === 'whatsapp' ? 'business' : 'whatsapp';
 }
 
-function chatMessage({ text, recipient }: Message): WhatsAppMessage {
+function chatMessage({ text, recipient }: AddressedText): WhatsAppMessage {
   return { text, phone: recipient?.phone ?? null };
 }
 
 /** Offers the route that reaches a number which is not in the phonebook. */
-function useSecondTry(): (message: Message) => void {
+function useSecondTry(): (message: AddressedText) => void {
   const { t } = useTranslation('sharing');
   const { whatsApp } = useServices();
   const toast = useToast();
@@ -38,16 +43,17 @@ function useSecondTry(): (message: Message) => void {
   };
 }
 
-/** Hands a message over, and only then records it as sent. */
-export function useHandOff(): HandOffAction {
+/** Hands any text over, and only then lets `record` note that it was sent. */
+export function useTextHandOff<Sent extends AddressedText>(
+  record?: (message: Sent, channel: Channel) => Promise<unknown>,
+): Action<[message: Sent, channel: Channel, onSent?: () => void]> {
   const { t } = useTranslation('sharing');
   const { whatsApp, clipboard } = useServices();
-  const book = useBook();
   const navigation = useNavigation();
   const toast = useToast();
   const offerSecondTry = useSecondTry();
 
-  async function handOver(message: Message, channel: Channel): Promise<HandOff> {
+  async function handOver(message: Sent, channel: Channel): Promise<HandOff> {
     if (channel !== 'clipboard') return whatsApp.send(channel, chatMessage(message));
     await clipboard.copy(message.text);
     return 'handed_over';
@@ -64,7 +70,7 @@ export function useHandOff(): HandOffAction {
     });
   }
 
-  async function send(message: Message, channel: Channel, onSent: () => void): Promise<void> {
+  async function send(message: Sent, channel: Channel, onSent?: () => void): Promise<void> {
     const isCopy = channel === 'clipboard';
     const outcome = await handOver(message, channel).catch(() => null);
     if (outcome === null) {
@@ -76,7 +82,7 @@ export function useHandOff(): HandOffAction {
       return;
     }
     try {
-      await recordSend(book, message, channel);
+      await record?.(message, channel);
     } catch {
       toast({ message: t('handOff.notRecorded'), tone: 'danger' });
       return;
@@ -85,8 +91,14 @@ export function useHandOff(): HandOffAction {
     else if (isCopy) toast({ message: t('handOff.copied') });
     else toast({ message: t('handOff.done', { app: t(`app.${channel}`) }) });
     // A toast outlives its screen, so its offer may have been taken from another.
-    if (navigation.isFocused()) onSent();
+    if (navigation.isFocused()) onSent?.();
   }
 
   return useAction(send);
+}
+
+/** Hands a deal's message over and records it as sent. */
+export function useHandOff(): HandOffAction {
+  const book = useBook();
+  return useTextHandOff((message: Message, channel) => recordSend(book, message, channel));
 }
