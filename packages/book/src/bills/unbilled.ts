@@ -69,3 +69,7 @@ export async function unbilledSides(
     select dealId, paise from ${sidesQuery(scope, partyId)} order by dealDate, dealId`.execute(db);
   return rows;
 }
+
+export function totalUnbilled(parties: readonly UnbilledParty[]): bigint {
+  return parties.reduce((sum, { paise }) => sum + paise, 0n);
+}

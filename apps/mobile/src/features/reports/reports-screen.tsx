@@ -1,8 +1,10 @@
+import { mayBill } from '@dealbook/domain/bills/draft';
 import { financialYear } from '@dealbook/domain/dates/calendar-date';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowsCard } from '../../ui/card';
 import { Screen } from '../../ui/screen/screen';
+import { ToBillRow } from '../bills/bill-links';
 import { ToDeliverRow } from '../deliveries/to-deliver-links';
 import { useBook } from '../session/book-context';
 import { AfterRestore } from '../sync/after-restore';
@@ -21,6 +23,7 @@ export function ReportsScreen(): ReactNode {
       <AfterRestore>
         <Report period={period}>
           <RowsCard>
+            {mayBill(book.membership) && <ToBillRow period={period} />}
             <ToDeliverRow />
           </RowsCard>
         </Report>

@@ -1,1 +1,103 @@
-export const bills = {} as const;
+export const bills = {
+  title: 'Bills',
+  toBill: 'To bill',
+  issued: 'Issued',
+  account: 'Account and receipts',
+  ownersOnly: {
+    title: 'Not allowed',
+    message: "Bills and receipts are kept by the owner of a broker's workspace.",
+  },
+  deals_one: '{{count}} deal',
+  deals_other: '{{count}} deals',
+  parties_one: '{{count}} party',
+  parties_other: '{{count}} parties',
+  unbilled: 'Unbilled brokerage · {{parties}}',
+  withUndelivered: 'Include deals not yet delivered',
+  search: 'Search party',
+  nothingToBill: {
+    title: 'Nothing to bill',
+    message: 'No unbilled brokerage in this period. Try another period.',
+  },
+  noBills: { title: 'No bills yet', message: 'Choose a party under To bill to issue the first.' },
+  unpriced: {
+    count_one: '{{count}} needs a rate or weight',
+    count_other: '{{count}} need a rate or weight',
+    title_one: '{{count}} deal is left off',
+    title_other: '{{count}} deals are left off',
+    message:
+      'Brokerage needs a rate, and a weight if the rate goes by weight. A deal stays under To bill until it has them.',
+    noRate: 'No rate',
+    notComputable: "{{rate}} can't be worked out",
+    apply: "Apply the party's present rate",
+    applied_one: 'Rate applied to {{count}} deal',
+    applied_other: 'Rate applied to {{count}} deals',
+    setRate: "Set the party's rate",
+  },
+  needsGstin: {
+    message: 'Your profile says GST registered, so bills need your GSTIN.',
+    action: 'Open Business profile',
+  },
+  terms: {
+    date: 'Bill date',
+    gstRate: 'GST',
+    placeOfSupply: 'Place of supply',
+    noGstin: 'This party has no GSTIN, so choose its state.',
+    ownStateAssumed:
+      'A party with no GSTIN is taxed as in your own state. Bill it alone to choose another.',
+  },
+  preview: {
+    title: 'New bill',
+    gone: 'This party is no longer in your book',
+    overflow_one: 'This bill is full. {{count}} more deal goes on the next.',
+    overflow_other: 'This bill is full. {{count}} more deals go on the next.',
+    issue: 'Issue bill for {{total}}',
+  },
+  needsConnection:
+    "Can't reach the server, which numbers your bills. Connect and try again: nothing is billed twice.",
+  all: {
+    open: 'Bill all {{count}} parties',
+    title: 'Bill all parties',
+    issue: 'Issue bills',
+    progress: '{{done}} of {{total}} parties billed',
+    issued_one: '{{count}} bill issued',
+    issued_other: '{{count}} bills issued',
+    skipped_one: '{{count}} party changed just now and is still under To bill',
+    skipped_other: '{{count}} parties changed just now and are still under To bill',
+  },
+  bill: {
+    title: 'Bill',
+    numbered: 'Bill {{number}}',
+    gone: 'This bill has not reached this device',
+    period: 'Period',
+    brokerage: 'Brokerage',
+    total: 'Total',
+    due: 'Still due',
+    share: 'Share PDF',
+    seller: 'Sold to {{name}}',
+    buyer: 'Bought from {{name}}',
+    now: 'Changed since: now {{amount}}',
+    showMore: 'Show more',
+    changed_one:
+      '{{count}} deal has changed since this bill was issued. To correct the bill, cancel it and issue a new one.',
+    changed_other:
+      '{{count}} deals have changed since this bill was issued. To correct the bill, cancel it and issue a new one.',
+    clashes:
+      'The server was restored from a backup, and another bill now has the same number or deals. Cancel one of the two.',
+  },
+  state: {
+    cancelled: 'Cancelled',
+    paid: 'Paid',
+    partPaid: 'Part paid',
+    unpaid: 'Unpaid',
+    changed: 'Deals changed',
+    clashes: 'Duplicate',
+  },
+  cancel: {
+    action: 'Cancel bill',
+    title: 'Cancel bill {{number}}?',
+    message:
+      "It keeps its number and is marked cancelled. Its deals can be billed again, and receipts stay on the party's account.",
+    keep: 'Keep bill',
+  },
+  statement: { deals: 'Statement of deals', account: 'Statement of account' },
+} as const;

@@ -9,6 +9,7 @@ import { Button } from '../../../ui/button';
 import { Stack } from '../../../ui/layout';
 import { Screen } from '../../../ui/screen/screen';
 import { UnreadScreen } from '../../../ui/screen/unread-screen';
+import { PartyPapers } from '../../bills/bill-links';
 import { DealList } from '../../deals/deal-list';
 import { useBookQuery, usePagedBookQuery } from '../../session/use-book-query';
 import { AfterRestore } from '../../sync/after-restore';
@@ -58,7 +59,10 @@ export function PartyScreen(): ReactNode {
           <Stack gap="md" paddingX="lg" paddingY="xs">
             <ArchivedNotice contact={contact} />
             <PartyCard contact={contact} />
-            <AfterRestore silent>{deals.rows && <PartyTotals contactId={id} />}</AfterRestore>
+            <AfterRestore silent>
+              {deals.rows && <PartyTotals contactId={id} />}
+              <PartyPapers contact={contact} />
+            </AfterRestore>
           </Stack>
         }
       />

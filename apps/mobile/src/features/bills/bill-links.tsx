@@ -1,0 +1,42 @@
+import { totalUnbilled, unbilledParties } from '@dealbook/book/bills/unbilled';
+import { mayBill } from '@dealbook/domain/bills/draft';
+import type { Contact } from '@dealbook/domain/contacts/contact';
+import type { DateRange } from '@dealbook/domain/dates/calendar-date';
+import { formatRupees } from '@dealbook/domain/numbers/money';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RowsCard } from '../../ui/card';
+import { ListRow } from '../../ui/list-row';
+import { useTotalsQuery } from '../reports/use-totals-query';
+import { useBook } from '../session/book-context';
+import { StatementRow } from './statement-row';
+
+export function ToBillRow({ period }: { period: DateRange }): ReactNode {
+  const { t } = useTranslation('bills');
+  const scope = { period, withUndelivered: true };
+  const { data } = useTotalsQuery(['unbilled', scope], (book) => unbilledParties(book, scope));
+  return (
+    <ListRow
+      title={t('toBill')}
+      value={data && formatRupees(totalUnbilled(data))}
+      onPress={() => router.push({ pathname: '/bills', params: { ...period } })}
+    />
+  );
+}
+
+export function AccountRow({ partyId }: { partyId: string }): ReactNode {
+  const { t } = useTranslation('bills');
+  return <ListRow title={t('account')} onPress={() => router.push(`/collect/${partyId}`)} />;
+}
+
+/** For a party's page. */
+export function PartyPapers({ contact }: { contact: Contact }): ReactNode {
+  const { membership } = useBook();
+  return (
+    <RowsCard>
+      <StatementRow of="deals" contact={contact} />
+      {mayBill(membership) && <AccountRow partyId={contact.id} />}
+    </RowsCard>
+  );
+}

@@ -1,0 +1,52 @@
+import { listBills, type IssuedBill } from '@dealbook/book/bills/read-bills';
+import { billNumber } from '@dealbook/domain/bills/bill';
+import { formatRupees } from '@dealbook/domain/numbers/money';
+import { router } from 'expo-router';
+import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDates } from '../../i18n/use-dates';
+import { Row } from '../../ui/layout';
+import { List } from '../../ui/list';
+import { RowFrame } from '../../ui/list-row';
+import { Text } from '../../ui/text';
+import { usePagedBookQuery } from '../session/use-book-query';
+import { BillBadges } from './bill-badges';
+
+export function IssuedList(): ReactNode {
+  const { t } = useTranslation('bills', { keyPrefix: 'noBills' });
+  const bills = usePagedBookQuery(['bills'], listBills);
+  return (
+    <List
+      data={bills.rows}
+      query={bills}
+      onEndReached={bills.loadMore}
+      keyExtractor={({ bill }) => bill.id}
+      renderItem={({ item }) => <BillRow issued={item} />}
+      empty={{ icon: ReceiptIndianRupee, title: t('title'), message: t('message') }}
+    />
+  );
+}
+
+function BillRow({ issued }: { issued: IssuedBill }): ReactNode {
+  const dates = useDates();
+  const { bill } = issued;
+  return (
+    <RowFrame onPress={() => router.push(`/bills/${bill.id}`)}>
+      <Row gap="md" align="flex-start">
+        <Text grow variant="strong">
+          {bill.party.name}
+        </Text>
+        <Text variant="strong" figures color={bill.cancelledAt === null ? 'text' : 'muted'}>
+          {formatRupees(bill.totalPaise)}
+        </Text>
+      </Row>
+      <Row wrap gap="xs" justify="space-between">
+        <Text variant="caption" color="muted">
+          {billNumber(bill)} · {dates.short(bill.billDate)}
+        </Text>
+        <BillBadges issued={issued} />
+      </Row>
+    </RowFrame>
+  );
+}

@@ -1,0 +1,75 @@
+import type { BillTerms } from '@dealbook/book/bills/preview';
+import type { BillScope } from '@dealbook/book/bills/unbilled';
+import { readProfile } from '@dealbook/book/workspace/profile';
+import { lacksGstin } from '@dealbook/domain/bills/draft';
+import { gstRates, USUAL_GST_RATE } from '@dealbook/domain/bills/tax';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../ui/banner';
+import { Columns } from '../../ui/columns';
+import { DateField } from '../../ui/fields/date-field';
+import { SelectField } from '../../ui/fields/select-field';
+import { useBook } from '../session/book-context';
+import { useBookQuery } from '../session/use-book-query';
+
+type Choices = Omit<BillTerms, keyof BillScope>;
+
+export interface TermsForm {
+  terms: BillTerms;
+  choose: (changed: Partial<Choices>) => void;
+  chargesGst: boolean;
+  needsGstin: boolean;
+  isComplete: boolean;
+}
+
+const GST_OPTIONS = gstRates.map((value) => ({ value, label: `${value}%` }));
+
+export function useTermsForm(scope: BillScope): TermsForm {
+  const book = useBook();
+  const { data: profile } = useBookQuery(['profile'], readProfile);
+  const [choices, setChoices] = useState<Choices>({
+    billDate: book.today(),
+    gstRate: USUAL_GST_RATE,
+    placeOfSupply: null,
+  });
+  const needsGstin = profile ? lacksGstin(profile) : false;
+  return {
+    terms: { ...scope, ...choices },
+    choose: (changed) => setChoices({ ...choices, ...changed }),
+    chargesGst: profile?.gstRegistered ?? false,
+    needsGstin,
+    isComplete: !needsGstin && choices.billDate <= book.today(),
+  };
+}
+
+export function TermsFields({ terms, choose, chargesGst, needsGstin }: TermsForm): ReactNode {
+  const { t } = useTranslation(['bills', 'problems']);
+  const book = useBook();
+  if (needsGstin) {
+    const action = {
+      label: t('needsGstin.action'),
+      onPress: () => router.push('/settings/profile'),
+    };
+    return <Banner tone="warning" message={t('needsGstin.message')} action={action} />;
+  }
+  return (
+    <Columns>
+      <DateField
+        label={t('terms.date')}
+        value={terms.billDate}
+        max={book.today()}
+        error={terms.billDate > book.today() ? t('problems:date.future') : null}
+        onChange={(billDate) => choose({ billDate })}
+      />
+      {chargesGst && (
+        <SelectField
+          label={t('terms.gstRate')}
+          options={GST_OPTIONS}
+          value={terms.gstRate}
+          onChange={(gstRate) => choose({ gstRate })}
+        />
+      )}
+    </Columns>
+  );
+}
