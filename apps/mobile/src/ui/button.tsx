@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Icon, type Glyph } from './icon';
+import { Logo, type Brand } from './logo';
 import { Tappable } from './tappable';
 import { Text } from './text';
 import { radius, space } from './theme/metrics';
@@ -24,6 +25,7 @@ interface ButtonProps {
   onPress: () => void;
   variant?: keyof typeof variants;
   icon?: Glyph;
+  brand?: Brand;
   disabled?: boolean;
   busy?: boolean;
   /** Shares the width of a Row. */
@@ -44,6 +46,7 @@ export function Button({
   onPress,
   variant = 'primary',
   icon,
+  brand,
   disabled = false,
   busy = false,
   grow,
@@ -72,6 +75,7 @@ export function Button({
       ) : (
         icon && <Icon icon={icon} color={ink} />
       )}
+      {brand && <Logo brand={brand} />}
       <Text variant="strong" color={ink} align="center">
         {label}
       </Text>

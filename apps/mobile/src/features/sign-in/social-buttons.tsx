@@ -42,6 +42,7 @@ export function SocialButtons(): ReactNode {
         <Button
           key={provider}
           variant="outline"
+          brand={provider}
           label={t(`social.${provider}`)}
           disabled={start.busy}
           onPress={() => start.run(provider)}
