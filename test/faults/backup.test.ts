@@ -1,27 +1,8 @@
 import { openNotices } from '@dealbook/book/sync/notices';
-import pg from 'pg';
-import { expect, onTestFinished, test } from 'vitest';
-import { localDatabaseUrl } from '../../dev/stack/postgres';
+import { expect, test } from 'vitest';
 import { addContact } from '../support/entries';
+import { backUp } from './back-up';
 import { oneTo, openOffice } from './office';
-
-async function administer(...statements) {
-  const client = new pg.Client(localDatabaseUrl('postgres'));
-  await client.connect();
-  for (const statement of statements) await client.query(statement);
-  await client.end();
-}
-
-/** Copies the whole database, and gives the function that puts the server back on that copy. */
-async function backUp({ database, restartServer }) {
-  const name = new URL(database.url).pathname.slice(1);
-  await restartServer(() => administer(`create database ${name}_copy template ${name}`));
-  onTestFinished(() => administer(`drop database if exists ${name}_copy`));
-  return () =>
-    restartServer(() =>
-      administer(`drop database ${name} (force)`, `alter database ${name}_copy rename to ${name}`),
-    );
-}
 
 test.each(['owner', 'staff'])(
   'fault 8: a server put back on a backup gets everything again, %s first',

@@ -1,0 +1,150 @@
+import { issueAll, issuePreviewed } from '@dealbook/book/bills/issue-bills';
+import { readBill } from '@dealbook/book/bills/read-bills';
+import { unbilledParties } from '@dealbook/book/bills/unbilled';
+import { applyPresentRate } from '@dealbook/book/brokerage/present-rates';
+import { addDelivery } from '@dealbook/book/deliveries/change-delivery';
+import { readAccount } from '@dealbook/book/receipts/accounts';
+import { saveOpeningBalance, saveReceipt } from '@dealbook/book/receipts/change-account';
+import { MAX_BILL_LINES } from '@dealbook/domain/bills/draft';
+import { dealsTable } from '@dealbook/domain/deals/deals-table';
+import { ServiceError } from '@dealbook/domain/wire/errors';
+import { expect, test } from 'vitest';
+import {
+  billingOf,
+  billNumbers,
+  editProfile,
+  issueTo,
+  LARGE_LOT,
+  previewFor,
+  receiptOf,
+  REGISTERED,
+  TERMS,
+} from '../support/billing';
+import { addContact, addDeal, addParties, chanaDeal } from '../support/entries';
+import { amend } from '../support/sending';
+import { testBook } from '../support/test-book';
+import { TWO_TRUCKS, USUAL_BROKERAGE } from '../support/trucks';
+
+async function brokersBook() {
+  const book = await testBook();
+  const parties = await addParties(book);
+  const usual = { ...parties, brokerage: USUAL_BROKERAGE };
+  return { book, usual, ...parties, deal: (fields) => addDeal(book, { ...usual, ...fields }) };
+}
+
+test("a bill covers a party's buying and selling in the period, and nothing cancelled", async () => {
+  const { book, deal, sellerId, buyerId } = await brokersBook();
+  await deal({ status: 'delivered' });
+  await deal({ sellerId: buyerId, buyerId: sellerId });
+  await deal({ status: 'cancelled' });
+  await deal({ dealDate: '2026-03-31' });
+  expect((await previewFor(book, sellerId)).lines).toMatchObject([
+    { side: 'seller', brokeragePaise: 250_000, counterparty: 'Shree Ganesh Dal Mill' },
+    { side: 'buyer', brokeragePaise: 150_000 },
+  ]);
+  expect((await previewFor(book, sellerId, { withUndelivered: false })).head.totalPaise).toBe(
+    250_000,
+  );
+});
+
+test('a side with no rate or no weight is listed, and one that does not pay is not', async () => {
+  const { book, deal, sellerId } = await brokersBook();
+  const unrated = await deal({ brokerage: { seller: null, buyer: null } });
+  const unweighed = await deal({ unitWeightGrams: null });
+  await deal({ brokerage: { seller: { basis: 'flat', rateMilli: 0 }, buyer: null } });
+  expect(await previewFor(book, sellerId)).toMatchObject({
+    lines: [],
+    unpriced: [{ deal: { id: unrated } }, { deal: { id: unweighed } }],
+  });
+  await editProfile(book, { brokerage: USUAL_BROKERAGE });
+  await applyPresentRate(book, sellerId, [{ dealId: unrated, side: 'seller' }]);
+  expect((await issueTo(book, sellerId)).bill.totalPaise).toBe(250_000);
+  expect((await unbilledParties(book, TERMS)).at(-1)).toMatchObject({
+    partyId: sellerId,
+    deals: 0,
+    unpriced: 1,
+  });
+});
+
+test('an issued bill is frozen, and flagged once its deal is closed short', async () => {
+  const { book, deal, sellerId } = await brokersBook();
+  const dealId = await deal({ status: 'confirmed' });
+  const { bill, lines } = await issueTo(book, sellerId);
+  await editProfile(book, { firmName: 'Another Name', ...REGISTERED });
+  await amend(book, dealId, { notes: 'Call first' });
+  for (const truck of TWO_TRUCKS) await addDelivery(book, dealId, truck);
+  expect((await readBill(book, bill.id)).changed.size).toBe(0);
+  await amend(book, dealId, { status: 'delivered' });
+  await book.sync();
+  const changed = new Map([[dealId, 239_150]]);
+  expect(await readBill(book, bill.id)).toMatchObject({ bill, lines, changed });
+});
+
+test('GST follows the setting and the two states, and is never inferred from a GSTIN', async () => {
+  const { book, deal, sellerId } = await brokersBook();
+  const inGujarat = await addContact(book, 'Patel Mills', { taxId: '24AAPFU0939F1Z1' });
+  await deal({ buyerId: inGujarat });
+  const taxes = async (partyId, terms) =>
+    (await previewFor(book, partyId, terms)).head.taxes.map(
+      ({ name, paise }) => `${name} ${paise}`,
+    );
+  await editProfile(book, { taxId: REGISTERED.taxId });
+  expect(await taxes(sellerId)).toEqual([]);
+  await editProfile(book, REGISTERED);
+  expect(await taxes(sellerId)).toEqual(['CGST 22500', 'SGST 22500']);
+  expect(await taxes(sellerId, { placeOfSupply: '23', gstRate: 5 })).toEqual(['IGST 12500']);
+  expect(await taxes(inGujarat, { placeOfSupply: '27' })).toEqual(['IGST 27000']);
+});
+
+test('27,840 with 480 TDS settles a bill of 28,320', async () => {
+  const { book, deal, sellerId } = await brokersBook();
+  await editProfile(book, REGISTERED);
+  await deal(LARGE_LOT);
+  expect((await issueTo(book, sellerId)).duePaise).toBe(2_832_000);
+  await saveReceipt(book, sellerId, null, receiptOf(2_784_000, { tdsPaise: 48_000 }));
+  expect(await readAccount(book, sellerId)).toMatchObject({ dues: [], balance: 0n });
+});
+
+test('a receipt settles the oldest debt first, and its excess goes to the next bill', async () => {
+  const { book, deal, sellerId } = await brokersBook();
+  await deal();
+  const { bill } = await issueTo(book, sellerId);
+  await saveOpeningBalance(book, sellerId, null, {
+    balanceDate: '2026-04-01',
+    balancePaise: 100_000,
+  });
+  await saveReceipt(book, sellerId, null, receiptOf(140_000, { discountPaise: 10_000 }));
+  expect((await readAccount(book, sellerId)).dues).toMatchObject([
+    { id: bill.id, duePaise: 200_000 },
+  ]);
+  await saveReceipt(book, sellerId, null, receiptOf(230_000));
+  expect((await readAccount(book, sellerId)).balance).toBe(-30_000n);
+  await deal();
+  expect((await issueTo(book, sellerId)).duePaise).toBe(220_000);
+});
+
+test('issuing again after a lost reply finds the same bill', async () => {
+  const { book, deal, sellerId } = await brokersBook();
+  await deal();
+  const preview = await previewFor(book, sellerId);
+  const issueBill = (...call) =>
+    book.client.issueBill(...call).then(() => Promise.reject(new ServiceError('timeout')));
+  await expect(
+    issuePreviewed({ ...billingOf(book), client: { issueBill } }, preview),
+  ).rejects.toThrow();
+  await issuePreviewed(billingOf(book), preview);
+  expect(await billNumbers(book)).toEqual(['26-27/0001']);
+});
+
+test('billing all leaves out a party whose amount changed, and continues a full bill', async () => {
+  const { book, usual, deal, buyerId } = await brokersBook();
+  await book.write((writer) =>
+    writer.createAll(dealsTable, Array(MAX_BILL_LINES + 1).fill(chanaDeal(usual))),
+  );
+  const shown = await unbilledParties(book, TERMS);
+  await deal({ brokerage: { ...USUAL_BROKERAGE, seller: { basis: 'flat', rateMilli: 0 } } });
+  const progress = [];
+  const outcome = await issueAll(billingOf(book), shown, TERMS, (done) => progress.push(done));
+  expect({ ...outcome, progress }).toEqual({ issued: 2, skipped: 1, progress: [1, 2] });
+  expect(await unbilledParties(book, TERMS)).toMatchObject([{ partyId: buyerId }]);
+});
