@@ -29,7 +29,7 @@ export function BodyField({ problem, ...input }: BodyFieldProps): ReactNode {
         hint={t('length', { length: groupDigits(String(length)) })}
         error={excess > 0 ? t('tooLong', { excess }) : problem && problems.ofKey(problem)}
         multiline
-        lines={isWide ? 18 : 9}
+        lines={isWide ? 16 : 9}
       />
       {templateWarnings(input.value).map(({ kind, name }) => (
         <Banner

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../services/services-context';
 import { Banner } from '../../ui/banner';
 import { Stack } from '../../ui/layout';
-import { SectionHeader } from '../../ui/section-header';
+import { Text } from '../../ui/text';
 import { useBookQuery } from '../session/use-book-query';
 import { MessageBubble } from '../sharing/message-bubble';
 
@@ -28,7 +28,9 @@ export function TemplatePreview({ body, kind, business }: TemplatePreviewProps):
   const link = kind === 'general' ? null : confirmLink(serverUrl, '…');
   return (
     <Stack gap="xs">
-      <SectionHeader title={t('preview')} detail={t('previewOf')} />
+      <Text variant="caption" color="muted">
+        {t('previewOf')}
+      </Text>
       <MessageBubble
         label={t('preview')}
         text={renderTemplate(body, placeholderValues(deal, business, link))}

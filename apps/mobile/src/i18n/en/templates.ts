@@ -21,7 +21,7 @@ export const templates = {
       'When {{placeholder}} is empty, its whole line is left out. Give it a line of its own.',
   },
   preview: 'Preview',
-  previewOf: 'With your latest deal',
+  previewOf: 'Preview with your latest deal',
   noDeal: 'Record a deal to see it in this template.',
   reset: 'Reset to default',
   resetQuestion: 'Reset this template?',
