@@ -9,19 +9,24 @@ import { useDeleteMyData } from './use-delete-my-data';
 export function DeleteAccountButton({ leaving }: { leaving?: boolean }): ReactNode {
   const { t } = useTranslation('account');
   const confirm = useConfirm();
-  const deleteMyData = useDeleteMyData();
-  const erase = useAction(async () => {
+  const erase = useAction(useDeleteMyData());
+
+  async function ask(): Promise<void> {
     const sure = await confirm({
       title: t('deletion.account.title'),
       message: t('deletion.account.message'),
       confirmLabel: t('deletion.account.confirm'),
       danger: true,
     });
-    if (sure) await deleteMyData();
-  });
-  return leaving ? (
-    <Button variant="danger" label={t('deletion.staff.submit')} onPress={erase.run} />
-  ) : (
-    <Button variant="text" label={t('deletion.account.offer')} onPress={erase.run} />
+    if (sure) erase.run();
+  }
+
+  return (
+    <Button
+      variant={leaving ? 'danger' : 'text'}
+      label={t(leaving ? 'deletion.staff.submit' : 'deletion.account.offer')}
+      busy={erase.busy}
+      onPress={() => void ask()}
+    />
   );
 }

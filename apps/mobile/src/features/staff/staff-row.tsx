@@ -21,23 +21,25 @@ function RemoveButton({ member }: { member: Member }): ReactNode {
   const sync = useSync();
   const confirm = useConfirm();
   const name = member.displayName;
-  const remove = useAction(async () => {
+  const remove = useAction(() => syncClient.removeMember(scope, member.id).then(sync.syncNow));
+
+  async function ask(): Promise<void> {
     const sure = await confirm({
       title: t('remove.title', { name }),
       message: t('remove.message'),
       confirmLabel: t('remove.label'),
       danger: true,
     });
-    if (!sure) return;
-    await syncClient.removeMember(scope, member.id);
-    await sync.syncNow();
-  });
+    if (sure) remove.run();
+  }
+
   return (
     <Button
       variant="danger"
       label={t('remove.label')}
       accessibilityLabel={t('remove.named', { name })}
-      onPress={remove.run}
+      busy={remove.busy}
+      onPress={() => void ask()}
     />
   );
 }
