@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowsCard } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
+import { AccountRow } from '../receipts/account-row';
 import { useTotalsQuery } from '../reports/use-totals-query';
 import { useBook } from '../session/book-context';
 import { StatementRow } from './statement-row';
@@ -23,11 +24,6 @@ export function ToBillRow({ period }: { period: DateRange }): ReactNode {
       onPress={() => router.push({ pathname: '/bills', params: { ...period } })}
     />
   );
-}
-
-export function AccountRow({ partyId }: { partyId: string }): ReactNode {
-  const { t } = useTranslation('bills');
-  return <ListRow title={t('account')} onPress={() => router.push(`/collect/${partyId}`)} />;
 }
 
 /** For a party's page. */

@@ -6,6 +6,7 @@ import { RowsCard } from '../../ui/card';
 import { Screen } from '../../ui/screen/screen';
 import { ToBillRow } from '../bills/bill-links';
 import { ToDeliverRow } from '../deliveries/to-deliver-links';
+import { ToCollectRow } from '../receipts/to-collect-row';
 import { useBook } from '../session/book-context';
 import { AfterRestore } from '../sync/after-restore';
 import { PeriodChooser } from './period-chooser';
@@ -24,6 +25,7 @@ export function ReportsScreen(): ReactNode {
         <Report period={period}>
           <RowsCard>
             {mayBill(book.membership) && <ToBillRow period={period} />}
+            {mayBill(book.membership) && <ToCollectRow />}
             <ToDeliverRow />
           </RowsCard>
         </Report>
