@@ -64,7 +64,7 @@ it.each([
 it('fills in the parties that a register made, which still knows its deals afterwards', async () => {
   const book = await testBook();
   await importFile(book, 'deals', REGISTER, ANSWERS);
-  await importFile(book, 'contacts', PARTIES, ANSWERS);
+  await importFile(book, 'contacts', PARTIES);
   const contacts = await contactsOf(book);
   expect(contacts).toHaveLength(4);
   expect(contacts[0]).toMatchObject({

@@ -2,7 +2,6 @@ import { typedTaxIdSchema } from '../bills/gstin';
 import { contactSchema, newContact } from '../contacts/contact';
 import { formatPhone } from '../contacts/phone';
 import { tradeRoles, type TradeRole } from '../workspaces/workspace';
-import type { Ask } from './answers';
 import { isRounded, readPhones } from './phone-cells';
 import type { PlannedContact } from './plan';
 import { checked, refuse, type FieldRow, type RowReader } from './read-rows';
@@ -48,31 +47,23 @@ function isFiller(row: FieldRow, label: string | undefined): boolean {
   return (['name', 'firm', 'phone', 'city'] as const).every((field) => row.value(field) === '');
 }
 
-export function contactReader(ask: Ask): RowReader<PlannedContact> {
+/** A contact whose row names no category has none yet. */
+function read(row: FieldRow): PlannedContact {
   const { shape } = contactSchema;
-
-  function read(row: FieldRow): PlannedContact {
-    const firm = checked(row, 'firm', shape.firm, firstOf(row.value('firm')));
-    const name = checked(row, 'name', shape.name, row.cells('name').join(' ') || (firm ?? ''));
-    const { phone, others } = phonesOf(row);
-    const categories = categoriesIn(row.text('categories'));
-    const contact = newContact({
-      name,
-      firm,
-      phone,
-      city: checked(row, 'city', shape.city, firstOf(row.value('city'))),
-      addressLine: checked(
-        row,
-        'addressLine',
-        shape.addressLine,
-        firstOf(row.value('addressLine')),
-      ),
-      taxId: checked(row, 'taxId', typedTaxIdSchema, row.value('taxId')),
-      notes: checked(row, 'notes', shape.notes, [row.text('notes'), ...others].join('\n')),
-      categories: categories.length > 0 ? categories : ask('categories'),
-    });
-    return { line: row.line, contact };
-  }
-
-  return { isFiller, read };
+  const firm = checked(row, 'firm', shape.firm, firstOf(row.value('firm')));
+  const name = checked(row, 'name', shape.name, row.cells('name').join(' ') || (firm ?? ''));
+  const { phone, others } = phonesOf(row);
+  const contact = newContact({
+    name,
+    firm,
+    phone,
+    city: checked(row, 'city', shape.city, firstOf(row.value('city'))),
+    addressLine: checked(row, 'addressLine', shape.addressLine, firstOf(row.value('addressLine'))),
+    taxId: checked(row, 'taxId', typedTaxIdSchema, row.value('taxId')),
+    notes: checked(row, 'notes', shape.notes, [row.text('notes'), ...others].join('\n')),
+    categories: categoriesIn(row.text('categories')),
+  });
+  return { line: row.line, contact };
 }
+
+export const contactReader: RowReader<PlannedContact> = { isFiller, read };

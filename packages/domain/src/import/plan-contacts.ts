@@ -56,14 +56,14 @@ export async function planContacts(
   progress: Progress,
 ): Promise<ContactsPlan> {
   const { ask, asked } = questioner(answers);
-  const { entries, problems } = await readRows(layout, contactReader(ask), stage(progress, 0, 0.8));
+  const { entries, problems } = await readRows(layout, contactReader, stage(progress, 0, 0.8));
   const plan: ContactsPlan = {
     kind: 'contacts',
     added: [],
     known: [],
     completed: [],
     problems,
-    questions: [...asked],
+    questions: [],
     answers,
   };
 
@@ -79,6 +79,7 @@ export async function planContacts(
       .find((listed) => isSamePerson(listed.contact, contact));
     const edits = same?.booked ? additions(same.booked, contact) : {};
     if (!same) {
+      if (contact.categories.length === 0) contact.categories = ask('categories');
       plan.added.push({ line, contact });
       list({ contact });
     } else if (same.booked && Object.keys(edits).length > 0) {
@@ -92,5 +93,5 @@ export async function planContacts(
   await inSlices(entries, stage(progress, 0.8, 1), (rows) => {
     for (const { line, contact } of rows) place(line, contact);
   });
-  return plan;
+  return { ...plan, questions: [...asked] };
 }

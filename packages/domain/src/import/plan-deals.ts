@@ -141,7 +141,7 @@ export async function planDeals(
     newParties: [],
     doubted: [],
     problems,
-    questions: [...asked],
+    questions: [],
     answers,
   };
   await inSlices(entries, stage(progress, 0.8, 1), (deals) => {
@@ -152,5 +152,7 @@ export async function planDeals(
     }
   });
   problems.sort((one, other) => one.line - other.line);
-  return plan;
+  // With nothing to add, only the order of the dates can change that.
+  const questions = [...asked].filter((open) => plan.added.length > 0 || open === 'dateOrder');
+  return { ...plan, questions };
 }

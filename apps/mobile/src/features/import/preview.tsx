@@ -27,8 +27,8 @@ function groupsOf(plan: Plan): Group[] {
   if (plan.kind === 'contacts') {
     return [
       group('added', plan.added, (planned) => <ContactLine {...planned} />),
-      problems,
       group('completed', plan.completed, (completion) => <CompletionLine {...completion} />),
+      problems,
       group('known', plan.known, (planned) => <ContactLine {...planned} />),
     ];
   }
