@@ -1,3 +1,4 @@
+import type { Language } from '@dealbook/domain/text/language';
 import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 
@@ -27,6 +28,13 @@ const INTER = [
   },
 ];
 
+/** iOS shows this when it asks for the phonebook. */
+const PHONEBOOK_REASON = {
+  en: 'Deal Book shows your phonebook so that you can add parties without typing. It saves only the ones that you pick.',
+  hi: 'Deal Book आपकी फ़ोनबुक दिखाती है, ताकि आप बिना टाइप किए पार्टियाँ जोड़ सकें। सिर्फ़ आपके चुने हुए नाम सेव होते हैं।',
+  gu: 'Deal Book તમારી ફોનબુક બતાવે છે, જેથી તમે ટાઇપ કર્યા વગર પાર્ટીઓ ઉમેરી શકો. તમે પસંદ કરો તે જ નામ સેવ થાય છે.',
+} satisfies Record<Language, string>;
+
 export default {
   name: 'Deal Book',
   slug: 'deal-book',
@@ -35,6 +43,12 @@ export default {
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   updates: { enabled: false },
+  locales: Object.fromEntries(
+    Object.entries(PHONEBOOK_REASON).map(([language, reason]) => [
+      language,
+      { ios: { NSContactsUsageDescription: reason } },
+    ]),
+  ),
   android: {
     package: APP_ID,
     adaptiveIcon: {
@@ -57,7 +71,7 @@ export default {
   web: { output: 'single', favicon: './assets/favicon.png', themeColor: LEDGER_GREEN },
   plugins: [
     'expo-router',
-    'expo-localization',
+    ['expo-localization', { supportedLocales: Object.keys(PHONEBOOK_REASON) }],
     '@react-native-community/datetimepicker',
     ['expo-dev-client', { addGeneratedScheme: false }],
     [
@@ -68,14 +82,7 @@ export default {
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
-    [
-      'expo-contacts',
-      {
-        contactsPermission:
-          'Deal Book shows your phonebook so that you can add parties without typing. ' +
-          'It saves only the ones that you pick.',
-      },
-    ],
+    ['expo-contacts', { contactsPermission: PHONEBOOK_REASON.en }],
     [
       'expo-splash-screen',
       { image: './assets/adaptive-icon.png', imageWidth: 240, backgroundColor: LEDGER_GREEN },

@@ -53,6 +53,11 @@ export class File {
     disk.set(this.uri, content);
   }
 
+  textSync() {
+    if (!this.exists) throw new Error(`${this.uri} does not exist`);
+    return String(disk.get(this.uri));
+  }
+
   async bytes() {
     return disk.get(this.uri);
   }

@@ -1,5 +1,5 @@
 import type { SecretStore } from '@dealbook/book/ports/auth-provider';
-import type { Network } from '../../src/services/services';
+import type { Languages, Network } from '../../src/services/services';
 import type { Device } from '../device';
 import { systemClock } from '../system-clock';
 import { browserDatabases } from './databases';
@@ -34,6 +34,14 @@ const network: Network = {
   },
 };
 
+const LANGUAGE_KEY = 'language';
+
+const languages: Languages = {
+  preferred: () =>
+    [localStorage.getItem(LANGUAGE_KEY), ...navigator.languages].filter((tag) => tag !== null),
+  remember: (tag) => localStorage.setItem(LANGUAGE_KEY, tag),
+};
+
 export function browserDevice(): Device {
   return {
     secrets,
@@ -47,6 +55,6 @@ export function browserDevice(): Device {
     dialler: { call: (phone) => goTo(`tel:${phone}`) },
     files: browserFiles,
     signInBrowser: { returnUrl: `${location.origin}/social-return`, open: goTo },
-    languages: navigator.languages,
+    languages,
   };
 }

@@ -6,7 +6,7 @@ import { SingleTab } from './single-tab';
 
 export function mountInBrowser(services: Services): void {
   registerRootComponent(() => (
-    <SingleTab waiting={<OtherTabScreen languages={services.languages} />}>
+    <SingleTab waiting={<OtherTabScreen languages={services.languages.preferred()} />}>
       <App services={services} />
     </SingleTab>
   ));

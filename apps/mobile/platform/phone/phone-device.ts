@@ -1,11 +1,11 @@
 import { getRandomValues } from 'expo-crypto';
-import { getLocales } from 'expo-localization';
 import { Linking } from 'react-native';
 import type { Device } from '../device';
 import { systemClock } from '../system-clock';
 import { phoneClipboard } from './clipboard';
 import { phoneDatabases } from './databases';
 import { phoneFiles } from './files';
+import { phoneLanguages } from './languages';
 import { phoneNetwork } from './network';
 import { phonePhonebook } from './phonebook';
 import { phoneSecrets } from './secrets';
@@ -30,6 +30,6 @@ export function phoneDevice(): Device {
     },
     files: phoneFiles(),
     signInBrowser: phoneSignInBrowser,
-    languages: getLocales().map((locale) => locale.languageTag),
+    languages: phoneLanguages,
   };
 }

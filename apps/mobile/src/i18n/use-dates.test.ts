@@ -17,3 +17,11 @@ it("names a moment by the device's calendar, not by the hours since", () => {
   const moments = ['2027-01-07T00:05', '2027-01-06T23:55', '2027-01-04T09:30'].map(at);
   expect(moments.map(dates.moment)).toEqual(['today, 00:05', 'yesterday, 23:55', '4 Jan, 09:30']);
 });
+
+it.each([
+  ['hi', 'गुरुवार, 31 दिसंबर 2026', 'कल, 23:55'],
+  ['gu', 'ગુરુવાર, 31 ડિસે 2026', 'ગઈકાલે, 23:55'],
+])('words dates in %s', (language, day, moment) => {
+  const words = dateWords(createI18n([language]).t, () => at('2027-01-07T00:10'));
+  expect([words.day('2026-12-31'), words.moment(at('2027-01-06T23:55'))]).toEqual([day, moment]);
+});

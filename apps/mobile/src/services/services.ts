@@ -83,6 +83,14 @@ export interface SignInBrowser {
   open: (url: string) => Promise<void>;
 }
 
+/** Not asynchronous, so that the first screen is already in the right language. */
+export interface Languages {
+  /** Language tags, the best first: the one chosen in the app, then the device's own. */
+  preferred: () => string[];
+  /** Keeps a choice on the device, whoever is signed in. */
+  remember: (tag: string) => void;
+}
+
 /** Everything that the screens need from the world. An entry point builds these. */
 export interface Services {
   /** The server's public address, with no slash at the end. */
@@ -99,6 +107,5 @@ export interface Services {
   dialler: Dialler;
   files: Files;
   signInBrowser: SignInBrowser;
-  /** The device's language tags, the preferred one first. */
-  languages: readonly string[];
+  languages: Languages;
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { phoneSchema } from '../contacts/phone';
 import { instantSchema, requiredText } from '../text/fields';
+import { languages } from '../text/language';
 import { membershipSchema, tradeRoles } from '../workspaces/workspace';
 
 const personSchema = z.object({ displayName: requiredText(60), phone: phoneSchema });
@@ -8,6 +9,7 @@ const personSchema = z.object({ displayName: requiredText(60), phone: phoneSchem
 export const newWorkspaceSchema = personSchema.extend({
   name: requiredText(100),
   ownerRole: z.enum(tradeRoles),
+  messageLanguage: z.enum(languages).optional(),
 });
 
 export type NewWorkspace = z.infer<typeof newWorkspaceSchema>;

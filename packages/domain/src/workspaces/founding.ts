@@ -36,7 +36,7 @@ async function addMember(
 export async function foundBook(
   book: LockedBook,
   { id, name, ownerUserId, createdAt }: Workspace,
-  { displayName, phone }: Pick<NewWorkspace, 'displayName' | 'phone'>,
+  { displayName, phone, messageLanguage = 'en' }: Omit<NewWorkspace, 'name' | 'ownerRole'>,
   newId: () => string,
 ): Promise<void> {
   const profile: Profile = {
@@ -46,7 +46,7 @@ export async function foundBook(
     phone,
     taxId: null,
     signature: null,
-    messageLanguage: 'en',
+    messageLanguage,
     brokerage: NO_BROKERAGE,
     gstRegistered: false,
     bankDetails: null,

@@ -9,6 +9,7 @@ import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 import { Controller, FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useLanguage } from '../../i18n/use-language';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { RowsCard } from '../../ui/card';
@@ -18,6 +19,7 @@ import { useAction } from '../../ui/form/use-action';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen/screen';
 import { DeleteAccountButton } from '../account/delete-account-button';
+import { LanguageRow } from '../language/language-row';
 import { useSession, useSessionState } from '../session/session-context';
 import { PersonFields, typedPerson } from './person-fields';
 
@@ -28,6 +30,7 @@ export function OnboardingScreen(): ReactNode {
   const { t } = useTranslation('onboarding');
   const session = useSession();
   const state = useSessionState();
+  const messageLanguage = useLanguage();
   const form = useForm({
     resolver: zodResolver(formSchema),
     mode: 'onTouched',
@@ -35,7 +38,8 @@ export function OnboardingScreen(): ReactNode {
   });
   const create = useAction(session.createWorkspace, { inline: true });
   const signOut = useAction(session.signOut);
-  const submit = (): void => void form.handleSubmit((workspace) => create.run(workspace))();
+  const submit = (): void =>
+    void form.handleSubmit((workspace) => create.run({ ...workspace, messageLanguage }))();
   const roles = tradeRoles.map((value) => ({
     value,
     label: t(`roles.${value}.label`),
@@ -89,6 +93,9 @@ export function OnboardingScreen(): ReactNode {
       <FormProvider {...form}>
         <PersonFields onSubmit={submit} />
       </FormProvider>
+      <RowsCard>
+        <LanguageRow />
+      </RowsCard>
       <DeleteAccountButton />
     </Screen>
   );

@@ -1,18 +1,16 @@
 import { parseGstin } from '@dealbook/domain/bills/gstin';
 import { parsePhone } from '@dealbook/domain/contacts/phone';
 import { businessLines } from '@dealbook/domain/templates/placeholders';
-import { languageNames, languages } from '@dealbook/domain/text/language';
 import type { TypedProfile } from '@dealbook/domain/workspaces/profile-form';
 import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { languageOptions } from '../../i18n/language-options';
 import { FormChoiceChips, FormTextField } from '../../ui/form/form-fields';
 import { leadsTo } from '../../ui/form/leads-to';
 import { Stack } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { MessageBubble } from '../sharing/message-bubble';
-
-const LANGUAGE_OPTIONS = languages.map((value) => ({ value, label: languageNames[value] }));
 
 /** What `{business}` will read as. */
 function SignOff(): ReactNode {
@@ -79,7 +77,7 @@ export function BusinessFields(): ReactNode {
         name="messageLanguage"
         label={t('messageLanguage')}
         hint={t('messageLanguageHint')}
-        options={LANGUAGE_OPTIONS}
+        options={languageOptions}
       />
     </>
   );

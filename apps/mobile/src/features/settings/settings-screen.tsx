@@ -11,6 +11,7 @@ import { RowsCard } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen/screen';
 import { SectionHeader } from '../../ui/section-header';
+import { LanguageRow } from '../language/language-row';
 import { useBook } from '../session/book-context';
 import { useBookQuery } from '../session/use-book-query';
 
@@ -61,6 +62,7 @@ export function SettingsScreen(): ReactNode {
       </RowsCard>
       <SectionHeader title={t('yours')} />
       <RowsCard>
+        <LanguageRow />
         <ListRow
           icon={CircleUser}
           title={t('account:title')}

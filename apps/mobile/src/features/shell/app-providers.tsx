@@ -32,7 +32,7 @@ function useNavigationTheme(): Theme {
 
 export function AppProviders({ children }: { children: ReactNode }): ReactNode {
   const { languages } = useServices();
-  const [i18n] = useState(() => createI18n(languages));
+  const [i18n] = useState(() => createI18n(languages.preferred()));
   const [queryClient] = useState(createQueryClient);
   return (
     <I18nextProvider i18n={i18n}>

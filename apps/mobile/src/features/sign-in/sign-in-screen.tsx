@@ -5,6 +5,7 @@ import { useServices } from '../../services/services-context';
 import { Stack } from '../../ui/layout';
 import { CoverScreen } from '../../ui/screen/cover-screen';
 import { Text } from '../../ui/text';
+import { LanguageSwitch } from '../language/language-switch';
 import { CodeForm } from './code-form';
 import { EmailForm } from './email-form';
 import { SocialButtons } from './social-buttons';
@@ -23,6 +24,7 @@ export function SignInScreen(): ReactNode {
 
   return (
     <CoverScreen headline={t('headline')} tagline={t('tagline')}>
+      {step === 'email' && <LanguageSwitch />}
       <Stack>
         <Text role="heading" variant="title">
           {t(`${step}.title`)}

@@ -12,6 +12,7 @@ export const common = {
   done: 'Done',
   earlier: 'Earlier',
   edit: 'Edit',
+  language: 'Language',
   later: 'Later',
   loading: 'Loading',
   more: 'More',

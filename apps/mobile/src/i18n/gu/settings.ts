@@ -1,0 +1,4 @@
+export const settings = {
+  business: 'તમારી પેઢી',
+  yours: 'તમે અને તમારો ડેટા',
+};
