@@ -102,7 +102,7 @@ it("splits a period's GST, counts no cancelled bill, and lists its receipts", as
   await saveReceipt(book, sellerId, null, receiptOf(100, { receiptDate: '2026-03-31' }));
 
   const { Bills, Receipts } = await readWorkbook(
-    (await registerWorkbook(book, TERMS.period)).content,
+    (await registerWorkbook(book, TERMS.period, unwatched)).content,
   );
   expect(Bills).toMatchObject([
     {

@@ -10,6 +10,7 @@ import {
 import { tableOf } from '@dealbook/domain/export/columns';
 import { openingBalancesTable } from '@dealbook/domain/receipts/opening-balance';
 import { receiptsTable, type Receipt } from '@dealbook/domain/receipts/receipt';
+import type { Progress } from '@dealbook/domain/sheets/progress';
 import type { Table } from '@dealbook/domain/sheets/table';
 import type { Book } from '../book';
 import { standingRows } from '../store/standing-rows';
@@ -56,12 +57,17 @@ export async function isRegisterEmpty(book: Book, period: DateRange): Promise<bo
 export async function registerWorkbook(
   book: Book,
   period: DateRange,
+  progress: Progress,
 ): Promise<ExportFile<Uint8Array>> {
   const { bills, receipts } = await readRegister(book, period);
-  return workbookFile(`bills_${period.from}_${period.to}`, [
-    tableOf('Bills', billColumns, bills),
-    tableOf('Receipts', receiptColumns(await partyNamer(book)), receipts),
-  ]);
+  return workbookFile(
+    `bills_${period.from}_${period.to}`,
+    [
+      tableOf('Bills', billColumns, bills),
+      tableOf('Receipts', receiptColumns(await partyNamer(book)), receipts),
+    ],
+    progress,
+  );
 }
 
 export async function billingTables(book: Book): Promise<Table[]> {

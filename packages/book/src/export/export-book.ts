@@ -80,13 +80,13 @@ export async function bookWorkbook(
     book,
     deals.where('deals.deleted', '=', 0),
     columns,
-    stage(progress, 0, 0.9),
+    stage(progress, 0, 0.5),
   );
   const deleted = await tableOfDeals(
     book,
     deals.where('deals.deleted', '=', 1),
     columns,
-    stage(progress, 0.9, 1),
+    stage(progress, 0.5, 0.55),
   );
   const others = [
     tableOf('Contacts', contactColumns, await standingRows(book.db, contactsTable)),
@@ -95,8 +95,9 @@ export async function bookWorkbook(
     { ...deleted, name: 'Deleted Deals' },
     ...(await settingTables(book)),
   ];
-  return workbookFile(`deal-book_${book.today()}`, [
-    standing,
-    ...others.filter(({ rows }) => rows.length > 0),
-  ]);
+  return workbookFile(
+    `deal-book_${book.today()}`,
+    [standing, ...others.filter(({ rows }) => rows.length > 0)],
+    stage(progress, 0.55, 1),
+  );
 }

@@ -4,7 +4,7 @@ import {
   workbookColumns,
   type ExportedDeal,
 } from '@dealbook/domain/export/deal-columns';
-import type { Progress } from '@dealbook/domain/sheets/progress';
+import { stage, type Progress } from '@dealbook/domain/sheets/progress';
 import type { Cell, Table } from '@dealbook/domain/sheets/table';
 import type { Book } from '../book';
 import { creatorNames } from '../deals/creators';
@@ -50,8 +50,13 @@ export async function dealsCsv(
   filter: DealFilter,
   progress: Progress,
 ): Promise<ExportFile<string>> {
-  const table = await tableOfDeals(book, await filteredDeals(book, filter), csvColumns, progress);
-  return csvFile(`deals_${book.today()}`, table);
+  const table = await tableOfDeals(
+    book,
+    await filteredDeals(book, filter),
+    csvColumns,
+    stage(progress, 0, 0.8),
+  );
+  return csvFile(`deals_${book.today()}`, table, stage(progress, 0.8, 1));
 }
 
 export async function dealsWorkbook(
@@ -60,6 +65,11 @@ export async function dealsWorkbook(
   progress: Progress,
 ): Promise<ExportFile<Uint8Array>> {
   const columns = workbookColumns(book.membership.workspace.ownerRole);
-  const table = await tableOfDeals(book, await filteredDeals(book, filter), columns, progress);
-  return workbookFile(`deals_${book.today()}`, [table]);
+  const table = await tableOfDeals(
+    book,
+    await filteredDeals(book, filter),
+    columns,
+    stage(progress, 0, 0.6),
+  );
+  return workbookFile(`deals_${book.today()}`, [table], stage(progress, 0.6, 1));
 }

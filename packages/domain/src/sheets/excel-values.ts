@@ -1,11 +1,17 @@
-import { addDays, type CalendarDate } from '../dates/calendar-date';
+import { addDays, daysBetween, type CalendarDate } from '../dates/calendar-date';
 
+const DAY_ZERO = '1899-12-30';
 const LAST_SERIAL = 2_900_000;
 
 /** Excel counts days, and old Macs count them from 1904. The time of day is dropped. */
 export function serialDate(serial: number, from1904 = false): CalendarDate | null {
   if (!(serial >= 1 && serial <= LAST_SERIAL)) return null;
-  return addDays(from1904 ? '1904-01-01' : '1899-12-30', Math.floor(serial + 1e-8));
+  return addDays(from1904 ? '1904-01-01' : DAY_ZERO, Math.floor(serial + 1e-8));
+}
+
+/** From an ISO date, with or without a time of day. */
+export function serialOf(moment: string): number {
+  return daysBetween(DAY_ZERO, moment.includes('T') ? `${moment}Z` : moment);
 }
 
 /** Excel stores 5850.15 as 5850.1499999999996, and shows 15 digits of it. */

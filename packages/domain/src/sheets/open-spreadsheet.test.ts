@@ -51,11 +51,11 @@ function declaring(size, zip) {
 }
 
 describe.each([
-  ['CSV', writeCsv],
-  ['a workbook', (sheet) => writeWorkbook([sheet])],
+  ['CSV', (sheet) => writeCsv(sheet, unwatched)],
+  ['a workbook', (sheet) => writeWorkbook([sheet], unwatched)],
 ])('%s', (_, write) => {
   it('gives back any text that was written to it', async () => {
-    const pieces = fc.constantFrom(...'a7,;"\'=+-@&<> \n\tश्री', '🌾', '_x0041_', '&amp;');
+    const pieces = fc.constantFrom(...'a7,;"\'=+-@&<> \n\tश्री', '🌾', '_x0041_', '&amp;', '\x1b');
     const cell = fc.string({ unit: pieces }).map((text) => text.trim() || 'x');
     await fc.assert(
       fc.asyncProperty(fc.array(fc.tuple(cell, cell)), async (rows) => {

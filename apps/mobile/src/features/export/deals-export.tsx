@@ -59,7 +59,7 @@ export function DealsExport({ filter }: { filter: DealFilter }): ReactNode {
       <Text variant="caption" color="muted">
         {t(count === 0 ? 'deals.none' : 'deals.hint')}
       </Text>
-      {running && running.done < 1 && <ProgressBar label={t('writing')} value={running.done} />}
+      {running && running.done > 0 && <ProgressBar label={t('writing')} value={running.done} />}
     </Card>
   );
 }

@@ -19,7 +19,7 @@ export function RegisterExport(): ReactNode {
   const isEmpty = useBookQuery(['emptyRegister', period], (book) =>
     isRegisterEmpty(book, period),
   ).data;
-  const excel = useExport((book) => registerWorkbook(book, period));
+  const excel = useExport((book, progress) => registerWorkbook(book, period, progress));
   return (
     <Card gap="md">
       <Row wrap justify="space-between">

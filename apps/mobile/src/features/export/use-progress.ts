@@ -21,7 +21,7 @@ export function useProgress(): Progressing {
       setDone(0);
       return async (fraction) => {
         if (signal?.aborted) throw new Error('The work was abandoned');
-        if (fraction < 1 && Math.abs(clock.now() - drawnAt) < LONGEST_HOLD_MS) return;
+        if (Math.abs(clock.now() - drawnAt) < LONGEST_HOLD_MS) return;
         setDone(fraction);
         await new Promise<void>((resume) => clock.after(0, resume));
         drawnAt = clock.now();
