@@ -44,6 +44,7 @@ it.each([
   [{ Qty: '80 q', 'Rate per 20 kg': '1480' }, 59200000],
   [{ Qty: '10 tons', 'Rate/Qtl': '1350', Per: '10 Kg' }, 135000000],
   [{ Qty: '25.35 MT', Rate: '48000', Per: 'M.T.' }, 121680000],
+  [{ ...GOODS, Amount: '#VALUE!' }, 146250000],
   [{ ...GOODS, Bharti: '0' }, null],
   [{ ...GOODS, Bharti: '-' }, null],
 ])('finds the units of %o without asking', async (goods, paise) => {

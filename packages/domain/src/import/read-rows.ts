@@ -72,6 +72,8 @@ function isRuledLine(cells: readonly string[]): boolean {
 }
 
 function cleaned(cell: string, field: Field): string {
+  // A total is only compared with ours, so no fault in it is worth the row.
+  if (field === 'total') return cell;
   if (EXCEL_ERROR.test(cell)) throw new Refusal(field, cell, 'cell.error');
   if (LOST_LETTERS.test(cell)) throw new Refusal(field, cell, 'cell.lostLetters');
   const visible = cell.replace(INVISIBLE, '').replaceAll('\u00a0', ' ').trim();

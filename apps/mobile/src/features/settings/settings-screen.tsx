@@ -12,6 +12,7 @@ import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen/screen';
 import { SectionHeader } from '../../ui/section-header';
 import { LanguageRow } from '../language/language-row';
+import { ImportRow } from '../import/import-row';
 import { useBook } from '../session/book-context';
 import { useBookQuery } from '../session/use-book-query';
 
@@ -62,6 +63,7 @@ export function SettingsScreen(): ReactNode {
       </RowsCard>
       <SectionHeader title={t('yours')} />
       <RowsCard>
+        <ImportRow />
         <LanguageRow />
         <ListRow
           icon={CircleUser}
