@@ -1,9 +1,12 @@
-import { createHmac, hkdfSync, randomBytes } from 'node:crypto';
+import { createHmac, hkdfSync, randomBytes, webcrypto } from 'node:crypto';
 import { CompactEncrypt, compactDecrypt } from 'jose';
+
+const HS256 = { name: 'HMAC', hash: 'SHA-256' };
 
 /** Everything that is derived from the server's one secret. */
 export interface Keys {
-  signing: Uint8Array;
+  /** Imported once: given bytes, jose would import them for every token. */
+  signing: Promise<webcrypto.CryptoKey>;
   /** A keyed hash: a copy of the database alone is no help in guessing `text`. */
   hash: (purpose: string, text: string) => string;
   seal: (text: string) => Promise<string>;
@@ -17,7 +20,7 @@ export function deriveKeys(secret: string): Keys {
   const sealing = derive('sealing');
 
   return {
-    signing: derive('signing'),
+    signing: webcrypto.subtle.importKey('raw', derive('signing'), HS256, false, ['sign', 'verify']),
     hash: (purpose, text) =>
       createHmac('sha256', hashing).update(`${purpose}\n${text}`).digest('base64url'),
     seal: (text) =>

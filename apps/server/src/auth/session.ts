@@ -22,7 +22,7 @@ export function unauthenticated(): ServiceError {
   return new ServiceError('unauthenticated', 'Sign in again.');
 }
 
-export function signSessionToken(
+export async function signSessionToken(
   { clock, keys }: ServerContext,
   userId: string,
   signInId: string,
@@ -31,7 +31,7 @@ export function signSessionToken(
     .setProtectedHeader({ alg: 'HS256' })
     .setSubject(userId)
     .setExpirationTime(new Date(clock.now() + SESSION_MS))
-    .sign(keys.signing);
+    .sign(await keys.signing);
 }
 
 /** Fails with `unauthenticated` unless the token is ours, fresh, and its sign-in still stands. */
@@ -40,7 +40,7 @@ export async function verifySessionToken(
   token: string,
 ): Promise<Session> {
   const options = { algorithms: ['HS256'], currentDate: new Date(clock.now()) };
-  const { payload } = await jwtVerify<Claims>(token, keys.signing, options).catch(() => {
+  const { payload } = await jwtVerify<Claims>(token, await keys.signing, options).catch(() => {
     throw unauthenticated();
   });
   const signIn = await db

@@ -1,9 +1,8 @@
 import { EventEmitter } from 'node:events';
 import { HEARTBEAT_MS } from '@dealbook/domain/wire/sync';
 import type { FastifyBaseLogger } from 'fastify';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import pg from 'pg';
-import type { Db } from '../db/database';
 
 const CHANNEL = 'book_changes';
 const RECONNECT_MS = 500;
@@ -28,8 +27,8 @@ export interface ChangeFeed {
 }
 
 /** PostgreSQL delivers it only if, and when, the transaction commits. */
-export async function announce(trx: Db, commit: Commit): Promise<void> {
-  await sql`select pg_notify(${CHANNEL}, ${JSON.stringify(commit)})`.execute(trx);
+export function announcement(commit: Commit): RawBuilder<unknown> {
+  return sql`pg_notify(${CHANNEL}, ${JSON.stringify(commit)})`;
 }
 
 export async function startChangeFeed(

@@ -17,14 +17,6 @@ export function newHead(keys: Keys, workspaceId: string, version: number): Head 
   return { version, token: signedToken(keys, workspaceId, version, nonce) };
 }
 
-export function currentHead(db: Db, workspaceId: string): Promise<Head> {
-  return db
-    .selectFrom('counters')
-    .select(['version', 'token'])
-    .where('workspaceId', '=', workspaceId)
-    .executeTakeFirstOrThrow();
-}
-
 /** Fails with `rewound` if the device has seen a history that this server does not have. */
 export async function requireKnownHead(
   db: Db,

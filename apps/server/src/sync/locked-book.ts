@@ -1,9 +1,10 @@
 import type { LockedBook } from '@dealbook/domain/sync/locked-book';
 import type { Head } from '@dealbook/domain/wire/sync';
+import { sql } from 'kysely';
 import type { ServerContext } from '../context';
 import type { Db } from '../db/database';
 import { refusalOfStranger } from '../workspaces/membership';
-import { announce } from './change-feed';
+import { announcement } from './change-feed';
 import { appendToLog, readVerdicts } from './change-log';
 import { newHead } from './heads';
 import { isReferenced, readRows, writeRows } from './stored-rows';
@@ -42,13 +43,27 @@ export async function withLockedBook<Result>(
   if (written.tables.size === 0) return { result, head: before };
 
   const head = newHead(keys, workspaceId, written.version);
-  await db.updateTable('counters').set(head).where('workspaceId', '=', workspaceId).execute();
-  await db
-    .insertInto('heads')
-    .values({ workspaceId, ...head })
-    .execute();
-  await announce(db, { workspaceId, tables: [...written.tables], version: head.version });
+  await recordCommit(db, workspaceId, head, [...written.tables]);
   return { result, head };
+}
+
+async function recordCommit(
+  trx: Db,
+  workspaceId: string,
+  head: Head,
+  tables: string[],
+): Promise<void> {
+  const { version, token } = head;
+  const versions = JSON.stringify(Object.fromEntries(tables.map((name) => [name, version])));
+  await sql`
+    with counted as (
+      update counters
+      set version = ${version}, token = ${token}, "tableVersions" = "tableVersions" || ${versions}
+      where "workspaceId" = ${workspaceId}
+    ), remembered as (
+      insert into heads ("workspaceId", version, token) values (${workspaceId}, ${version}, ${token})
+    )
+    select ${announcement({ workspaceId, tables, version })}`.execute(trx);
 }
 
 function bookOn(trx: Db, workspaceId: string, written: Written): LockedBook {

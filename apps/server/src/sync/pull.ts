@@ -5,9 +5,14 @@ import type { Scope } from '../workspaces/membership';
 import { selectColumns, withSnapshot, type TablePage } from './snapshot';
 
 export function pull(db: Db, scope: Scope, request: PullRequest): Promise<PullReply> {
-  return withSnapshot(db, scope, request.head, async ({ trx, workspaceId, head, tables }) => {
+  return withSnapshot(db, scope, request.head, async (snapshot) => {
+    const { trx, workspaceId, head, tableVersions } = snapshot;
+    const tables = snapshot.tables.filter(
+      ({ name }) => (tableVersions[name] ?? 0) > request.cursor,
+    );
     // No two rows share a version, so a range of `limit` versions holds at most that many rows.
     const cursor = Math.min(head.version, request.cursor + request.limit);
+    if (tables.length === 0) return { head, cursor, tables: [] };
     const inRange = sql`version > ${request.cursor} and version <= ${cursor}`;
     const selects = tables.map((table) => selectColumns(workspaceId, table, inRange));
     const { rows } = await sql<TablePage>`${sql.join(selects, sql` union all `)}`.execute(trx);

@@ -4,7 +4,7 @@ import type { Head, Page } from '@dealbook/domain/wire/sync';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../db/database';
 import { requireMembership, type Scope } from '../workspaces/membership';
-import { currentHead, requireKnownHead } from './heads';
+import { requireKnownHead } from './heads';
 import { columnList } from './stored-rows';
 
 /** A workspace at one moment, as one member may see it. */
@@ -13,6 +13,7 @@ export interface Snapshot {
   workspaceId: string;
   head: Head;
   tables: SyncedTable[];
+  tableVersions: Partial<Record<string, number>>;
 }
 
 export type TablePage = Page['tables'][number];
@@ -30,9 +31,13 @@ export function withSnapshot<Result>(
     .setIsolationLevel('repeatable read')
     .execute(async (trx) => {
       const { role } = await requireMembership(trx, scope);
+      const { tableVersions, ...head } = await trx
+        .selectFrom('counters')
+        .select(['version', 'token', 'tableVersions'])
+        .where('workspaceId', '=', workspaceId)
+        .executeTakeFirstOrThrow();
       await requireKnownHead(trx, workspaceId, seen);
-      const head = await currentHead(trx, workspaceId);
-      return read({ trx, workspaceId, head, tables: readableTables(role) });
+      return read({ trx, workspaceId, head, tableVersions, tables: readableTables(role) });
     });
 }
 

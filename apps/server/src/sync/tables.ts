@@ -4,7 +4,11 @@ import type { Generated } from 'kysely';
 
 export interface SyncTables {
   /** A workspace's present head. Whoever locks this row is the book's only writer. */
-  counters: Head & { workspaceId: string };
+  counters: Head & {
+    workspaceId: string;
+    /** Of each table's latest commit, so that a pull reads only the tables that have news. */
+    tableVersions: Generated<Partial<Record<string, number>>>;
+  };
   /** Every head that a workspace has had. */
   heads: Head & { workspaceId: string };
   changes: LogEntry & {

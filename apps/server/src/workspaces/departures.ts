@@ -4,7 +4,7 @@ import { membersTable } from '@dealbook/domain/workspaces/member';
 import { deleteUser } from '../auth/users';
 import type { ServerContext } from '../context';
 import type { Db } from '../db/database';
-import { announce } from '../sync/change-feed';
+import { announcement } from '../sync/change-feed';
 import { withLockedBook } from '../sync/locked-book';
 import {
   findMembership,
@@ -77,5 +77,6 @@ async function eraseWorkspace(trx: Db, id: string, version: number): Promise<voi
   await trx.deleteFrom('workspaces').where('id', '=', id).execute();
   await trx.insertInto('deletedWorkspaces').values({ id }).execute();
   // News of the members makes every open socket check its own membership, and so close.
-  await announce(trx, { workspaceId: id, tables: [membersTable.name], version });
+  const commit = { workspaceId: id, tables: [membersTable.name], version };
+  await trx.selectNoFrom(announcement(commit).as('sent')).execute();
 }
