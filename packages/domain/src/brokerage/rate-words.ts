@@ -8,7 +8,7 @@ import type { BrokerageRate } from './brokerage-rate';
 const BASES = {
   per_unit: { en: 'per bag or unit', hi: 'प्रति नग', gu: 'પ્રતિ નંગ' },
   percent: { en: '% of value', hi: 'रकम का %', gu: 'રકમના %' },
-  flat: { en: 'per deal', hi: 'प्रति सौदा', gu: 'પ્રતિ સોદો' },
+  flat: { en: 'per deal', hi: 'प्रति सौदा', gu: 'સોદા દીઠ' },
 } satisfies Record<string, Record<Language, string>>;
 
 /** `per quintal`. A rate for each counted unit names the deal's unit, where there is a deal. */

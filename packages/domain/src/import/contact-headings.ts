@@ -6,16 +6,16 @@ const readName = headingReader<ContactField | 'namePart' | 'party'>({
   namePart:
     'first name, middle name, last name, given name, additional name, family name, surname, उपनाम',
   party:
-    'party, ledger, account, customer, supplier, trader, vyapari, पार्टी, व्यापारी, ग्राहक, પાર્ટી',
-  firm: 'firm, company, business, mill, shop, organization, organisation, organization 1 - name, फर्म, कंपनी, कम्पनी, दुकान, प्रतिष्ठान, પેઢી',
+    'party, ledger, account, customer, supplier, trader, vyapari, पार्टी, व्यापारी, ग्राहक, પાર્ટી, પાર્ટીનું નામ, વેપારી',
+  firm: 'firm, company, business, mill, shop, organization, organisation, organization 1 - name, फर्म, कंपनी, कम्पनी, दुकान, प्रतिष्ठान, પેઢી, પેઢીનું નામ',
   phone:
-    'phone, phones, ph, mobile, mob, mo, cell, contact, tel, telephone, landline, whatsapp, mobile phone, primary phone, business phone, home phone, office phone, alternate mobile, alt mobile, alternate phone, मोबाइल, मोबाईल, मो, फ़ोन, संपर्क, दूरभाष, व्हाट्सएप, મોબાઇલ, ફોન',
+    'phone, phones, ph, mobile, mob, mo, cell, contact, tel, telephone, landline, whatsapp, mobile phone, primary phone, business phone, home phone, office phone, alternate mobile, alt mobile, alternate phone, मोबाइल, मोबाईल, मो, फ़ोन, संपर्क, दूरभाष, व्हाट्सएप, મોબાઇલ, મોબાઈલ, ફોન',
   city: 'city, station, place, town, village, location, mandi, market, centre, center, address 1 - city, business city, shahar, gaon, शहर, स्थान, गांव, मंडी, स्टेशन, नगर, શહેર, ગામ',
   categories:
-    'category, categories, type, party type, contact type, role, group, labels, group membership, प्रकार, श्रेणी, वर्ग',
+    'category, categories, type, party type, contact type, role, group, labels, group membership, प्रकार, श्रेणी, वर्ग, પ્રકાર',
   addressLine: 'address, address line, address 1, address 1 - street, pata, पता, સરનામું',
   taxId: 'gstin, gst, gstin/uin, tax id, pan, जीएसटी',
-  notes: 'notes, note, remarks, remark, comments, comment, टिप्पणी, नोट, रिमार्क',
+  notes: 'notes, note, remarks, remark, comments, comment, टिप्पणी, नोट, रिमार्क, નોંધ',
 });
 
 /** `Mobile 2`, and Google's `Phone 2 - Value`. */

@@ -13,7 +13,7 @@ const readCategory = vocabulary<TradeRole | 'both'>({
   seller:
     'seller, sellers, supplier, suppliers, vendor, manufacturer, creditor, creditors, bechwal, vikreta, विक्रेता, बेचवाल, बिकवाल, વેચનાર',
   broker: 'broker, brokers, dalal, agent, दलाल, ब्रोकर, દલાલ',
-  both: 'both, dono, दोनों',
+  both: 'both, dono, दोनों, બંને',
 });
 
 function categoriesIn(cell: string): TradeRole[] {
@@ -42,7 +42,7 @@ function firstOf(cell: string): string {
 function isFiller(row: FieldRow, label: string | undefined): boolean {
   const isBare =
     label !== undefined &&
-    /^(\S+\s)?(totals?|कुल|योग)(\s(parties|contacts))?[\s:=\d-]*$/i.test(label);
+    /^(\S+\s)?(totals?|कुल|योग|કુલ)(\s(parties|contacts))?[\s:=\d-]*$/i.test(label);
   if (isBare) return readPhones(row.value('phone')).phones.length === 0;
   return (['name', 'firm', 'phone', 'city'] as const).every((field) => row.value(field) === '');
 }

@@ -9,38 +9,40 @@ import { wordsOf } from './vocabulary';
 type Meaning = DealField | 'unit' | 'party' | 'weight' | 'serial';
 
 const readName = headingReader<Meaning>({
-  date: 'date, dt, dated, deal date, sauda date, date of sauda, contract date, bargain date, order date, booking date, trade date, tarikh, tareekh, dinank, दिनांक, तारीख, तिथि, सौदा दिनांक, सौदा तारीख, તારીખ',
+  date: 'date, dt, dated, deal date, sauda date, date of sauda, contract date, bargain date, order date, booking date, trade date, tarikh, tareekh, dinank, दिनांक, तारीख, तिथि, सौदा दिनांक, सौदा तारीख, તારીખ, સોદા તારીખ, સોદાની તારીખ',
   seller:
-    'seller, sellers, seller party, selling party, seller firm, supplier, vendor, sold by, bechwal, bikwal, vikreta, विक्रेता, बेचवाल, बिकवाल, बेचने वाला, सेलर, વેચનાર',
+    'seller, sellers, seller party, selling party, seller firm, supplier, vendor, sold by, bechwal, bikwal, vikreta, विक्रेता, बेचवाल, बिकवाल, बेचने वाला, सेलर, વેચનાર, વેચનારનું નામ, વેચવાલ',
   buyer:
-    'buyer, buyers, buyer party, buying party, buyer firm, purchaser, customer, sold to, kharidar, khariddar, lewal, leval, kreta, खरीदार, खरीददार, क्रेता, लेवाल, लिवाल, खरीदने वाला, ग्राहक, ખરીદનાર',
+    'buyer, buyers, buyer party, buying party, buyer firm, purchaser, customer, sold to, kharidar, khariddar, lewal, leval, kreta, खरीदार, खरीददार, क्रेता, लेवाल, लिवाल, खरीदने वाला, ग्राहक, ખરીદનાર, ખરીદનારનું નામ, લેનાર, લેવાલ',
   broker: 'broker, broker firm, dalal, agent, through, दलाल, ब्रोकर, દલાલ',
-  item: 'item, items, commodity, product, goods, material, crop, maal, mal, jins, माल, जिंस, जिन्स, वस्तु, आइटम, उपज, फसल, માલ',
+  item: 'item, items, commodity, product, goods, material, crop, maal, mal, jins, माल, जिंस, जिन्स, वस्तु, आइटम, उपज, फसल, માલ, જણસ, જણસી',
   quality:
-    'quality, variety, grade, qlty, marka, brand, kism, क्वालिटी, गुणवत्ता, किस्म, मार्का, ગુણવત્તા',
-  quantity: 'quantity, qty, qnty, total qty, total quantity, nag, matra, मात्रा, नग, तादाद, જથ્થો',
-  quantityUnit: 'quantity unit, qty unit, मात्रा इकाई',
+    'quality, variety, grade, qlty, marka, brand, kism, क्वालिटी, गुणवत्ता, किस्म, मार्का, ગુણવત્તા, ક્વોલિટી, જાત',
+  quantity:
+    'quantity, qty, qnty, total qty, total quantity, nag, matra, मात्रा, नग, तादाद, જથ્થો, નંગ',
+  quantityUnit: 'quantity unit, qty unit, मात्रा इकाई, જથ્થાનો એકમ',
   unitWeight:
     'bag kg, bag weight, bag wt, bag size, weight per bag, wt per bag, kg per bag, weight/bag, wt/bag, kg/bag, kgs/bag, weight per bale, bale weight, unit weight, packing, pack size, bharti, bharati, भरती, भर्ती, पैकिंग, बोरी वजन, वजन प्रति बोरी, ભરતી',
   rate: 'rate, price, unit price, sauda rate, bhav, bhaav, bhao, dar, भाव, दर, रेट, मूल्य, कीमत, ભાવ',
-  rateUnit: 'per, rate unit, rate per, price unit, rate basis, प्रति, भाव इकाई, दर इकाई',
+  rateUnit: 'per, rate unit, rate per, price unit, rate basis, प्रति, भाव इकाई, दर इकाई, ભાવનો એકમ',
   total:
-    'total, amount, amt, value, total amount, total value, rakam, रकम, राशि, कुल, कुल राशि, कुल रकम, રકમ',
+    'total, amount, amt, value, total amount, total value, rakam, रकम, राशि, कुल, कुल राशि, कुल रकम, રકમ, કુલ, કુલ રકમ',
   deliveryTerms:
-    'delivery, delivery terms, delivery term, delivery condition, delivery period, delivery date, डिलीवरी, डिलिवरी, डिलीवरी शर्त, डिलीवरी शर्तें',
+    'delivery, delivery terms, delivery term, delivery condition, delivery period, delivery date, डिलीवरी, डिलिवरी, डिलीवरी शर्त, डिलीवरी शर्तें, ડિલિવરી, ડિલિવરીની શરત',
   paymentTerms:
-    'payment, payment terms, payment term, payment condition, payment days, भुगतान, पेमेंट, भुगतान शर्त, भुगतान शर्तें',
-  status: 'status, deal status, sauda status, स्थिति, स्टेटस',
-  notes: 'notes, note, remarks, remark, comments, comment, narration, टिप्पणी, नोट, रिमार्क, विवरण',
+    'payment, payment terms, payment term, payment condition, payment days, भुगतान, पेमेंट, भुगतान शर्त, भुगतान शर्तें, ચુકવણી, ચુકવણીની શરત, પેમેન્ટ',
+  status: 'status, deal status, sauda status, स्थिति, स्टेटस, સ્થિતિ',
+  notes:
+    'notes, note, remarks, remark, comments, comment, narration, टिप्पणी, नोट, रिमार्क, विवरण, નોંધ',
   reference:
-    'deal no, deal #, deal, deal id, sauda, contract, bargain, order, ref, reference, voucher, vch, सौदा, सौदा क्रमांक',
-  sellerCity: 'seller city, seller station, seller place, विक्रेता शहर',
-  buyerCity: 'buyer city, buyer station, buyer place, खरीदार शहर',
-  brokerCity: 'broker city, broker station, दलाल शहर',
+    'deal no, deal #, deal, deal id, sauda, contract, bargain, order, ref, reference, voucher, vch, सौदा, सौदा क्रमांक, સોદા, સોદો',
+  sellerCity: 'seller city, seller station, seller place, विक्रेता शहर, વેચનારનું ગામ',
+  buyerCity: 'buyer city, buyer station, buyer place, खरीदार शहर, ખરીદનારનું ગામ',
+  brokerCity: 'broker city, broker station, दलाल शहर, દલાલનું ગામ',
   unit: 'unit, units, uom, ikai, इकाई, यूनिट, એકમ',
-  party: 'party, firm, पार्टी, फर्म',
-  weight: 'weight, wt, net weight, net wt, total weight, vajan, wajan, वजन',
-  serial: '#, no, sr, s no, sl, serial, क्र, क्र सं, क्रम, क्रमांक',
+  party: 'party, firm, पार्टी, फर्म, પાર્ટી, પાર્ટીનું નામ, પેઢી',
+  weight: 'weight, wt, net weight, net wt, total weight, vajan, wajan, वजन, વજન',
+  serial: '#, no, sr, s no, sl, serial, क्र, क्र सं, क्रम, क्रमांक, ક્રમ',
 });
 
 /** The ways to cut a heading into a name and the unit after it, the longest unit first. */

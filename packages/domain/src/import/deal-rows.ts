@@ -30,15 +30,15 @@ export interface WrittenDeal {
 }
 
 const readStatus = vocabulary<DealStatus>({
-  open: 'open, pending, new, baki, baaki, बाकी, खुला, लंबित, पेंडिंग',
-  confirmed: 'confirmed, confirm, pakka, booked, पक्का, कन्फर्म, पुष्ट',
-  delivered: 'delivered, completed, complete, done, closed, पूरा, पूर्ण, डिलीवर, डिलीवर्ड',
-  cancelled: 'cancelled, canceled, cancel, radd, रद्द, निरस्त, कैंसल, कैंसिल',
+  open: 'open, pending, new, baki, baaki, बाकी, खुला, लंबित, पेंडिंग, ખુલ્લો, બાકી',
+  confirmed: 'confirmed, confirm, pakka, booked, पक्का, कन्फर्म, पुष्ट, પાકો, પાક્કો',
+  delivered: 'delivered, completed, complete, done, closed, पूरा, पूर्ण, डिलीवर, डिलीवर्ड, ડિલિવર, પૂરો',
+  cancelled: 'cancelled, canceled, cancel, radd, रद्द, निरस्त, कैंसल, कैंसिल, રદ, રદ્દ, કેન્સલ',
 });
 
 function partyOf(row: FieldRow, { side, required }: PartySlot): WrittenParty[] {
   const name = row.value(side);
-  if (!required && /^(|direct|self|सीधा)$/i.test(name)) return [];
+  if (!required && /^(|direct|self|सीधा|સીધો|સીધું)$/i.test(name)) return [];
   const { shape } = contactSchema;
   const city = checked(row, `${side}City`, shape.city, row.value(`${side}City`));
   return [{ side, name: checked(row, side, shape.name, name), city }];

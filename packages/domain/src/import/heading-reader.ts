@@ -18,10 +18,12 @@ const PADDING = new Set([
   'नंबर',
   'नम्बर',
   'संख्या',
+  'નં',
+  'નંબર',
 ]);
 
 /** What follows the name in `Rate (Rs/Qtl)`, `Rate per maund` and `Date / दिनांक`. */
-const REMARK = /(?:[([/\n]|\s(?:per|in|प्रति)\s)[^]*/i;
+const REMARK = /(?:[([/\n]|\s(?:per|in|प्रति|પ્રતિ)\s)[^]*/i;
 
 export function headingReader<Meaning extends string>(
   phrases: Record<Meaning, string>,

@@ -31,7 +31,20 @@ const RATE_UNITS = new Map<string, RateUnit>([
   ['356 kg', 'per_candy_356'],
 ]);
 
-const FILLERS = new Set(['per', 'prati', 'in', 'rs', 'inr', 'rupees', 'प्रति', 'रु', 'रुपये', 'પ્રતિ']);
+const FILLERS = new Set([
+  'per',
+  'prati',
+  'in',
+  'rs',
+  'inr',
+  'rupees',
+  'प्रति',
+  'रु',
+  'रुपये',
+  'પ્રતિ',
+  'દીઠ',
+  'રૂ',
+]);
 
 const readRegionalUnit = vocabulary({
   candy: 'candy, khandi, खंडी, कैंडी, ખાંડી',

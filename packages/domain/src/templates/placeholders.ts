@@ -42,7 +42,7 @@ export type Business = Pick<
 /** Anything that looks like a placeholder, known or not. */
 export const BRACED = /\{([^{}\n]+)\}/g;
 
-const PENDING: Record<Language, string> = { en: 'Pending', hi: 'बाकी', gu: 'બાકી' };
+const PENDING: Record<Language, string> = { en: 'Pending', hi: 'मिलना बाकी', gu: 'મળવાનો બાકી' };
 
 export function isPlaceholder(name: string): name is Placeholder {
   return placeholders.some((known) => known === name);

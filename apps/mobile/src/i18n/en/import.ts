@@ -16,7 +16,7 @@ export const importing = {
         'An Excel (.xlsx) or CSV file with one party in each row, or an export from Google Contacts.',
     },
     asKept: 'Use the file as you keep it',
-    asKeptHint: 'Headings in English or Hindi, in any order',
+    asKeptHint: 'Headings in English, Hindi or Gujarati, in any order',
     preview: 'See everything first',
     previewHint: 'Nothing is saved until you agree',
     once: 'No doubles',
