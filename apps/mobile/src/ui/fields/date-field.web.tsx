@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useDates } from '../../i18n/use-dates';
 import { space, TARGET } from '../theme/metrics';
 import { useColors } from '../theme/themed-styles';
 import { typography } from '../theme/typography';
@@ -27,6 +28,7 @@ export function DateField({
   ...field
 }: DateFieldProps): ReactNode {
   const colors = useColors();
+  const dates = useDates();
   const [focused, setFocused] = useState(false);
   const [unfinished, setUnfinished] = useState<string | null>(null);
   const box = useFieldBox({ focused, invalid: Boolean(field.error) });
@@ -41,8 +43,10 @@ export function DateField({
     setUnfinished(null);
   }
 
+  // The browser orders day and month by its own language, so the date is also said in words.
+  const hint = [value && dates.full(value), field.hint].filter(Boolean).join(' · ');
   return (
-    <Field {...field}>
+    <Field {...field} hint={hint}>
       <View style={box}>
         <input
           type="date"

@@ -27,7 +27,7 @@ export function UnitChooser<Value>({
         onPress={() => setOpen(true)}
         style={styles.chooser}
       >
-        <Text variant="strong" color="accent" numberOfLines={1}>
+        <Text variant="strong" color="accent" align="right" numberOfLines={2}>
           {shown}
         </Text>
         <Icon icon={ChevronDown} color="accent" size={18} />
