@@ -3,7 +3,7 @@ import { parseArgs } from 'node:util';
 import { choosePort, interruption, reportFailure } from './command';
 import { startExpo } from './expo';
 import { loadSampleIfEmpty } from './sample-book/load-sample';
-import { SAMPLE_EMAILS } from './sample-book/sample-book';
+import { SAMPLE_EMAILS } from './sample-book/emails';
 import { createDatabaseIfMissing, localDatabaseUrl } from './stack/postgres';
 import { startStack } from './stack/stack';
 

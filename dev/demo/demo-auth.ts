@@ -1,6 +1,6 @@
 import type { AuthProvider } from '@dealbook/book/ports/auth-provider';
 import type { SentCode } from '../app/panel/latest-code';
-import { SAMPLE_EMAILS } from '../sample-book/sample-book';
+import { SAMPLE_EMAILS } from '../sample-book/emails';
 import { createLocalAuth, localAccount } from '../stand-ins/local-auth';
 
 const KEY = 'demo.signedIn';

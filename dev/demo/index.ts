@@ -2,17 +2,17 @@ import '@expo/metro-runtime';
 import { mountInBrowser } from '@dealbook/mobile/platform/browser/mount';
 import type { SentCode } from '../app/panel/latest-code';
 import { standInDevice } from '../app/stand-in-device';
+import { createJournalledClient } from '../stand-ins/journalled-client';
 import { demoAuth } from './demo-auth';
-import { demoSyncClient } from './demo-sync-client';
+import { demoJournal } from './demo-journal';
 
 let latestCode: SentCode | null = null;
 
 const device = standInDevice(() => Promise.resolve(latestCode));
-const serverUrl = location.origin;
 
 mountInBrowser({
   ...device,
-  serverUrl,
+  serverUrl: location.origin,
   auth: demoAuth(localStorage, (sent) => (latestCode = sent)),
-  syncClient: demoSyncClient(device, serverUrl),
+  syncClient: createJournalledClient(device.clock, demoJournal(device.databases)),
 });

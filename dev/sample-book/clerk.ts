@@ -1,5 +1,5 @@
+import { randomBytes } from 'node:crypto';
 import type { Book } from '@dealbook/book/book';
-import type { RandomBytes } from '@dealbook/book/ports/random';
 import { createWriter } from '@dealbook/book/queue/writer';
 import { readRows } from '@dealbook/book/store/read-rows';
 import { partyName, type Contact, type NewContact } from '@dealbook/domain/contacts/contact';
@@ -26,14 +26,13 @@ interface Desk {
   /** How many deals there will be. */
   size: number;
   serverUrl: string;
-  randomBytes: RandomBytes;
 }
 
 function sendsOf(deal: NamedDeal, desk: Desk): NewSend[] {
   return SIDES.flatMap((side) => {
     const party = desk.contacts.find(({ id }) => id === deal[`${side}Id`]);
     if (!party) return [];
-    const token = newLinkToken(desk.randomBytes);
+    const token = newLinkToken(randomBytes);
     const values = placeholderValues(deal, desk.business, confirmLink(desk.serverUrl, token));
     return {
       dealId: deal.id,

@@ -1,14 +1,13 @@
-import { randomBytes } from 'node:crypto';
 import { createHttpAuthProvider } from '@dealbook/api-client/auth-provider';
 import { createHttpSyncClient } from '@dealbook/api-client/sync-client';
-import { openBook, type Book } from '@dealbook/book/book';
+import type { Book } from '@dealbook/book/book';
 import { confirmLink } from '@dealbook/domain/sending/link-path';
-import { systemClock as clock } from '@dealbook/mobile/platform/system-clock';
+import { nodeClock as clock } from '../node-clock';
 import { WebSocket } from 'ws';
-import { openSqlite } from '../sqlite/sqlite-databases';
 import type { Stack } from '../stack/stack';
 import { memorySecrets } from '../stand-ins/memory-secrets';
-import { SAMPLE_EMAILS, writeSampleBook, type SampleSite } from './sample-book';
+import { SAMPLE_EMAILS } from './emails';
+import { writeSampleBook, type SampleSite } from './sample-book';
 import type { SampleSize } from './sittings';
 
 const ANSWERED_MESSAGES = 9;
@@ -36,9 +35,6 @@ function siteOn({ url: serverUrl, mail }: Stack): SampleSite {
   const connection = { serverUrl, fetch, clock };
   return {
     serverUrl,
-    randomBytes,
-    openBook: (membership) =>
-      openBook({ database: openSqlite(':memory:'), membership, clock, randomBytes }),
     async signIn(email) {
       const auth = createHttpAuthProvider({ ...connection, secrets: memorySecrets() });
       await auth.requestCode(email);

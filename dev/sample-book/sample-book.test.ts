@@ -1,6 +1,6 @@
 import { createHttpAuthProvider } from '@dealbook/api-client/auth-provider';
 import { localDate } from '@dealbook/domain/dates/calendar-date';
-import { systemClock } from '@dealbook/mobile/platform/system-clock';
+import { nodeClock } from '../node-clock';
 import { expect, onTestFinished, test } from 'vitest';
 import { createTestDatabase } from '../../test/support/test-database';
 import { startStack } from '../stack/stack';
@@ -54,6 +54,9 @@ test('an empty database gets the sample once, with each message naming its own d
   expect(await stack.rows('sends')).toHaveLength(597);
   const answers = (await stack.rows('responses')).map(({ answer }) => answer);
   expect(new Set(answers)).toEqual(new Set(['confirmed', 'disputed']));
+  const [bills, receipts] = [await stack.rows('bills'), await stack.rows('receipts')];
+  expect(receipts.length).toBeGreaterThan(bills.length / 2);
+  expect(receipts.length).toBeLessThan(bills.length);
   const logged = (await stack.rows('changes')).filter((row) => row.subjectId === deals[249].id);
   expect(JSON.stringify(logged)).toContain('Deal no.: 250');
 }, 60_000);
@@ -64,7 +67,7 @@ test('a database that has an account is left alone', async () => {
   const auth = createHttpAuthProvider({
     serverUrl: stack.url,
     fetch,
-    clock: systemClock,
+    clock: nodeClock,
     secrets: memorySecrets(),
   });
   await auth.requestCode(email);

@@ -1,5 +1,5 @@
-import type { Book } from '@dealbook/book/book';
-import type { RandomBytes } from '@dealbook/book/ports/random';
+import { randomBytes } from 'node:crypto';
+import { openBook, type Book } from '@dealbook/book/book';
 import type { SyncClient } from '@dealbook/book/ports/sync-client';
 import { readRows } from '@dealbook/book/store/read-rows';
 import { createLink, type Link } from '@dealbook/book/sync/link';
@@ -10,12 +10,16 @@ import { readProfile } from '@dealbook/book/workspace/profile';
 import { contactsTable, type Contact } from '@dealbook/domain/contacts/contact';
 import { profilesTable } from '@dealbook/domain/workspaces/profile';
 import type { Membership } from '@dealbook/domain/workspaces/workspace';
+import { nodeClock as clock } from '../node-clock';
+import { openSqlite } from '../sqlite/sqlite-databases';
+import { localAccount } from '../stand-ins/local-auth';
 import { USUAL_BROKERAGE } from './bargain';
+import { billAndCollect } from './billing';
+import { createChance } from './chance';
 import { createClerk } from './clerk';
+import { SAMPLE_EMAILS } from './emails';
 import { FIRMS, placeholderPhone } from './firms';
 import { planSittings, type SampleSize } from './sittings';
-
-export const SAMPLE_EMAILS = { owner: 'broker@example.com', staff: 'staff@example.com' };
 
 const BUSINESS = {
   firmName: 'Kothari Brokers',
@@ -29,14 +33,20 @@ const BUSINESS = {
   upiId: 'kothari@example',
 } as const;
 
-/** Where the sample book is written: any server, from any kind of device. */
+/** The server that the sample book is written to. */
 export interface SampleSite {
-  signIn: (email: string) => Promise<{ userId: string; client: SyncClient }>;
-  /** An empty book, which is closed when the work is done. */
-  openBook: (membership: Membership) => Promise<Book>;
   /** For the links in messages. */
   serverUrl: string;
-  randomBytes: RandomBytes;
+  signIn: (email: string) => Promise<{ userId: string; client: SyncClient }>;
+}
+
+export function standInSite(client: SyncClient, serverUrl: string): SampleSite {
+  return { serverUrl, signIn: (email) => Promise.resolve({ ...localAccount(email), client }) };
+}
+
+async function openDevice(membership: Membership, client: SyncClient): Promise<Link> {
+  const database = openSqlite(':memory:');
+  return createLink(await openBook({ database, membership, clock, randomBytes }), client);
 }
 
 async function openOffice(site: SampleSite): Promise<{ owner: Link; staff: Link }> {
@@ -47,13 +57,13 @@ async function openOffice(site: SampleSite): Promise<{ owner: Link; staff: Link 
     displayName: 'Mahesh Kothari',
     phone: BUSINESS.phone,
   });
-  const owner = createLink(await site.openBook(founded), first.client);
+  const owner = await openDevice(founded, first.client);
 
   const second = await site.signIn(SAMPLE_EMAILS.staff);
   const { code } = await first.client.createInvite(owner.book.scope);
   const person = { displayName: 'Sunil Verma', phone: placeholderPhone(2) };
   const joined = await second.client.redeemInvite(second.userId, { ...person, code });
-  return { owner, staff: createLink(await site.openBook(joined), second.client) };
+  return { owner, staff: await openDevice(joined, second.client) };
 }
 
 function writeDirectory(book: Book): Promise<Contact[]> {
@@ -89,6 +99,7 @@ export async function writeSampleBook(
     if (sittings[index + 1]?.by !== sitting.by) await pushQueue(office[sitting.by]);
   }
   await syncOnce(owner);
+  await billAndCollect(owner, createChance(sample.seed));
   await finish?.(owner.book);
 
   for (const { book } of [owner, staff]) {

@@ -1,0 +1,1 @@
+export const SAMPLE_EMAILS = { owner: 'broker@example.com', staff: 'staff@example.com' };
