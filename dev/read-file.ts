@@ -7,6 +7,7 @@ import { dealValue } from '@dealbook/domain/deals/value';
 import { questioner, type Answers } from '@dealbook/domain/import/answers';
 import { dateOrders } from '@dealbook/domain/import/date-cells';
 import { importKinds, missingFields, type ImportKind } from '@dealbook/domain/import/fields';
+import type { Layout } from '@dealbook/domain/import/layout';
 import { openImport } from '@dealbook/domain/import/open-import';
 import { openQuestions, type Plan } from '@dealbook/domain/import/plan';
 import { planContacts } from '@dealbook/domain/import/plan-contacts';
@@ -69,7 +70,9 @@ function refusal(reason: string, line: number | null = null): Preview {
 }
 
 /** What the app would ask or point out, and the JSON has no place for. */
-function warn(plan: Plan): void {
+function warn(plan: Plan, { headings, columns }: Layout): void {
+  const names = headings.filter((heading, column) => heading && !columns[column]).join(', ');
+  if (names) console.error(t('columns.leftOut', { names }));
   const { ask } = questioner({});
   for (const question of openQuestions(plan).filter((open) => open in CHOICES)) {
     console.error(`The file leaves out ${question}; taking ${question}=${String(ask(question))}`);
@@ -110,7 +113,7 @@ async function preview(
       'Some dates seem to have the month first. Add dateOrder=monthFirst or dateOrder=dayFirst.',
     );
   }
-  warn(plan);
+  warn(plan, layout);
   const problems = plan.problems.map((problem) => ({
     line: problem.line,
     reason: rowReason(t, problem, ofKey(problem.message)),

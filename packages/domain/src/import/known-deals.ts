@@ -30,7 +30,7 @@ function referenceKey({ terms, parties }: ComparedDeal): string {
   return [terms.dealDate, parties, nameKey(terms.item), terms.reference].join('\n');
 }
 
-export interface KnownDeals {
+interface KnownDeals {
   add: (deal: ComparedDeal) => void;
   claimSame: (deal: ComparedDeal) => boolean;
   claimCorrected: (deal: ComparedDeal) => boolean;

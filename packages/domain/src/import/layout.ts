@@ -20,7 +20,7 @@ export interface Layout {
   rows: SheetRow[];
 }
 
-export function recognise(
+function recognise(
   kind: ImportKind,
   headings: readonly string[],
   ownerRole: TradeRole,

@@ -5,14 +5,14 @@ import type { TradeRole } from '../workspaces/workspace';
 import type { ImportKind } from './fields';
 import { countHeadings, findHeadings, layOut, type Layout } from './layout';
 
-export interface ImportSource {
+interface ImportSource {
   file: FileSource;
   kind: ImportKind;
   /** Without it, the sheet whose headings fit best. */
   sheetName?: string;
 }
 
-export interface OpenedImport {
+interface OpenedImport {
   sheetNames: string[];
   sheetName: string;
   layout: Layout;

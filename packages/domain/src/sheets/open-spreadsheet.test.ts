@@ -28,7 +28,7 @@ function table(rows) {
   };
 }
 
-function workbook(rows, { settings = '', strings = '' } = {}) {
+function workbook(rows, { settings = '', strings = '', merged = '' } = {}) {
   const parts = {
     'xl/workbook.xml': `<workbook>${settings}<sheets><sheet name="Old" state="hidden" r:id="h"/><sheet name="A" r:id="a"/></sheets></workbook>`,
     'xl/_rels/workbook.xml.rels': `<Relationships><Relationship Id="a" Target="/xl/a.xml"/>
@@ -37,7 +37,7 @@ function workbook(rows, { settings = '', strings = '' } = {}) {
       <numFmt numFmtId="165" formatCode="0 &quot;days&quot;;[Red]0"/></numFmts><cellStyleXfs><xf numFmtId="14"/></cellStyleXfs>
       <cellXfs><xf numFmtId="0"/><xf numFmtId="14"/><xf numFmtId="164"/><xf numFmtId="165"/></cellXfs></styleSheet>`,
     'xl/s.xml': `<sst>${strings}</sst>`,
-    'xl/a.xml': `<worksheet><sheetData>${rows}</sheetData></worksheet>`,
+    'xl/a.xml': `<worksheet><sheetData>${rows}</sheetData>${merged}</worksheet>`,
   };
   return Buffer.from(
     zipSync(Object.fromEntries(Object.entries(parts).map(([path, xml]) => [path, strToU8(xml)]))),
@@ -105,6 +105,14 @@ it('counts days from 1904 where the workbook says so', async () => {
   expect(await cellsOf(workbook('<row><c s="1"><v>44655</v></c></row>', { settings }))).toEqual([
     ['2026-04-05'],
   ]);
+});
+
+it('gives a merged cell to each row that it spans, and to no other', async () => {
+  const rows =
+    '<row r="1"><c><v>9</v></c></row>' +
+    [3, 4].map((line) => `<row r="${line}"><c r="B${line}"><v>1</v></c></row>`).join('');
+  const merged = '<mergeCells><mergeCell ref="A1:A3"/></mergeCells>';
+  expect(await cellsOf(workbook(rows, { merged }))).toEqual([['9'], ['9', '1'], ['', '1']]);
 });
 
 const ROW = '<row><c><v>1</v></c></row>';

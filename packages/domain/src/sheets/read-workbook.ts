@@ -29,8 +29,28 @@ function cellText(stored: string, cell: StoredCell, parts: WorkbookParts): strin
   return date ?? plainNumber(stored);
 }
 
+function put(cells: string[], column: number, text: string | undefined): void {
+  if (!text || column >= MAX_COLUMNS) return;
+  while (cells.length < column) cells.push('');
+  cells[column] = text;
+}
+
+/** A cell that is merged down, such as one date for a day's deals, holds for each of its rows. */
+function fillMerged(rows: readonly SheetRow[], ranges: readonly string[]): void {
+  const places = new Map(rows.map(({ line }, at) => [line, at]));
+  for (const range of ranges) {
+    const [top = 0, bottom = 0] = range.match(/\d+/g)?.map(Number) ?? [];
+    const column = columnOf(range);
+    const first = places.get(top) ?? rows.length;
+    for (const { line, cells } of rows.slice(first + 1, first + 1 + bottom - top)) {
+      if (line <= bottom) put(cells, column, rows[first]?.cells[column]);
+    }
+  }
+}
+
 function rowReader(rows: SheetRow[], parts: WorkbookParts): XmlReader {
   const value = valueReader();
+  const merged: string[] = [];
   let line = 0;
   let cells: string[] = [];
   let column = -1;
@@ -53,16 +73,15 @@ function rowReader(rows: SheetRow[], parts: WorkbookParts): XmlReader {
         };
       } else if (tag === 'f') {
         cell.isFormula = true;
+      } else if (tag === 'mergeCell') {
+        merged.push(attribute('ref') ?? '');
       }
     },
     close(tag) {
       value.close(tag);
       if (tag === 'row') keepRow(rows, line, cells);
-      if (tag !== 'c') return;
-      const text = cellText(value.take(), cell, parts);
-      if (text === '' || column >= MAX_COLUMNS) return;
-      while (cells.length < column) cells.push('');
-      cells[column] = text;
+      if (tag === 'c') put(cells, column, cellText(value.take(), cell, parts));
+      if (tag === 'mergeCells') fillMerged(rows, merged);
     },
   };
 }
