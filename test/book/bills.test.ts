@@ -1,3 +1,4 @@
+import { hasBegunBilling } from '@dealbook/book/bills/has-begun';
 import { issueAll, issuePreviewed } from '@dealbook/book/bills/issue-bills';
 import { readBill } from '@dealbook/book/bills/read-bills';
 import { unbilledParties } from '@dealbook/book/bills/unbilled';
@@ -31,6 +32,14 @@ async function brokersBook() {
   const usual = { ...parties, brokerage: USUAL_BROKERAGE };
   return { book, usual, ...parties, deal: (fields) => addDeal(book, { ...usual, ...fields }) };
 }
+
+test('billing begins with the first rate, even one on a single deal', async () => {
+  const { book, deal } = await brokersBook();
+  await deal({ brokerage: { seller: null, buyer: null } });
+  expect(await hasBegunBilling(book)).toBe(false);
+  await deal();
+  expect(await hasBegunBilling(book)).toBe(true);
+});
 
 test("a bill covers a party's buying and selling in the period, and nothing cancelled", async () => {
   const { book, deal, sellerId, buyerId } = await brokersBook();

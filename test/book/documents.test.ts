@@ -35,7 +35,7 @@ test('a bill asks for its total by UPI, unless it is cancelled or there is no UP
     'upi://pay?pa=shah@bank&pn=Shah%20%26%20Sons&am=28320.00&cu=INR&tn=Bill%2026-27%2F0001',
   );
   expect(billDocument(bill, lines)).toEqual({
-    name: 'Bill 26-27-0001 Malwa Agro.pdf',
+    name: 'Bill 26-27-0001 - Malwa Agro.pdf',
     html: expect.stringContaining('<svg'),
   });
   const cancelled = billDocument({ ...bill, cancelledAt: 1 }, lines).html;

@@ -5,7 +5,7 @@ import type { SyncClient } from '../ports/sync-client';
 import { nextToSend } from '../queue/pending-changes';
 import { readSyncState } from '../sync/sync-state';
 import { previewBill, type BillTerms, type Preview } from './preview';
-import { unbilledParties, type UnbilledParty } from './unbilled';
+import type { UnbilledParty } from './unbilled';
 
 /** A book with its way to the server, which alone numbers and cancels bills. */
 export interface Billing {
@@ -46,10 +46,14 @@ export function issuePreviewed(billing: Billing, preview: Preview): Promise<stri
   return whileLevel(billing, () => order(billing, preview));
 }
 
-/** How many bills it took. None if the party's deals changed under it. */
-async function billParty(billing: Billing, partyId: string, terms: BillTerms): Promise<number> {
+/** Returns how many bills it took. None if the party's amount is no longer the one shown. */
+async function billParty(
+  billing: Billing,
+  { partyId, paise }: Pick<UnbilledParty, 'partyId' | 'paise'>,
+  terms: BillTerms,
+): Promise<number> {
   const preview = await previewBill(billing.book, partyId, terms);
-  if (!preview || preview.lines.length === 0) return 0;
+  if (preview?.unbilledPaise !== paise || paise === 0n) return 0;
   try {
     await order(billing, preview);
   } catch (error) {
@@ -58,10 +62,11 @@ async function billParty(billing: Billing, partyId: string, terms: BillTerms): P
   }
   if (preview.overflow === 0) return 1;
   await billing.syncNow();
-  return 1 + (await billParty(billing, partyId, terms));
+  const rest = { partyId, paise: paise - BigInt(preview.head.brokeragePaise) };
+  return 1 + (await billParty(billing, rest, terms));
 }
 
-/** Bills each party in turn. One whose amount is no longer the one shown is left unbilled. */
+/** Bills each party in turn. If it is cut off, the bills issued so far stand. */
 export function issueAll(
   billing: Billing,
   shown: readonly UnbilledParty[],
@@ -69,11 +74,9 @@ export function issueAll(
   onProgress: (partiesDone: number) => void,
 ): Promise<{ issued: number; skipped: number }> {
   return whileLevel(billing, async () => {
-    const present = await unbilledParties(billing.book, terms);
-    const amounts = new Map(present.map(({ partyId, paise }) => [partyId, paise]));
     const outcome = { issued: 0, skipped: 0 };
-    for (const [index, { partyId, paise }] of shown.entries()) {
-      const bills = amounts.get(partyId) === paise ? await billParty(billing, partyId, terms) : 0;
+    for (const [index, party] of shown.entries()) {
+      const bills = await billParty(billing, party, terms);
       outcome.issued += bills;
       if (bills === 0) outcome.skipped += 1;
       onProgress(index + 1);

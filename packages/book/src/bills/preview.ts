@@ -22,6 +22,8 @@ export interface Preview extends Draft {
   unpriced: { deal: Deal; side: PayingSide }[];
   /** How many deals did not fit on this bill. */
   overflow: number;
+  /** The brokerage on this bill and on those deals. */
+  unbilledPaise: bigint;
 }
 
 /** Null if the party is gone. */
@@ -47,5 +49,6 @@ export async function previewBill(
       side: deal.sellerId === partyId ? 'seller' : 'buyer',
     })),
     overflow: Math.max(0, priced.length - MAX_BILL_LINES),
+    unbilledPaise: sides.reduce((sum, { paise }) => sum + BigInt(paise ?? 0), 0n),
   };
 }

@@ -1,6 +1,6 @@
 import { formatDate } from '../dates/date-words';
 import { accountWithin, type Account, type Posting } from '../receipts/account';
-import { amount, table, type Column, type Printable } from './parts';
+import { amount, type Column, type Printable } from './parts';
 import { statement, type StatementHead } from './statement';
 
 interface Entry extends Pick<Posting, 'date' | 'paise'> {
@@ -49,7 +49,8 @@ export function accountStatement(head: StatementHead, account: Account): Printab
   });
   const [label, paise] = closing < 0n ? ['Paid in advance', -closing] : ['Balance due', closing];
   return statement('Statement of Account', head, {
-    lines: table(COLUMNS, rows),
+    columns: COLUMNS,
+    rows,
     remark: null,
     totals: [[label, `₹${amount(paise)}`]],
   });

@@ -62,9 +62,10 @@ function payment(bill: Bill): Html {
 export function billDocument(bill: Bill, lines: readonly Line[]): Printable {
   const stands = bill.cancelledAt === null;
   const kind = bill.taxes.length > 0 ? 'Tax Invoice' : 'Brokerage Bill';
+  const name = `Bill ${billNumber(bill)} - ${bill.party.name}`;
   const rows = lines.map((line) => ({ ...line, particulars: tradedWith(line) }));
   const body = html`${addressee('Billed to', bill.party, about(bill))}
-    ${table([...DEAL_COLUMNS, BROKERAGE_COLUMN], rows)}
+    ${table(name, [...DEAL_COLUMNS, BROKERAGE_COLUMN], rows)}
     <footer>
       ${totals(bill)}
       <section>
@@ -72,6 +73,5 @@ export function billDocument(bill: Bill, lines: readonly Line[]): Printable {
         <div class="signature">For ${bill.issuer.name}<small>Authorised signatory</small></div>
       </section>
     </footer>`;
-  const name = `Bill ${billNumber(bill)} ${bill.party.name}`;
   return printable(name, stands ? kind : `CANCELLED ${kind}`, bill.issuer, body);
 }

@@ -3,7 +3,7 @@ import type { NamedDeal } from '../deals/named-deal';
 import { tradedGoods, type Truckload } from '../deliveries/goods';
 import type { Membership } from '../workspaces/workspace';
 import { BROKERAGE_COLUMN, DEAL_COLUMNS, tradedWith, type DealRow } from './deal-columns';
-import { amount, table, type Printable } from './parts';
+import { amount, type Printable } from './parts';
 import { statement, type StatementHead } from './statement';
 
 type DealWithLoads = NamedDeal & { loads: readonly Truckload[] };
@@ -43,7 +43,8 @@ export function dealsStatement(
     (row) => row.valuePaise === null || (pays && row.brokeragePaise === null),
   );
   return statement('Statement of Deals', head, {
-    lines: table(pays ? [...DEAL_COLUMNS, BROKERAGE_COLUMN] : DEAL_COLUMNS, rows),
+    columns: pays ? [...DEAL_COLUMNS, BROKERAGE_COLUMN] : DEAL_COLUMNS,
+    rows,
     remark: hasGaps ? 'An amount shown as — is not known, and is not in the totals.' : null,
     totals: [
       ['Deals', String(rows.length)],

@@ -97,8 +97,12 @@ export interface Column<Row> {
   note?: (row: Row) => string | null;
 }
 
-/** Its head repeats on every page. */
-export function table<Row>(columns: readonly Column<Row>[], rows: readonly Row[]): Html {
+/** Its head repeats on every page, where `caption` tells whose a loose sheet is. */
+export function table<Row>(
+  caption: string,
+  columns: readonly Column<Row>[],
+  rows: readonly Row[],
+): Html {
   const heads = columns.map(({ title, kind }) => html`<th class="${kind}">${title}</th>`);
   const cells = (row: Row): Html[] =>
     columns.map(
@@ -107,6 +111,9 @@ export function table<Row>(columns: readonly Column<Row>[], rows: readonly Row[]
     );
   return html`<table class="lines">
     <thead>
+      <tr>
+        <td colspan="${columns.length}"><small>${caption}</small></td>
+      </tr>
       <tr>
         ${heads}
       </tr>

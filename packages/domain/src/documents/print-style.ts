@@ -52,6 +52,9 @@ export const PRINT_STYLE = html`<style>
   small {
     display: block;
   }
+  p + h3 {
+    margin-top: 2mm;
+  }
   header,
   section {
     display: flex;

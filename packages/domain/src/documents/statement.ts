@@ -2,8 +2,17 @@ import { ownFirm, partyFirm } from '../bills/firm';
 import { partyName, type Contact } from '../contacts/contact';
 import type { DateRange } from '../dates/calendar-date';
 import type { Profile } from '../workspaces/profile';
-import { html, type Html } from './html';
-import { addressee, facts, periodText, printable, type Fact, type Printable } from './parts';
+import { html } from './html';
+import {
+  addressee,
+  facts,
+  periodText,
+  printable,
+  table,
+  type Column,
+  type Fact,
+  type Printable,
+} from './parts';
 
 export interface StatementHead {
   profile: Profile;
@@ -11,24 +20,26 @@ export interface StatementHead {
   period: DateRange;
 }
 
-interface StatementBody {
-  lines: Html;
+interface StatementBody<Row> {
+  columns: readonly Column<Row>[];
+  rows: readonly Row[];
   remark: string | null;
   totals: Fact[];
 }
 
-export function statement(
+export function statement<Row>(
   heading: string,
   { profile, party, period }: StatementHead,
-  { lines, remark, totals }: StatementBody,
+  { columns, rows, remark, totals }: StatementBody<Row>,
 ): Printable {
+  const name = `${heading} - ${partyName(party)}`;
   const body = html`${addressee('Party', partyFirm(party), [['Period', periodText(period)]])}
-    ${lines}
+    ${table(name, columns, rows)}
     <footer>
       <section>
         <div>${remark}</div>
         ${facts(totals)}
       </section>
     </footer>`;
-  return printable(`${heading} ${partyName(party)}`, heading, ownFirm(profile), body);
+  return printable(name, heading, ownFirm(profile), body);
 }

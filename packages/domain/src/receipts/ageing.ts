@@ -3,7 +3,7 @@ import type { Due } from './account';
 
 export const ages = ['upTo30', 'upTo60', 'upTo90', 'over90'] as const;
 
-export type Age = (typeof ages)[number];
+type Age = (typeof ages)[number];
 
 function ageOf(date: CalendarDate, today: CalendarDate): Age {
   return ages[Math.max(0, Math.ceil(daysBetween(date, today) / 30) - 1)] ?? 'over90';

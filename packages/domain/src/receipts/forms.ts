@@ -4,16 +4,12 @@ import { parseRupees, plainRupees } from '../numbers/money';
 import type { OpeningBalance } from './opening-balance';
 import { MAX_AMOUNT_PAISE, receiptSchema, settledPaise, type NewReceipt } from './receipt';
 
-const PROBLEMS = { unreadable: 'number.unreadable', decimals: 'amount.decimals' };
-
 /** Empty is zero. */
-const typedAmountSchema = z.string().transform((text, context) => {
-  const paise = text.trim() === '' ? 0 : parseRupees(text);
-  if (typeof paise === 'number' && paise <= MAX_AMOUNT_PAISE) return paise;
-  const message = typeof paise === 'number' ? 'amount.tooLarge' : PROBLEMS[paise];
-  context.addIssue({ code: 'custom', message });
-  return z.NEVER;
-});
+const typedAmountSchema = z
+  .string()
+  .transform((text) => (text.trim() === '' ? 0 : parseRupees(text)))
+  .refine((read) => read !== 'decimals', 'amount.decimals')
+  .pipe(z.number('number.unreadable').max(MAX_AMOUNT_PAISE, 'amount.tooLarge'));
 
 export function typedAmount(paise: number | bigint = 0): string {
   return paise > 0 ? plainRupees(paise).replace(/\.00$/, '') : '';
@@ -56,7 +52,7 @@ export function typedReceipt(receipt: ReceiptEntry | null, today: CalendarDate):
   };
 }
 
-export interface TypedOpening {
+interface TypedOpening {
   balanceDate: string;
   amount: string;
   direction: 'due' | 'advance';

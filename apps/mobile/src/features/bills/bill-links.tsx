@@ -1,5 +1,4 @@
 import { totalUnbilled, unbilledParties } from '@dealbook/book/bills/unbilled';
-import { mayBill } from '@dealbook/domain/bills/draft';
 import type { Contact } from '@dealbook/domain/contacts/contact';
 import type { DateRange } from '@dealbook/domain/dates/calendar-date';
 import { formatRupees } from '@dealbook/domain/numbers/money';
@@ -10,8 +9,8 @@ import { RowsCard } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { AccountRow } from '../receipts/account-row';
 import { useTotalsQuery } from '../reports/use-totals-query';
-import { useBook } from '../session/book-context';
 import { StatementRow } from './statement-row';
+import { useShowsBills } from './use-shows-bills';
 
 export function ToBillRow({ period }: { period: DateRange }): ReactNode {
   const { t } = useTranslation('bills');
@@ -28,11 +27,11 @@ export function ToBillRow({ period }: { period: DateRange }): ReactNode {
 
 /** For a party's page. */
 export function PartyPapers({ contact }: { contact: Contact }): ReactNode {
-  const { membership } = useBook();
+  const showsBills = useShowsBills();
   return (
     <RowsCard>
       <StatementRow of="deals" contact={contact} />
-      {mayBill(membership) && <AccountRow partyId={contact.id} />}
+      {showsBills && <AccountRow partyId={contact.id} />}
     </RowsCard>
   );
 }

@@ -2,7 +2,7 @@ import { listBills, type IssuedBill } from '@dealbook/book/bills/read-bills';
 import { billNumber } from '@dealbook/domain/bills/bill';
 import { formatRupees } from '@dealbook/domain/numbers/money';
 import { router } from 'expo-router';
-import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDates } from '../../i18n/use-dates';
@@ -23,7 +23,7 @@ export function IssuedList(): ReactNode {
       onEndReached={bills.loadMore}
       keyExtractor={({ bill }) => bill.id}
       renderItem={({ item }) => <BillRow issued={item} />}
-      empty={{ icon: ReceiptIndianRupee, title: t('title'), message: t('message') }}
+      empty={{ icon: ReceiptText, title: t('title'), message: t('message') }}
     />
   );
 }

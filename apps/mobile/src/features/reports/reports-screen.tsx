@@ -1,10 +1,10 @@
-import { mayBill } from '@dealbook/domain/bills/draft';
 import { financialYear } from '@dealbook/domain/dates/calendar-date';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowsCard } from '../../ui/card';
 import { Screen } from '../../ui/screen/screen';
 import { ToBillRow } from '../bills/bill-links';
+import { useShowsBills } from '../bills/use-shows-bills';
 import { ToDeliverRow } from '../deliveries/to-deliver-links';
 import { ToCollectRow } from '../receipts/to-collect-row';
 import { useBook } from '../session/book-context';
@@ -15,6 +15,7 @@ import { Report } from './report';
 export function ReportsScreen(): ReactNode {
   const { t } = useTranslation();
   const book = useBook();
+  const showsBills = useShowsBills();
   const [period, setPeriod] = useState(() => financialYear(book.today()));
   return (
     <Screen
@@ -24,8 +25,8 @@ export function ReportsScreen(): ReactNode {
       <AfterRestore>
         <Report period={period}>
           <RowsCard>
-            {mayBill(book.membership) && <ToBillRow period={period} />}
-            {mayBill(book.membership) && <ToCollectRow />}
+            {showsBills && <ToBillRow period={period} />}
+            {showsBills && <ToCollectRow />}
             <ToDeliverRow />
           </RowsCard>
         </Report>
