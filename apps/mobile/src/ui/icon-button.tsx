@@ -11,6 +11,8 @@ interface IconButtonProps {
   onPress: () => void;
   color?: Ink;
   disabled?: boolean;
+  /** -1 leaves out of the Tab order a button whose work typing does. */
+  tabIndex?: 0 | -1;
 }
 
 export function IconButton({ icon, color, ...props }: IconButtonProps): ReactNode {

@@ -8,18 +8,18 @@ export const dateOrders = ['dayFirst', 'monthFirst'] as const;
 export type DateOrder = (typeof dateOrders)[number];
 
 const readMonth = vocabulary({
-  '01': 'jan, january, जनवरी, જાન્યુઆરી',
-  '02': 'feb, february, फ़रवरी, ફેબ્રુઆરી',
+  '01': 'jan, january, जनवरी, જાન્યુઆરી, જાન્યુ',
+  '02': 'feb, february, फ़रवरी, ફેબ્રુઆરી, ફેબ્રુ',
   '03': 'mar, march, मार्च, માર્ચ',
   '04': 'apr, april, अप्रैल, अप्रेल, એપ્રિલ',
   '05': 'may, मई, મે',
   '06': 'jun, june, जून, જૂન',
   '07': 'jul, july, जुलाई, જુલાઈ',
   '08': 'aug, august, अगस्त, ઑગસ્ટ, ઓગસ્ટ',
-  '09': 'sep, sept, september, सितंबर, सितम्बर, સપ્ટેમ્બર',
-  '10': 'oct, october, अक्टूबर, अक्तूबर, ઑક્ટોબર, ઓક્ટોબર',
-  '11': 'nov, november, नवंबर, नवम्बर, નવેમ્બર',
-  '12': 'dec, december, दिसंबर, दिसम्बर, ડિસેમ્બર',
+  '09': 'sep, sept, september, सितंबर, सितम्बर, સપ્ટેમ્બર, સપ્ટે',
+  '10': 'oct, october, अक्टूबर, अक्तूबर, ઑક્ટોબર, ઓક્ટોબર, ઑક્ટો',
+  '11': 'nov, november, नवंबर, नवम्बर, નવેમ્બર, નવે',
+  '12': 'dec, december, दिसंबर, दिसम्बर, ડિસેમ્બર, ડિસે',
 });
 
 const LONGEST_DATE = 60;

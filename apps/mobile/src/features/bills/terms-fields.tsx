@@ -13,10 +13,12 @@ import { SelectField } from '../../ui/fields/select-field';
 import { useBook } from '../session/book-context';
 import { useBookQuery } from '../session/use-book-query';
 
-type Choices = Omit<BillTerms, keyof BillScope>;
+type Choices = Omit<BillTerms, keyof BillScope | 'billDate'> & { billDate: string | null };
 
 export interface TermsForm {
   terms: BillTerms;
+  /** Null while what is typed is not a date. */
+  billDate: string | null;
   choose: (changed: Partial<Choices>) => void;
   chargesGst: boolean;
   needsGstin: boolean;
@@ -34,16 +36,24 @@ export function useTermsForm(scope: BillScope): TermsForm {
     placeOfSupply: null,
   });
   const needsGstin = profile ? lacksGstin(profile) : false;
+  const { billDate } = choices;
   return {
-    terms: { ...scope, ...choices },
+    terms: { ...scope, ...choices, billDate: billDate ?? book.today() },
+    billDate,
     choose: (changed) => setChoices({ ...choices, ...changed }),
     chargesGst: profile?.gstRegistered ?? false,
     needsGstin,
-    isComplete: !needsGstin && choices.billDate <= book.today(),
+    isComplete: !needsGstin && billDate !== null && billDate <= book.today(),
   };
 }
 
-export function TermsFields({ terms, choose, chargesGst, needsGstin }: TermsForm): ReactNode {
+export function TermsFields({
+  terms,
+  billDate,
+  choose,
+  chargesGst,
+  needsGstin,
+}: TermsForm): ReactNode {
   const { t } = useTranslation(['bills', 'problems']);
   const book = useBook();
   if (needsGstin) {
@@ -57,10 +67,10 @@ export function TermsFields({ terms, choose, chargesGst, needsGstin }: TermsForm
     <Columns>
       <DateField
         label={t('terms.date')}
-        value={terms.billDate}
+        value={billDate}
         max={book.today()}
         error={terms.billDate > book.today() ? t('problems:date.future') : null}
-        onChange={(billDate) => choose({ billDate })}
+        onChange={(date) => choose({ billDate: date })}
       />
       {chargesGst && (
         <SelectField

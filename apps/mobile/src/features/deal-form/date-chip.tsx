@@ -19,22 +19,23 @@ export function DateChip({ form }: SectionProps): ReactNode {
   const [open, setOpen] = useState(false);
   const date = useWatch({ control: form.control, name: 'dealDate' });
   const today = dates.today();
+  const day = date ? dates.day(date) : t('common:chooseDate');
   const close = (): void => setOpen(false);
 
-  function shortcut(label: string, day: string): ReactNode {
+  function shortcut(label: string, chosen: string): ReactNode {
     function choose(): void {
-      form.setValue('dealDate', day, AS_IF_TYPED);
+      form.setValue('dealDate', chosen, AS_IF_TYPED);
       close();
     }
-    return <Chip label={label} selected={day === date} onPress={choose} />;
+    return <Chip label={label} selected={chosen === date} onPress={choose} />;
   }
 
   return (
     <>
       <Chip
         icon={Calendar}
-        label={date === today ? dates.day(date) : dates.short(date)}
-        accessibilityLabel={`${t('fields.dealDate')}: ${dates.day(date)}`}
+        label={date && date !== today ? dates.short(date) : day}
+        accessibilityLabel={`${t('fields.dealDate')}: ${day}`}
         selected={date !== today}
         onPress={() => setOpen(true)}
       />

@@ -39,9 +39,9 @@ export function PeriodChooser({ period, onChange }: PeriodProps): ReactNode {
 
 function AnyDates({ period, onChange }: PeriodProps): ReactNode {
   const { t } = useTranslation('reports');
-  const [from, setFrom] = useState(period.from);
-  const [to, setTo] = useState(period.to);
-  const problem = to < from ? t('period.backwards') : null;
+  const [from, setFrom] = useState<string | null>(period.from);
+  const [to, setTo] = useState<string | null>(period.to);
+  const problem = from && to && to < from ? t('period.backwards') : null;
   return (
     <>
       <Columns>
@@ -51,8 +51,8 @@ function AnyDates({ period, onChange }: PeriodProps): ReactNode {
       <Button
         variant="secondary"
         label={t('period.useDates')}
-        disabled={problem !== null}
-        onPress={() => onChange({ from, to })}
+        disabled={!from || !to || problem !== null}
+        onPress={() => from && to && onChange({ from, to })}
       />
     </>
   );

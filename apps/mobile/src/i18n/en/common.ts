@@ -39,6 +39,8 @@ export const common = {
   dates: {
     months: 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec',
     weekdays: 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday',
+    pattern: 'dd/mm/yyyy',
+    howToType: 'Type the day first, like 25/4/2026',
     today: 'Today',
     todayAt: 'today, {{time}}',
     yesterdayAt: 'yesterday, {{time}}',

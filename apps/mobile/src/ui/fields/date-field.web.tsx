@@ -1,66 +1,76 @@
-import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { readTypedDate } from '@dealbook/domain/dates/typed-date';
+import Calendar from 'lucide-react-native/icons/calendar';
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useDates } from '../../i18n/use-dates';
-import { space, TARGET } from '../theme/metrics';
-import { useColors } from '../theme/themed-styles';
-import { typography } from '../theme/typography';
+import { IconButton } from '../icon-button';
 import type { DateFieldProps } from './date-field-props';
-import { Field, useFieldBox } from './field';
+import { TextField } from './text-field';
 
-// While a year is typed the input passes through 0002, 0020 and 0202.
-const WHOLE_DATE = /^[1-9]\d{3}-\d\d-\d\d$/;
+const CALENDAR_ANCHOR = { position: 'absolute', inset: 0, width: 0, visibility: 'hidden' } as const;
 
-const inputStyle = {
-  ...typography.input,
-  flex: 1,
-  minWidth: 0,
-  height: TARGET,
-  padding: `0 ${space.md}px`,
-  border: 0,
-  background: 'none',
-};
-
+/** A browser's own date field puts the month first in some locales, so only its calendar is used. */
 export function DateField({
   value,
   onChange,
   min,
-  max = '9999-12-31',
-  ...field
+  max,
+  label,
+  hint,
+  error,
 }: DateFieldProps): ReactNode {
-  const colors = useColors();
+  const { t } = useTranslation();
   const dates = useDates();
-  const [focused, setFocused] = useState(false);
-  const [unfinished, setUnfinished] = useState<string | null>(null);
-  const box = useFieldBox({ focused, invalid: Boolean(field.error) });
+  const calendar = useRef<HTMLInputElement>(null);
+  const [typing, setTyping] = useState(false);
+  const [typed, setTyped] = useState('');
+  const spelt = value ? dates.full(value) : null;
+  const problem = !spelt && typed.trim() ? t('dates.howToType') : error;
 
   function type(text: string): void {
-    const whole = WHOLE_DATE.test(text);
-    setUnfinished(whole ? null : text);
-    if (whole) onChange(text);
-  }
-  function leave(): void {
-    setFocused(false);
-    setUnfinished(null);
+    setTyping(true);
+    setTyped(text);
+    onChange(readTypedDate(text, dates.today()));
   }
 
-  // The browser orders day and month by its own language, so the date is also said in words.
-  const hint = [value && dates.full(value), field.hint].filter(Boolean).join(' · ');
+  function leave(): void {
+    setTyping(false);
+    if (spelt) setTyped('');
+  }
+
   return (
-    <Field {...field} hint={hint}>
-      <View style={box}>
-        <input
-          type="date"
-          aria-label={field.label}
-          aria-invalid={Boolean(field.error)}
-          value={unfinished ?? value ?? ''}
-          min={min}
-          max={max}
-          onChange={(event) => type(event.target.value)}
-          onFocus={() => setFocused(true)}
-          onBlur={leave}
-          style={{ ...inputStyle, color: value ? colors.text : colors.muted }}
-        />
-      </View>
-    </Field>
+    <TextField
+      label={label}
+      hint={hint}
+      error={typing && !spelt ? null : problem}
+      placeholder={t('dates.pattern')}
+      value={typing ? typed : (spelt ?? typed)}
+      selectTextOnFocus
+      onChangeText={type}
+      onBlur={leave}
+      suffix={
+        <>
+          <input
+            ref={calendar}
+            type="date"
+            value={value ?? ''}
+            min={min}
+            max={max}
+            onChange={(event) => {
+              setTyped('');
+              onChange(event.target.value || null);
+            }}
+            style={CALENDAR_ANCHOR}
+          />
+          <IconButton
+            icon={Calendar}
+            label={t('chooseDate')}
+            color="muted"
+            tabIndex={-1}
+            onPress={() => calendar.current?.showPicker()}
+          />
+        </>
+      }
+    />
   );
 }

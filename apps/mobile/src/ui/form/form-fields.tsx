@@ -22,6 +22,7 @@ import { SelectField, type SelectFieldProps } from '../fields/select-field';
 import { TextField, type TextFieldProps } from '../fields/text-field';
 import { Toggle, type ToggleProps } from '../fields/toggle';
 import { UnitChooser } from '../fields/unit-chooser';
+import { fieldRef } from './field-focus';
 
 interface Binding<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
@@ -52,6 +53,10 @@ export function FormTextField<Values extends FieldValues, Output>({
   const input = useRef<InputHandle>(null);
   useImperativeHandle<InputHandle | null, InputHandle | null>(ref, () => input.current);
   useImperativeHandle(register, () => input.current);
+  useImperativeHandle<InputHandle | null, InputHandle | null>(
+    fieldRef(control, name),
+    () => input.current,
+  );
   return (
     <TextField
       error={field.error}
@@ -94,8 +99,8 @@ export function FormDateField<Values extends FieldValues, Output>({
   ...props
 }: Bound<DateFieldProps, Values, Output>): ReactNode {
   const { value, onChange, onBlur, error } = useBinding({ control, name });
-  function choose(date: string): void {
-    onChange(date);
+  function choose(date: string | null): void {
+    onChange(date ?? '');
     onBlur();
   }
   return <DateField error={error} {...props} value={value} onChange={choose} />;

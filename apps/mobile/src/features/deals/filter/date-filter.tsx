@@ -26,13 +26,13 @@ export function DateFilter({ filter, onChange }: FilterProps): ReactNode {
         <DateField
           label={t('filter.from')}
           value={from}
-          onChange={(date) => onChange({ ...filter, from: date })}
+          onChange={(date) => onChange({ ...filter, from: date ?? undefined })}
         />
         <DateField
           label={t('filter.to')}
           value={to}
           error={from && to && to < from ? t('filter.backwards') : null}
-          onChange={(date) => onChange({ ...filter, to: date })}
+          onChange={(date) => onChange({ ...filter, to: date ?? undefined })}
         />
       </Columns>
     </Stack>
