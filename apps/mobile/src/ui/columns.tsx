@@ -1,6 +1,7 @@
 import { Children, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Row } from './layout';
+import { useFontScale } from './theme/text-size';
 
 interface ColumnsProps {
   minWidth?: number;
@@ -9,7 +10,7 @@ interface ColumnsProps {
 
 /** Equal columns that fall one below another on a narrow screen or under large text. */
 export function Columns({ minWidth = 150, children }: ColumnsProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const column = { flexGrow: 1, flexShrink: 1, flexBasis: minWidth * fontScale };
   return (
     <Row wrap gap="md" align="flex-start">

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import type { Ink } from './theme/colors';
+import { textSize } from './theme/text-size';
 import { useColors } from './theme/themed-styles';
 import { typography } from './theme/typography';
 
@@ -24,12 +25,14 @@ export function Text({
   ...props
 }: TextProps): ReactNode {
   const colors = useColors();
+  const { fontSize, lineHeight } = typography[variant];
   return (
     <NativeText
       {...props}
       style={[
         styles.text,
         styles[variant],
+        textSize(fontSize, lineHeight, props.maxFontSizeMultiplier ?? undefined),
         grow && styles.grow,
         figures && styles.figures,
         { color: colors[color], textAlign: align },

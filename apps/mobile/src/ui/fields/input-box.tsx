@@ -1,6 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { space, TARGET } from '../theme/metrics';
+import { textSize } from '../theme/text-size';
 import { themedStyles, useColors } from '../theme/themed-styles';
 import { typography } from '../theme/typography';
 import { useFieldBox } from './field';
@@ -78,16 +79,21 @@ export function InputBox({
 const useStyles = themedStyles((colors) => ({
   input: {
     ...typography.input,
+    ...textSize(typography.input.fontSize),
     flex: 1,
     minWidth: 0,
     minHeight: TARGET,
     paddingHorizontal: space.md,
     color: colors.text,
   },
-  multiline: { lineHeight: LINE_HEIGHT, paddingVertical: space.md, verticalAlign: 'top' },
+  multiline: {
+    ...textSize(typography.input.fontSize, LINE_HEIGHT),
+    paddingVertical: space.md,
+    verticalAlign: 'top',
+  },
   code: {
     minHeight: 64,
-    fontSize: 28,
+    ...textSize(28),
     fontWeight: '600',
     letterSpacing: 8,
     textAlign: 'center',

@@ -14,5 +14,5 @@ export const typography = {
   caption: { ...regular, fontSize: 13, lineHeight: 19 },
   label: { ...strong, fontSize: 13, lineHeight: 19 },
   // Safari zooms the page into any field whose text is under 16.
-  input: { ...regular, fontSize: 16 },
+  input: { ...regular, fontSize: 16, lineHeight: undefined },
 } satisfies Record<string, TextStyle>;
