@@ -5,6 +5,7 @@ import { FailedScreen } from '../session/failed-screen';
 import { SessionProvider, useSessionState } from '../session/session-context';
 import { AppProviders } from './app-providers';
 import { CrashScreen } from './crash-screen';
+import { LinkAfterSignIn } from './link-after-sign-in';
 
 /** A screen that throws is replaced alone, so the others keep their state and sync goes on. */
 export const routerSettings = { screenErrorBoundary: CrashScreen };
@@ -14,6 +15,7 @@ export function RootLayout(): ReactNode {
     <AppProviders>
       <SessionProvider>
         <GuardedRoutes />
+        <LinkAfterSignIn />
       </SessionProvider>
     </AppProviders>
   );
