@@ -1,5 +1,6 @@
 import { calendarDateSchema, type CalendarDate } from '@dealbook/domain/dates/calendar-date';
 import { dealStatuses, type DealStatus } from '@dealbook/domain/deals/status';
+import { fromAddressText, toAddressText } from '@dealbook/domain/text/address-text';
 
 /** A deal must pass every part that is given. `{}` is the whole book. */
 export interface DealFilter {
@@ -18,13 +19,10 @@ export interface DealFilter {
 
 type ParamName = 'search' | 'from' | 'to' | 'status' | 'contact' | 'item' | 'creator';
 
-// The router decodes a value twice, which would turn "%41" into "A".
-const PERCENT_IN_ADDRESS = '％';
-
 /** Every name is present, so that setting these also clears what the filter no longer has. */
 export function filterToParams(filter: DealFilter): Record<ParamName, string | undefined> {
   const given = (text: string | undefined): string | undefined =>
-    text?.trim() ? text.replaceAll('%', PERCENT_IN_ADDRESS) : undefined;
+    text?.trim() ? toAddressText(text) : undefined;
   return {
     search: given(filter.search),
     from: filter.from,
@@ -38,8 +36,7 @@ export function filterToParams(filter: DealFilter): Record<ParamName, string | u
 
 /** An address can be typed by hand, so whatever makes no sense in it is left out. */
 export function filterFromParams(params: Partial<Record<string, string | string[]>>): DealFilter {
-  const text = (name: ParamName): string | undefined =>
-    [params[name]].flat().find(Boolean)?.replaceAll(PERCENT_IN_ADDRESS, '%');
+  const text = (name: ParamName): string | undefined => fromAddressText(params[name]);
   const named = text('status')?.split(',') ?? [];
   const statuses = dealStatuses.filter((status) => named.includes(status));
   return {

@@ -6,6 +6,7 @@ import {
   typedContact,
   type TypedContact,
 } from '@dealbook/domain/contacts/contact-form';
+import { fromAddressText } from '@dealbook/domain/text/address-text';
 import { tradeRoles } from '@dealbook/domain/workspaces/workspace';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -26,9 +27,9 @@ import { ContactFields } from './contact-fields';
 import { useContactForm } from './use-contact-form';
 
 export function NewContactScreen(): ReactNode {
-  const { search = '', category } = useLocalSearchParams<{ search?: string; category?: string }>();
+  const { search, category } = useLocalSearchParams();
   const categories = tradeRoles.filter((role) => role === category);
-  return <ContactForm typed={contactFromSearch(search, categories)} />;
+  return <ContactForm typed={contactFromSearch(fromAddressText(search) ?? '', categories)} />;
 }
 
 export function EditContactScreen(): ReactNode {

@@ -5,6 +5,7 @@ import {
   type DirectoryCursor,
   type DirectoryLine,
 } from '@dealbook/book/contacts/directory';
+import { toAddressText } from '@dealbook/domain/text/address-text';
 import { router } from 'expo-router';
 import BookUser from 'lucide-react-native/icons/book-user';
 import Plus from 'lucide-react-native/icons/plus';
@@ -40,7 +41,10 @@ export function ContactsScreen(): ReactNode {
   const hasNoRows = query.rows?.length === 0;
 
   function addContact(): void {
-    const params = { ...(only && { category: only }), ...(hasNoRows && isSearching && { search }) };
+    const params = {
+      ...(only && { category: only }),
+      ...(hasNoRows && isSearching && { search: toAddressText(search) }),
+    };
     router.push({ pathname: '/contacts/new', params });
   }
 
