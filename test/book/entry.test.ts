@@ -5,7 +5,7 @@ import { beginDeal } from '@dealbook/book/entry/begin-deal';
 import { draftKeeper } from '@dealbook/book/entry/draft-keeper';
 import { findDraft } from '@dealbook/book/entry/drafts';
 import { doubtRate, itemHistory } from '@dealbook/book/entry/item-history';
-import { partyChoices } from '@dealbook/book/entry/party-choices';
+import { partyChoices, partyFinder } from '@dealbook/book/entry/party-choices';
 import { editDeal, recordDeal } from '@dealbook/book/entry/save-deal';
 import { readSuggestions } from '@dealbook/book/entry/suggestions';
 import { findRow } from '@dealbook/book/store/read-rows';
@@ -46,6 +46,17 @@ describe('the party picker', () => {
       'A buyer',
     ]);
   });
+
+  it.each(['', 'ma', 'dal shree', 'ramesh', '0944', 'mills 11212', 'nobody'])(
+    'are the same from memory as from the database for "%s"',
+    async (search) => {
+      await add({ sellerId: await addContact(book, 'रमेश ट्रेडर्स') });
+      await addContact(book, 'Kaveri Mills', { phone: '+919443011212' });
+      await addContact(book, 'Mahavir', { archived: true });
+      const { rows } = await partyChoices(book, { side: 'seller', search });
+      expect((await partyFinder(book, 'seller'))(search)).toEqual(rows.map(({ id }) => id));
+    },
+  );
 });
 
 describe('suggestions', () => {

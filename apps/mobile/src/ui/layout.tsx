@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { View, type ViewProps, type ViewStyle } from 'react-native';
 import { space, type Space } from './theme/metrics';
 
@@ -11,6 +11,7 @@ export interface LayoutProps extends ViewProps {
   justify?: ViewStyle['justifyContent'];
   /** Takes the room that is left in its parent. */
   grow?: boolean;
+  ref?: Ref<View>;
 }
 
 export function Stack({

@@ -2,6 +2,7 @@ import type { TypedDeal } from '@dealbook/domain/deals/deal-form';
 import { partySlots } from '@dealbook/domain/deals/parties';
 import { useEffect, useEffectEvent, type KeyboardEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { focusField } from '../../ui/form/field-focus';
 import { KeyScope } from '../../ui/form/key-scope';
 import { Screen } from '../../ui/screen/screen';
 import { Text } from '../../ui/text';
@@ -46,7 +47,7 @@ export function DealForm({
   function focusNextGap(): void {
     const gap = slots.find(({ field, required }) => required && form.getValues(field) === null);
     const next: keyof TypedDeal = gap?.field ?? 'item';
-    if (atDesk) form.setFocus(next);
+    if (atDesk) focusField(form.control, next);
   }
 
   const focusFirst = useEffectEvent(() => {

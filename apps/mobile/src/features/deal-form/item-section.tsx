@@ -51,14 +51,14 @@ export function ItemSection({ form, editedId }: ItemProps): ReactNode {
         suggestions={suggestions?.item}
         onBlur={settle}
         onTaken={goToQuantity}
-        {...leadsTo(form.inputs, 'quality')}
+        {...leadsTo(form, 'quality')}
       />
       <SuggestingField
         form={form}
         name="quality"
         suggestions={history?.qualities}
         onTaken={goToQuantity}
-        {...leadsTo(form.inputs, 'quantity')}
+        {...leadsTo(form, 'quantity')}
       />
     </DeskPair>
   );

@@ -1,4 +1,5 @@
 import { findContact } from '@dealbook/book/contacts/find-contacts';
+import { partyFinder } from '@dealbook/book/entry/party-choices';
 import { partyName } from '@dealbook/domain/contacts/contact';
 import type { PartySlot } from '@dealbook/domain/deals/parties';
 import { useEffect, useEffectEvent, useState, type KeyboardEvent, type ReactNode } from 'react';
@@ -6,7 +7,9 @@ import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useProblems } from '../../i18n/use-problems';
 import { PickerField } from '../../ui/fields/picker-field';
-import { KeyScope } from '../../ui/form/key-scope';
+import { fieldRef, focusField } from '../../ui/form/field-focus';
+import { KeyScope, typedLetter } from '../../ui/form/key-scope';
+import { useIsWide } from '../../ui/use-is-wide';
 import { useBrokerageSlots } from '../brokerage/use-brokerage-slots';
 import { useBookQuery } from '../session/use-book-query';
 import { PartySheet } from './party-sheet';
@@ -23,19 +26,22 @@ export function PartyField({ form, slot, onChosen }: PartyFieldProps): ReactNode
   const paying = useBrokerageSlots().find(({ field }) => field === slot.field);
   const { control } = form;
   const {
-    field: { ref, value: id, onChange },
+    field: { value: id, onChange },
     fieldState,
   } = useController({ control, name: slot.field });
   const parties = useWatch({ control, name: ['sellerId', 'buyerId', 'brokerId'] });
   const contact = useBookQuery(['contact', id], (book) => findContact(book, id ?? '')).data;
+  const finder = useBookQuery(['partyFinder', slot.side], (book) => partyFinder(book, slot.side), {
+    enabled: useIsWide(),
+  });
   /** Null while the sheet is closed. */
   const [search, setSearch] = useState<string | null>(null);
   const [closed, setClosed] = useState<{ chosen: boolean }>();
 
-  function openByTyping({ key, ctrlKey, metaKey, altKey }: KeyboardEvent): boolean {
-    const isLetter = /^\S$/u.test(key) && !ctrlKey && !metaKey && !altKey;
-    if (!isLetter && key !== 'ArrowDown') return false;
-    setSearch((typed) => (typed ?? '') + (isLetter ? key : ''));
+  function openByTyping(event: KeyboardEvent): boolean {
+    const letter = typedLetter(event);
+    if (!letter && event.key !== 'ArrowDown') return false;
+    setSearch((typed) => (typed ?? '') + letter);
     return true;
   }
 
@@ -54,7 +60,7 @@ export function PartyField({ form, slot, onChosen }: PartyFieldProps): ReactNode
 
   // A sheet holds on to the focus for as long as it is there.
   const moveOn = useEffectEvent((chosen: boolean) =>
-    chosen ? onChosen() : form.setFocus(slot.field),
+    chosen ? onChosen() : focusField(control, slot.field),
   );
   useEffect(() => {
     if (closed) moveOn(closed.chosen);
@@ -64,7 +70,7 @@ export function PartyField({ form, slot, onChosen }: PartyFieldProps): ReactNode
     <>
       <KeyScope onKey={openByTyping}>
         <PickerField
-          ref={ref}
+          ref={fieldRef(control, slot.field)}
           label={t(`fields.${slot.field}`)}
           value={contact && partyName(contact)}
           detail={contact?.city}
@@ -78,6 +84,7 @@ export function PartyField({ form, slot, onChosen }: PartyFieldProps): ReactNode
           slot={slot}
           chosenId={id}
           takenIds={parties.filter((other) => other !== id)}
+          finder={finder.data}
           search={search}
           onSearch={setSearch}
           onChoose={choose}

@@ -1,4 +1,4 @@
-import { partyChoices } from '@dealbook/book/entry/party-choices';
+import { partyChoices, partyFinder, type PartyFinder } from '@dealbook/book/entry/party-choices';
 import type { Contact } from '@dealbook/domain/contacts/contact';
 import type { PartySlot } from '@dealbook/domain/deals/parties';
 import type { FlashListRef } from '@shopify/flash-list';
@@ -27,6 +27,8 @@ export interface PartyChoiceProps {
   chosenId: string | null;
   /** The deal's other parties. */
   takenIds: readonly (string | null)[];
+  /** Undefined until it has been read. */
+  finder: PartyFinder | undefined;
   search: string;
   onSearch: (search: string) => void;
   onChoose: (id: string | null) => void;
@@ -52,21 +54,23 @@ export function PartyList(props: PartyListProps): ReactNode {
   const contacts = query.rows;
   const isFree = ({ id }: Contact): boolean => !takenIds.includes(id);
   const free = contacts?.filter(isFree) ?? [];
+  const freeIds = (find: PartyFinder): string[] =>
+    find(search).filter((id) => !takenIds.includes(id));
 
-  // A fast typist's Enter can come before the list has caught up, so the first match is read anew.
+  // A fast typist is ahead of the list, and any wait here would lose the keys that follow Enter.
   const enter = useAction(async () => {
-    const contact =
-      cursor > 0 ? free[cursor] : (await partyChoices(book, wanted)).rows.find(isFree);
-    if (contact) onChoose(contact.id);
+    const id = freeIds(props.finder ?? (await partyFinder(book, slot.side)))[cursor];
+    if (id) onChoose(id);
     else onNew();
   });
 
   function moveCursor(event: KeyboardEvent): boolean {
     const next = cursor + arrowStep(event);
     const item = free[next];
-    if (next === cursor || !item) return next !== cursor;
+    const count = props.finder ? freeIds(props.finder).length : free.length;
+    if (next === cursor || next < 0 || next >= count) return next !== cursor;
     setCursor(next);
-    list.current?.scrollToItem({ item, viewPosition: 0.5 });
+    if (item) list.current?.scrollToItem({ item, viewPosition: 0.5 });
     return true;
   }
 

@@ -23,11 +23,10 @@ export function QuantitySection({ form }: SectionProps): ReactNode {
       <FormTextField
         control={control}
         name="quantity"
-        ref={form.inputs.at('quantity')}
         label={t('fields.quantity')}
         inputMode={counted ? 'numeric' : 'decimal'}
         selectTextOnFocus
-        {...leadsTo(form.inputs, stopsAtWeight ? 'unitWeight' : 'rate')}
+        {...leadsTo(form, stopsAtWeight ? 'unitWeight' : 'rate')}
         suffix={
           <FormUnitChooser
             control={control}
@@ -41,13 +40,12 @@ export function QuantitySection({ form }: SectionProps): ReactNode {
         <FormTextField
           control={control}
           name="unitWeight"
-          ref={form.inputs.at('unitWeight')}
           label={t('weightPer', { unit: unitName(unit, language) })}
           placeholder={t('optional')}
           suffix={unitName('kg', language)}
           inputMode="decimal"
           selectTextOnFocus
-          {...leadsTo(form.inputs, 'rate')}
+          {...leadsTo(form, 'rate')}
         />
       )}
     </Columns>

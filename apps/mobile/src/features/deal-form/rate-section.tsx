@@ -26,13 +26,12 @@ export function RateSection({ form, editedId }: ItemProps): ReactNode {
     <FormTextField
       control={form.control}
       name="rate"
-      ref={form.inputs.at('rate')}
       label={t('fields.rate')}
       prefix="₹"
       hint={hint}
       inputMode="decimal"
       selectTextOnFocus
-      {...leadsTo(form.inputs, 'deliveryTerms')}
+      {...leadsTo(form, 'deliveryTerms')}
       suffix={
         <FormUnitChooser
           control={form.control}

@@ -76,7 +76,6 @@ export function SuggestingField({
       <FormTextField
         control={form.control}
         name={name}
-        ref={form.inputs.at(name)}
         label={t(`fields.${name}`)}
         placeholder={t(name === 'item' ? 'itemExamples' : 'optional')}
         autoCorrect={false}

@@ -14,7 +14,7 @@ export function TermsSection({ form, onDone }: SectionProps & { onDone: () => vo
         form={form}
         name="deliveryTerms"
         suggestions={suggestions?.deliveryTerms}
-        {...leadsTo(form.inputs, 'paymentTerms')}
+        {...leadsTo(form, 'paymentTerms')}
       />
       <SuggestingField
         form={form}

@@ -2,12 +2,9 @@ import { dealFormSchema, type DealEntry, type TypedDeal } from '@dealbook/domain
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useMemo } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
-import { useInstantFocus, type InstantFocus } from '../../ui/form/use-instant-focus';
 import { useBook } from '../session/book-context';
 
-export interface DealFormApi extends UseFormReturn<TypedDeal, unknown, DealEntry> {
-  inputs: InstantFocus<TypedDeal>;
-}
+export type DealFormApi = UseFormReturn<TypedDeal, unknown, DealEntry>;
 
 /** What each section of the form takes. */
 export interface SectionProps {
@@ -40,5 +37,5 @@ export function useDealForm(defaultValues: TypedDeal): DealFormApi {
       }),
     [form],
   );
-  return { ...form, inputs: useInstantFocus() };
+  return form;
 }

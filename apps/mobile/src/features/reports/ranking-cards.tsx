@@ -7,6 +7,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n/use-language';
 import { Chip } from '../../ui/chip';
+import { RadioGroup } from '../../ui/fields/radio-group';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { useBook } from '../session/book-context';
@@ -28,17 +29,19 @@ export function TopPartiesCard({ report, measure }: CardProps): ReactNode {
   const rows = partyRows(report, side);
   if (sides.length === 1) return <Ranking title={t(`top.${side}`)} rows={rows} measure={measure} />;
   const chooser = (
-    <Row role="radiogroup" aria-label={t('sides.title')}>
-      {sides.map((each) => (
-        <Chip
-          key={each}
-          role="radio"
-          label={t(`sides.${each}`)}
-          selected={each === side}
-          onPress={() => setSide(each)}
-        />
-      ))}
-    </Row>
+    <RadioGroup label={t('sides.title')}>
+      <Row wrap>
+        {sides.map((each) => (
+          <Chip
+            key={each}
+            role="radio"
+            label={t(`sides.${each}`)}
+            selected={each === side}
+            onPress={() => setSide(each)}
+          />
+        ))}
+      </Row>
+    </RadioGroup>
   );
   return <Ranking title={t('top.parties')} aside={chooser} rows={rows} measure={measure} />;
 }

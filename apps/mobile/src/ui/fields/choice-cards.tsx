@@ -8,6 +8,7 @@ import { radius, space } from '../theme/metrics';
 import { themedStyles } from '../theme/themed-styles';
 import { Field, type FieldProps } from './field';
 import type { ChoiceProps } from './option';
+import { RadioGroup } from './radio-group';
 
 /** For a choice that matters enough to explain each option. */
 export function ChoiceCards<Value>({
@@ -19,7 +20,7 @@ export function ChoiceCards<Value>({
   const styles = useStyles();
   return (
     <Field {...field}>
-      <Stack role="radiogroup" aria-label={field.label} gap="sm">
+      <RadioGroup label={field.label} gap="sm">
         {options.map((option) => {
           const chosen = option.value === value;
           return (
@@ -43,7 +44,7 @@ export function ChoiceCards<Value>({
             </Tappable>
           );
         })}
-      </Stack>
+      </RadioGroup>
     </Field>
   );
 }

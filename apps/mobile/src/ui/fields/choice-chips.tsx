@@ -5,6 +5,7 @@ import { Chip } from '../chip';
 import { space } from '../theme/metrics';
 import { Field, type FieldProps } from './field';
 import type { ChoiceProps, Option } from './option';
+import { RadioGroup } from './radio-group';
 
 export type ChoiceChipsProps<Value> = FieldProps & ChoiceProps<Value>;
 
@@ -16,7 +17,7 @@ export function ChoiceChips<Value>({
 }: ChoiceChipsProps<Value>): ReactNode {
   return (
     <Field {...field}>
-      <View role="radiogroup" aria-label={field.label} style={styles.chips}>
+      <RadioGroup label={field.label} style={styles.chips}>
         {options.map((option) => (
           <Chip
             key={String(option.value)}
@@ -28,7 +29,7 @@ export function ChoiceChips<Value>({
             onPress={() => onChange(option.value)}
           />
         ))}
-      </View>
+      </RadioGroup>
     </Field>
   );
 }

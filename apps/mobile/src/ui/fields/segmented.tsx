@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Tappable } from '../tappable';
 import { Text } from '../text';
 import { radius, space } from '../theme/metrics';
 import { themedStyles } from '../theme/themed-styles';
 import type { ChoiceProps } from './option';
+import { RadioGroup } from './radio-group';
 
 /** Two to four short options side by side. Its label is for screen readers only. */
 export function Segmented<Value>({
@@ -15,7 +15,7 @@ export function Segmented<Value>({
 }: ChoiceProps<Value>): ReactNode {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <RadioGroup label={label} style={styles.track}>
       {options.map((option) => {
         const chosen = option.value === value;
         return (
@@ -35,7 +35,7 @@ export function Segmented<Value>({
           </Tappable>
         );
       })}
-    </View>
+    </RadioGroup>
   );
 }
 

@@ -22,3 +22,8 @@ export function KeyScope({ onKey, ...layout }: KeyScopeProps): ReactNode {
 export function arrowStep({ key }: KeyboardEvent): number {
   return Number(key === 'ArrowDown') - Number(key === 'ArrowUp');
 }
+
+/** The letter or digit that a key types: empty for the space bar, a shortcut or any other key. */
+export function typedLetter({ key, ctrlKey, metaKey, altKey }: KeyboardEvent): string {
+  return /^\S$/u.test(key) && !ctrlKey && !metaKey && !altKey ? key : '';
+}

@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Option } from '../fields/option';
+import { RadioGroup } from '../fields/radio-group';
 import { Icon } from '../icon';
 import { Row, Stack } from '../layout';
 import { Tappable } from '../tappable';
@@ -31,18 +32,23 @@ export function OptionSheet<Value>({
     sheet.onClose();
     onChoose(option.value);
   }
+  const rows = options.map((option) => (
+    <OptionRow
+      key={String(option.value)}
+      option={option}
+      chosen={isMenu ? undefined : option.value === value}
+      onPress={() => choose(option)}
+    />
+  ));
   return (
     <Sheet {...sheet}>
-      <View role={isMenu ? undefined : 'radiogroup'} style={styles.options}>
-        {options.map((option) => (
-          <OptionRow
-            key={String(option.value)}
-            option={option}
-            chosen={isMenu ? undefined : option.value === value}
-            onPress={() => choose(option)}
-          />
-        ))}
-      </View>
+      {isMenu ? (
+        <View style={styles.options}>{rows}</View>
+      ) : (
+        <RadioGroup fillsSheet label={sheet.title} style={styles.options}>
+          {rows}
+        </RadioGroup>
+      )}
     </Sheet>
   );
 }
