@@ -8,6 +8,7 @@ import {
   MALWA,
   picker,
   recordDeal,
+  newDeal,
 } from './support/entry';
 import { expect, newEmail, test } from './support/fixtures';
 import { onboard, signIn, tab } from './support/sign-in';
@@ -149,6 +150,6 @@ test("contacts: a party's page has its deals and totals, opens WhatsApp and star
   await button(page, 'WhatsApp').click();
   await expect.poll(device.devPanel.lastMessage).toMatchObject({ phone: '+919876543210' });
 
-  await button(page, 'New deal').click();
+  await newDeal(page).click();
   await expect(button(page, 'Buyer: Shree Ganesh Dal Mill')).toBeVisible();
 });

@@ -9,6 +9,7 @@ import {
   picker,
   recordDeal,
   saveDeal,
+  newDeal,
 } from './support/entry';
 import { expect, newEmail, test } from './support/fixtures';
 import { onboard, signIn, tab } from './support/sign-in';
@@ -28,7 +29,7 @@ const dealRows = (page: Page) => page.getByRole('button', { name: /Malwa Agro/ }
 
 async function newDeal(page: Page) {
   await button(page, 'Back').click();
-  await button(page, 'New deal').click();
+  await newDeal(page).click();
 }
 
 let email: string;
@@ -122,7 +123,7 @@ test('entry: a rate with a missed zero asks before saving', async ({ page }) => 
 });
 
 test('entry: fields are checked when left, and the total follows the units', async ({ page }) => {
-  await button(page, 'New deal').click();
+  await newDeal(page).click();
   await fillDeal(page, { seller: MALWA, buyer: GANESH, item: 'Chana', quantity: '2.5' });
   await expect(page.getByRole('alert')).toBeHidden();
   await fillDeal(page, { rate: 'Rs. 5,850/-' });
@@ -146,7 +147,7 @@ test('entry: fields are checked when left, and the total follows the units', asy
 });
 
 test('entry: Save and add another keeps the parties and terms', async ({ page }) => {
-  await button(page, 'New deal').click();
+  await newDeal(page).click();
   await fillDeal(page, { seller: MALWA, buyer: GANESH, ...COTTON, payment: '7 days' });
   await button(page, 'Save and add another').click();
 
@@ -162,7 +163,7 @@ test('entry: Save and add another keeps the parties and terms', async ({ page })
 });
 
 test('entry: a double tap saves once', async ({ page }) => {
-  await button(page, 'New deal').click();
+  await newDeal(page).click();
   await fillDeal(page, { seller: MALWA, buyer: GANESH, ...COTTON });
   await button(page, 'Save').dblclick();
   await expect(page.getByRole('heading', { name: 'Deal #1' })).toBeVisible();
@@ -173,7 +174,7 @@ test('entry: a double tap saves once', async ({ page }) => {
 test('entry: a half-typed deal survives the app being killed, and is gone once saved', async ({
   page,
 }) => {
-  await button(page, 'New deal').click();
+  await newDeal(page).click();
   await fillDeal(page, { ...COTTON, rate: '54,' });
   await fillDeal(page, { seller: MALWA });
   await page.goto('/');
@@ -193,7 +194,7 @@ test('entry: a half-typed deal survives the app being killed, and is gone once s
 test('entry: leaving a changed form asks, and a discarded deal does not come back', async ({
   page,
 }) => {
-  await button(page, 'New deal').click();
+  await newDeal(page).click();
   await fillDeal(page, { item: 'Moong' });
   await button(page, 'Back').click();
   await button(page, 'Keep editing').click();
@@ -201,12 +202,12 @@ test('entry: leaving a changed form asks, and a discarded deal does not come bac
 
   await button(page, 'Back').click();
   await button(page, 'Discard').click();
-  await button(page, 'New deal').click();
+  await newDeal(page).click();
   await expect(field(page, 'Item')).toHaveValue('');
 });
 
 test('entry: a save that the storage refuses is told, and can be tried again', async ({ page }) => {
-  await button(page, 'New deal').click();
+  await newDeal(page).click();
   await fillDeal(page, { seller: MALWA, buyer: GANESH, ...COTTON });
   const freeSpace = await page.evaluateHandle(() => {
     const { postMessage } = Worker.prototype;

@@ -50,6 +50,9 @@ export const button = (page: Page, name: string | RegExp) =>
 
 export const picker = (page: Page, label: string) => button(page, new RegExp(`^${label}: `));
 
+/** An empty book has Create in place of the floating button. */
+export const newDeal = (page: Page) => button(page, /^(New deal|Create)/).first();
+
 export async function fillContact(page: Page, { name, phone = '', firm = '', city = '' }: Party) {
   await field(page, 'Name').fill(name);
   await field(page, 'Phone').fill(phone);
@@ -132,9 +135,7 @@ export async function saveDeal(page: Page) {
 
 /** From the Deals list to Deal Detail. The deal is `CHANA` but for the fields given. Returns its id. */
 export async function recordDeal(page: Page, deal: DealFields = {}) {
-  await button(page, /^(New deal|Create)/)
-    .first()
-    .click();
+  await newDeal(page).click();
   await fillDeal(page, { ...CHANA, ...deal });
   return saveDeal(page);
 }

@@ -57,7 +57,13 @@ export function DealsPane(list: Omit<FilteredDealListProps, 'onShowAll'>): React
     >
       <DraftReminder />
       <FilteredDealList {...list} onShowAll={() => setFilter({})} />
-      <FloatingButton icon={Plus} label={t('newDeal')} onPress={() => router.push('/deals/new')} />
+      {!isEmpty && (
+        <FloatingButton
+          icon={Plus}
+          label={t('newDeal')}
+          onPress={() => router.push('/deals/new')}
+        />
+      )}
     </Screen>
   );
 }
