@@ -36,8 +36,9 @@ export const editing = (table, valuesOf) => async (world, phone) => {
   const shown = world.chance.pick(world.chance.happens(0.7) ? rows.slice(0, 2) : rows);
   const values = shown && (await valuesOf(world, phone, shown));
   if (!values) return;
-  // The form stays open a while.
+  // The form stays open a while, and its user may be removed meanwhile.
   await world.flow(world.chance.between(0, 2));
+  if (phone.state.name !== 'open') return;
   await phone.book.write((writer) => writer.update(table, shown, values));
   note(world, phone, table, shown.id, shown, values);
 };
