@@ -4,7 +4,7 @@ import { divideHalfUp, plainDecimal } from '../numbers/decimal';
 /** Whole percents. */
 export const gstRates = [0, 5, 12, 18, 28] as const;
 
-export type GstRate = (typeof gstRates)[number];
+type GstRate = (typeof gstRates)[number];
 
 export const USUAL_GST_RATE: GstRate = 18;
 
