@@ -14,7 +14,12 @@ const ROUNDS = [
 ];
 
 /** Large parties deduct 2% TDS, and small ones round the bill down to a hundred rupees. */
-function receiptFor(partyId: string, paise: number, billDate: CalendarDate, chance: Chance): NewReceipt {
+function receiptFor(
+  partyId: string,
+  paise: number,
+  billDate: CalendarDate,
+  chance: Chance,
+): NewReceipt {
   const isLarge = paise > 2_000_000;
   const tdsPaise = isLarge ? Math.round(paise / 5000) * 100 : 0;
   const discountPaise = isLarge ? 0 : paise % 10_000;
@@ -36,7 +41,13 @@ export async function billAndCollect(owner: Link, chance: Chance): Promise<void>
   for (const { daysAgo, paid } of ROUNDS) {
     const billDate = monthOf(addDays(book.today(), -daysAgo)).from;
     const period = { from, to: addDays(billDate, -1) };
-    const terms = { period, billDate, withUndelivered: false, gstRate: 18, placeOfSupply: null };
+    const terms = {
+      period,
+      billDate,
+      withUndelivered: false,
+      gstRate: 18,
+      placeOfSupply: null,
+    } as const;
     const parties = (await unbilledParties(book, terms)).filter(({ paise }) => paise > 0);
     await issueAll({ ...owner, syncNow }, parties, terms, () => undefined);
 

@@ -42,7 +42,12 @@ export function DeleteWorkspace(): ReactNode {
       <SectionHeader title={t('deletion.owner.keepCopy')} />
       <RowsCard>
         <AllDataRow />
-        <ListRow icon={Download} title={t('export:title')} onPress={() => router.push('/export')} />
+        <ListRow
+          icon={Download}
+          title={t('export:title')}
+          subtitle={t('deletion.owner.exportSummary')}
+          onPress={() => router.push('/export')}
+        />
       </RowsCard>
       <SectionHeader title={t('deletion.owner.confirm')} />
       <TextField

@@ -28,6 +28,7 @@ export const account = {
       summary: 'Erase this workspace and your account',
       effect:
         'Every deal, contact, message and bill of {{name}} is erased from the cloud, from your devices and from those of your staff. Your account is deleted too.',
+      exportSummary: 'Your deals as a CSV file',
       keepCopy: 'First, keep a copy',
       confirm: 'Then confirm',
       name: 'Workspace name',
