@@ -7,6 +7,7 @@ import { findRow } from '../store/read-rows';
 import { writeRows } from '../store/write-rows';
 import { withChange } from './overlay';
 import { enqueue } from './pending-changes';
+import { requeueRefusedRow } from './requeue';
 import { keepServerCopies, readServerCopies } from './server-copies';
 
 /** Each write shows at once and joins the queue. Read through `db` here, never through the book. */
@@ -111,6 +112,7 @@ export function createWriter(
         op: 'update',
         values: groupValues(table, groups, edited),
       });
+      await requeueRefusedRow(transaction, shown.id, newId);
     },
     delete: (table, shown) =>
       alter(table, shown, Object.keys(table.groups), { op: 'delete', values: {} }),
