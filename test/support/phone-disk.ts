@@ -24,7 +24,7 @@ export function phoneDisk() {
         return {
           close: database.close,
           async execute(sql, parameters) {
-            if (run.alive) disk.onStatement?.(sql);
+            if (run.alive) disk.onStatement?.(sql, parameters);
             return run.alive
               ? await database.execute(sql, parameters)
               : new Promise(() => undefined);

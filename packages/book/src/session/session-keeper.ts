@@ -50,33 +50,43 @@ export function createSessionKeeper(options: SessionOptions): SessionKeeper {
     await current.book.close();
   }
 
-  async function wipeBook(removal?: Removal): Promise<void> {
+  async function wipeBook(): Promise<void> {
     const current = state.get();
     await closeBook();
-    if (current.name === 'open') await (await shelf()).wipe(current.book.membership, removal);
+    if (current.name === 'open') await (await shelf()).wipe(current.book.membership);
     if (current.name === 'removed') await (await shelf()).wipe(current.membership);
+  }
+
+  async function bookOf(membership: Membership): Promise<Book> {
+    const database = await (await shelf()).open(membership);
+    return openBook({ database, membership, clock, randomBytes });
+  }
+
+  /** From a book that no screen holds, so that no save can come between this and the wipe. */
+  async function lastUnsentDeals(membership: Membership): Promise<Removal['unsentDeals']> {
+    const book = await bookOf(membership);
+    return unsentDeals(book).finally(book.close);
   }
 
   async function endBook(book: Book, reason: SyncEnding): Promise<void> {
     const current = state.get();
     if (current.name !== 'open' || current.book !== book) return;
+    const { membership } = book;
+    await closeBook();
     if (reason === 'unauthenticated') {
       // The book and its queue are kept for when the same user signs in again.
-      await closeBook();
-      if ((await auth.account())?.userId === book.scope.userId) await auth.signOut();
+      if ((await auth.account())?.userId === membership.userId) await auth.signOut();
     } else {
-      await wipeBook({
-        reason,
-        unsentDeals: reason === 'member_removed' ? await unsentDeals(book) : [],
-      });
+      const unsent = reason === 'member_removed' ? await lastUnsentDeals(membership) : [];
+      await (await shelf()).wipe(membership, { reason, unsentDeals: unsent });
     }
+    state.set(await presentState());
   }
 
   async function open(account: Account, membership: Membership): Promise<OpenState> {
-    const database = await (await shelf()).open(membership);
-    const book = await openBook({ database, membership, clock, randomBytes });
+    const book = await bookOf(membership);
     const sync = await startSync(book, syncClient, (ending) => {
-      step(() => endBook(book, ending)).catch(fail);
+      void turn.runExclusive(() => endBook(book, ending).catch(fail));
     });
     return { name: 'open', account, book, sync };
   }
