@@ -15,7 +15,7 @@ const refusalsOf = (results) => results.map(({ refusal }) => refusal);
 
 test('these tests have a sample row for every table in which a device can make one', () => {
   const creatable = syncedTables.filter(
-    ({ access, name }) => access.create && !ISSUED.includes(name),
+    ({ access, name }) => access.create && ![...ISSUED, 'responses'].includes(name),
   );
   expect(new Set(Object.values(newRows()).map(({ table }) => table))).toEqual(
     new Set(creatable.map(({ name }) => name)),

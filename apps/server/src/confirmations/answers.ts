@@ -1,13 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { responsesTable } from '@dealbook/domain/sending/response';
+import { MAX_REMARK_LENGTH, responsesTable } from '@dealbook/domain/sending/response';
 import { newRow } from '@dealbook/domain/sync/synced-table';
 import { requiredText } from '@dealbook/domain/text/fields';
 import { z } from 'zod';
 import type { ServerContext } from '../context';
 import { withLockedBook } from '../sync/locked-book';
 import { openLink, type Link } from './links';
-
-export const MAX_REMARK_LENGTH = 500;
 
 // A browser counts a line break as one character and posts it as two.
 const remarkSchema = z

@@ -1,10 +1,10 @@
 import { html, type Html, type HtmlValue } from '@dealbook/domain/documents/html';
 import type { PartyState } from '@dealbook/domain/sending/party-state';
+import { MAX_REMARK_LENGTH } from '@dealbook/domain/sending/response';
 import type { PlaceholderValues } from '@dealbook/domain/templates/placeholders';
 import { renderTemplate } from '@dealbook/domain/templates/render';
 import { termLines } from '@dealbook/domain/templates/term-lines';
 import { languages, type Language } from '@dealbook/domain/text/language';
-import { MAX_REMARK_LENGTH } from './answers';
 import { framed } from './frame';
 import type { LinkView } from './link-view';
 import { pageWords, type PageWords } from './words';

@@ -155,8 +155,12 @@ test('another workspace cannot take a link over', async () => {
 
 test("a member cannot write a party's answer", async () => {
   const values = { dealId: deal.rowId, sendId: randomUUID(), answer: 'confirmed', remark: null };
-  const { results } = await pushAs(owner, [change('responses', randomUUID(), 'create', values)]);
-  expect(results).toMatchObject([{ refusal: 'not_allowed' }]);
+  const row = { ...values, createdBy: owner.userId, updatedAt: 1, savedAt: 1, deleted: false };
+  const { results } = await pushAs(
+    owner,
+    ['create', 'offer'].map((op) => change('responses', randomUUID(), op, row)),
+  );
+  expect(results).toMatchObject([{ refusal: 'not_allowed' }, { refusal: 'not_allowed' }]);
 });
 
 test('a link dies with its workspace', async () => {

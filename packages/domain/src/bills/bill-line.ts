@@ -3,7 +3,7 @@ import { dealBrokerage } from '../brokerage/brokerage';
 import { brokerageRateSchema } from '../brokerage/brokerage-rate';
 import { dealSchema, type Deal } from '../deals/deal';
 import { tradedGoods, type Truckload } from '../deliveries/goods';
-import type { SyncedRow, SyncedTable } from '../sync/synced-table';
+import { onlyOffered, type SyncedRow, type SyncedTable } from '../sync/synced-table';
 import { boundedText, idSchema } from '../text/fields';
 
 const figure = z.int().min(0).nullable();
@@ -43,7 +43,7 @@ export const billLinesTable: SyncedTable<BillLine> = {
   groups: { line: Object.keys(billLineSchema.shape) },
   access: { read: ['owner'], create: ['owner'] },
   references: { billId: 'bills' },
-  rule: ({ op }) => (op === 'offer' ? {} : { refusal: 'not_allowed' }),
+  rule: onlyOffered,
 };
 
 export interface Trade {

@@ -3,6 +3,7 @@ import { dealSchema, type Deal, type NewDeal } from '../deals/deal';
 import { dealsTable } from '../deals/deals-table';
 import { deliveriesTable, deliverySchema, type NewDelivery } from '../deliveries/delivery';
 import type { Correspondence } from '../sending/party-state';
+import { inAnswerOrder } from '../sending/response';
 import { sendsTable, sentMessageSchema, type SentMessage } from '../sending/send';
 import type { LoggedChange } from '../wire/history';
 
@@ -88,7 +89,7 @@ export function dealTimeline(
   { sends, responses }: Correspondence,
 ): TimelineEvent[] {
   const events = memberEvents(deal, changes);
-  const inOrder = [...responses].sort((one, other) => one.version - other.version);
+  const inOrder = [...responses].sort(inAnswerOrder);
   for (const { id, updatedAt: at, answer, sendId, remark } of inOrder) {
     if (answer === 'lapsed') continue;
     const partyId = sends.find((send) => send.id === sendId)?.partyId ?? null;

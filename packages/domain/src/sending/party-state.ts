@@ -1,7 +1,7 @@
 import type { Deal } from '../deals/deal';
 import { tradeRoles, type TradeRole } from '../workspaces/workspace';
 import { termsFingerprint, type Terms } from './fingerprint';
-import type { SendResponse } from './response';
+import { inAnswerOrder, type SendResponse } from './response';
 import type { Send } from './send';
 
 /** All that was sent of one deal, and all that came back. */
@@ -40,9 +40,10 @@ export function partyStates(terms: Terms, correspondence: Correspondence): Party
     const at = lastSentAt(correspondence.sends.filter(isOwn));
     const ids = standing.filter(isOwn).map(({ id }) => id);
     if (ids.length === 0) return { state: at === null ? 'not_sent' : 'changed', at, remark: null };
-    const [latest] = correspondence.responses
+    const latest = correspondence.responses
       .filter(({ sendId }) => ids.includes(sendId))
-      .sort((one, other) => other.version - one.version);
+      .sort(inAnswerOrder)
+      .at(-1);
     if (!latest) return { state: 'sent', at, remark: null };
     const state = latest.answer === 'confirmed' ? 'confirmed' : 'disputed';
     return { state, at: latest.updatedAt, remark: latest.remark };

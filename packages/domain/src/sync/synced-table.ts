@@ -70,6 +70,11 @@ export function groupEach(schema: z.ZodObject): SyncedTable['groups'] {
   return Object.fromEntries(Object.keys(schema.shape).map((field) => [field, [field]]));
 }
 
+/** The rule for rows that the server makes, and that devices hand back if it loses them. */
+export function onlyOffered({ op }: Proposal<unknown>): Ruling {
+  return op === 'offer' ? {} : { refusal: 'not_allowed' };
+}
+
 export function fieldsOf(table: SyncedTable): string[] {
   return [...SYNCED_FIELDS, ...Object.keys(table.schema.shape)];
 }
