@@ -82,3 +82,15 @@ it("applies a party's own rate before the default, to the side asked for alone",
     buyerBrokeragePaise: null,
   });
 });
+
+it('applies no rate to a side that has meanwhile been given one, or another party', async () => {
+  const { book, parties, id: rated } = await withRatedDeal(await testBook());
+  const others = await addDeal(book, { ...parties, sellerId: await addContact(book, 'Narmada') });
+  const flat = { basis: 'flat', rateMilli: 100_000 };
+  await setDefaultRates(book, await readProfile(book), { seller: flat, buyer: null });
+
+  const sides = [rated, others].map((dealId) => ({ dealId, side: 'seller' }));
+  expect(await applyPresentRate(book, parties.sellerId, sides)).toBe(0);
+  expect(await storedDeal(book, rated)).toMatchObject({ sellerBrokeragePaise: 250_000 });
+  expect(await storedDeal(book, others)).toMatchObject({ sellerBrokeragePaise: null });
+});

@@ -37,7 +37,7 @@ export async function withPresentRates(
   return { ...entry, brokerage };
 }
 
-/** Puts the party's present rate on these sides of its deals. Returns how many it had a rate for. */
+/** Rates those of the sides that are still the party's and still have no rate. Returns how many. */
 export function applyPresentRate(
   book: Book,
   partyId: string,
@@ -45,15 +45,18 @@ export function applyPresentRate(
 ): Promise<number> {
   return book.write(async (writer) => {
     const rates = await presentRates(writer, partyId);
-    const rated = sides.filter(({ side }) => rates[side] !== null);
-    for (const { dealId, side } of rated) {
+    const slots = brokerageSlots(writer.membership.workspace.ownerRole);
+    let rated = 0;
+    for (const { dealId, side } of sides.filter((each) => rates[each.side] !== null)) {
       const deal = await findRow(writer.db, dealsTable, dealId);
-      if (!deal) continue;
+      const isOwn = slots.some((slot) => slot.side === side && deal?.[slot.field] === partyId);
+      if (!isOwn || deal?.brokerage[side] !== null) continue;
       await writer.update(dealsTable, deal, {
         brokerage: { ...deal.brokerage, [side]: rates[side] },
       });
+      rated += 1;
     }
-    return rated.length;
+    return rated;
   });
 }
 
