@@ -3,9 +3,11 @@ import { listContacts } from '@dealbook/book/contacts/directory';
 import { findContact } from '@dealbook/book/contacts/find-contacts';
 import { partyTotals } from '@dealbook/book/contacts/party-totals';
 import { deleteDeal } from '@dealbook/book/deals/change-deal';
+import { saveOpeningBalance, saveReceipt } from '@dealbook/book/receipts/change-account';
 import { findRow } from '@dealbook/book/store/read-rows';
 import { dealsTable } from '@dealbook/domain/deals/deals-table';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { receiptOf } from '../support/billing';
 import { addContact, addDeal, addParties } from '../support/entries';
 import { testBook } from '../support/test-book';
 
@@ -106,6 +108,15 @@ describe('a party', () => {
     await deleteDeal(book, await findRow(book.db, dealsTable, await addDeal(book, parties)));
     expect(await deleteContact(book, await findContact(book, parties.sellerId))).toBe('on_a_deal');
     expect(await findContact(book, parties.sellerId)).not.toBeNull();
+  });
+
+  it('cannot be deleted while it has an account, which could then never be opened', async () => {
+    const [owing, paying] = [await addContact(book, 'Owing'), await addContact(book, 'Paying')];
+    await saveOpeningBalance(book, owing, null, { balanceDate: '2026-04-01', balancePaise: 100 });
+    await saveReceipt(book, paying, null, receiptOf(100));
+    for (const id of [owing, paying]) {
+      expect(await deleteContact(book, await findContact(book, id))).toBe('has_account');
+    }
   });
 
   it('has totals by side and unit, with unvalued deals counted apart', async () => {

@@ -4,7 +4,7 @@ import { personKey, type Person } from '@dealbook/domain/contacts/phonebook';
 import type { TradeRole } from '@dealbook/domain/workspaces/workspace';
 import type { Book } from '../book';
 import { readRows } from '../store/read-rows';
-import { isOnAnyDeal, knownPeople } from './find-contacts';
+import { knownPeople, tieOf, type ContactTie } from './find-contacts';
 
 /** Returns the contact's id. */
 export function addContact(book: Book, entry: ContactEntry): Promise<string> {
@@ -19,9 +19,10 @@ export function setArchived(book: Book, contact: Contact, archived: boolean): Pr
   return book.write((writer) => writer.update(contactsTable, contact, { archived }));
 }
 
-export function deleteContact(book: Book, contact: Contact): Promise<'deleted' | 'on_a_deal'> {
+export function deleteContact(book: Book, contact: Contact): Promise<'deleted' | ContactTie> {
   return book.write(async (writer) => {
-    if (await isOnAnyDeal(writer, contact.id)) return 'on_a_deal';
+    const tie = await tieOf(writer, contact.id);
+    if (tie) return tie;
     await writer.delete(contactsTable, contact);
     return 'deleted';
   });

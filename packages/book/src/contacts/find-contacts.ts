@@ -27,13 +27,20 @@ export async function knownPeople({ db }: Reader): Promise<Map<string, string>> 
   return new Map(rows.map((row) => [personKey(row), row.id]));
 }
 
-/** A deleted deal still counts: its history names the contact. */
-export async function isOnAnyDeal({ db }: Reader, id: string): Promise<boolean> {
+export type ContactTie = 'on_a_deal' | 'has_account';
+
+/** What keeps a contact from being deleted. Deleted rows count too: the history names it. */
+export async function tieOf({ db }: Reader, id: string): Promise<ContactTie | null> {
   const deal = await db
     .selectFrom('deals')
     .select('id')
     .where((eb) => eb.or({ buyerId: id, sellerId: id, brokerId: id }))
     .limit(1)
     .executeTakeFirst();
-  return deal !== undefined;
+  if (deal) return 'on_a_deal';
+  for (const table of ['openingBalances', 'bills', 'receipts'] as const) {
+    const posting = db.selectFrom(table).select('id').where('partyId', '=', id).limit(1);
+    if (await posting.executeTakeFirst()) return 'has_account';
+  }
+  return null;
 }

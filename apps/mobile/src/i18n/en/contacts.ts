@@ -74,7 +74,15 @@ export const contacts = {
     message: 'It goes from the contacts of everyone in this workspace.',
     done: '{{name}} was deleted',
     blockedTitle: "{{name}} can't be deleted",
-    blocked: 'This contact is on a deal, and deleted deals count too. You can archive it instead.',
-    blockedArchived: "{{name}} is on a deal, so it can't be deleted",
+    blocked: {
+      on_a_deal:
+        'This contact is on a deal, and deleted deals count too. You can archive it instead.',
+      has_account:
+        'This contact has a bill, a receipt or an opening balance. You can archive it instead.',
+    },
+    blockedArchived: {
+      on_a_deal: "{{name}} is on a deal, so it can't be deleted",
+      has_account: "{{name}} has an account, so it can't be deleted",
+    },
   },
 } as const;

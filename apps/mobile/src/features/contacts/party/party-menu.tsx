@@ -1,5 +1,5 @@
 import { deleteContact, setArchived } from '@dealbook/book/contacts/change-contact';
-import { isOnAnyDeal } from '@dealbook/book/contacts/find-contacts';
+import { tieOf, type ContactTie } from '@dealbook/book/contacts/find-contacts';
 import { partyName, type Contact } from '@dealbook/domain/contacts/contact';
 import Archive from 'lucide-react-native/icons/archive';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
@@ -27,23 +27,26 @@ function useDeletion(contact: Contact): Action<[]> {
   const toast = useToast();
   const name = partyName(contact);
 
-  async function offerArchive(): Promise<void> {
+  async function offerArchive(tie: ContactTie): Promise<void> {
     if (contact.archived) {
-      toast({ message: t('remove.blockedArchived', { name }) });
+      toast({ message: t(`remove.blockedArchived.${tie}`, { name }) });
       return;
     }
     const title = t('remove.blockedTitle', { name });
-    if (await confirm({ title, message: t('remove.blocked'), confirmLabel: t('archive.action') })) {
+    const message = t(`remove.blocked.${tie}`);
+    if (await confirm({ title, message, confirmLabel: t('archive.action') })) {
       await setArchived(book, contact, true);
     }
   }
 
   return useAction(async () => {
-    if (await isOnAnyDeal(book, contact.id)) return offerArchive();
+    const tie = await tieOf(book, contact.id);
+    if (tie) return offerArchive(tie);
     const question = { title: t('remove.title', { name }), message: t('remove.message') };
     if (!(await confirm({ ...question, confirmLabel: t('common:delete'), danger: true }))) return;
     // A deal with it may have arrived while the question was open.
-    if ((await deleteContact(book, contact)) === 'on_a_deal') return offerArchive();
+    const outcome = await deleteContact(book, contact);
+    if (outcome !== 'deleted') return offerArchive(outcome);
     toast({ message: t('remove.done', { name }) });
     goBack('/contacts');
   });
