@@ -14,7 +14,10 @@ export function unsentDealText(
 ): string {
   const facts = [
     ['date', date],
-    ...tradeRoles.map((role) => [role, deal.parties[role]?.contact?.name] as const),
+    ...tradeRoles.map((role) => {
+      const party = deal.parties[role];
+      return [role, party?.contact && party.name] as const;
+    }),
     ['item', deal.item],
     ['quality', deal.quality],
     ['quantity', formatQuantity(deal, language)],
