@@ -4,6 +4,7 @@ import { Stack } from '../../ui/layout';
 import { NoticeLine } from '../../ui/notice-line';
 import { useIsWide } from '../../ui/use-is-wide';
 import { useSyncStatus } from '../session/book-context';
+import { FailedReadLine } from './failed-read-line';
 import { RestoreProgress } from './restore-progress';
 import { ServerNoticeLine } from './server-notices';
 import { useSyncCondition } from './sync-condition';
@@ -23,6 +24,7 @@ export function HeaderNotices(): ReactNode {
       {isWorthSaying && !isExplained && (
         <NoticeLine message={line} icon={icon} tone={tone} onPress={() => router.push('/sync')} />
       )}
+      <FailedReadLine />
       {restore && (
         <Stack paddingX="lg" paddingY="sm">
           <RestoreProgress {...restore} />

@@ -32,6 +32,7 @@ export const sync = {
     arriving: 'Your deals are on their way',
   },
   unsynced: 'Not backed up yet',
+  unread: "Part of your book couldn't be read. Tap to read it again.",
   notice: {
     deal: 'Deal updated elsewhere',
     contact: 'Contact updated elsewhere',
