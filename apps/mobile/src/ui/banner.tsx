@@ -10,6 +10,7 @@ import { Row, Stack } from './layout';
 import { Text } from './text';
 import { tones, type Tone } from './theme/colors';
 import { radius } from './theme/metrics';
+import { useTextRoom } from './theme/text-size';
 import { useColors } from './theme/themed-styles';
 
 const icons = {
@@ -38,6 +39,7 @@ export function Banner({
 }: BannerProps): ReactNode {
   const colors = useColors();
   const { ink, fill } = tones[tone];
+  const room = useTextRoom(title ? 300 : 220);
   if (!message) return null;
   return (
     <Row
@@ -49,7 +51,7 @@ export function Banner({
       aria-live="polite"
       style={[styles.banner, { backgroundColor: colors[fill] }]}
     >
-      <Row paddingY="md" align="flex-start" style={styles.words}>
+      <Row paddingY="md" align="flex-start" style={room}>
         <Icon icon={icon} color={ink} />
         <Stack grow>
           {title ? (
@@ -67,5 +69,4 @@ export function Banner({
 
 const styles = StyleSheet.create({
   banner: { borderRadius: radius.control },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 220 },
 });

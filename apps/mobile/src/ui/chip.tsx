@@ -5,6 +5,7 @@ import { Tappable } from './tappable';
 import { Text } from './text';
 import { radius, space } from './theme/metrics';
 import { themedStyles } from './theme/themed-styles';
+import { useIsWide } from './use-is-wide';
 
 interface ChipProps {
   label: string;
@@ -54,9 +55,13 @@ export function Chip({
   );
 }
 
-/** One line of chips that scrolls sideways, through the screen's margins to its edges. */
+/**
+ * One line of chips that scrolls sideways, through the screen's margins to its edges. A mouse
+ * cannot scroll so, and at a desk the chips wrap.
+ */
 export function ChipRow({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
+  if (useIsWide()) return <View style={styles.wrapped}>{children}</View>;
   return (
     <ScrollView
       horizontal
@@ -86,6 +91,7 @@ const useStyles = themedStyles((colors) => ({
   },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentSoft },
   disabled: { opacity: 0.5 },
+  wrapped: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   line: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
   chips: { gap: space.sm, paddingHorizontal: space.lg },
 }));

@@ -1,7 +1,7 @@
 import { Children, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Row } from './layout';
-import { useFontScale } from './theme/text-size';
+import { useTextRoom } from './theme/text-size';
 
 interface ColumnsProps {
   minWidth?: number;
@@ -10,8 +10,7 @@ interface ColumnsProps {
 
 /** Equal columns that fall one below another on a narrow screen or under large text. */
 export function Columns({ minWidth = 150, children }: ColumnsProps): ReactNode {
-  const fontScale = useFontScale();
-  const column = { flexGrow: 1, flexShrink: 1, flexBasis: minWidth * fontScale };
+  const column = useTextRoom(minWidth);
   return (
     <Row wrap gap="md" align="flex-start">
       {Children.map(children, (child) => child && <View style={column}>{child}</View>)}

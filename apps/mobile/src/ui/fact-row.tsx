@@ -3,6 +3,8 @@ import { StyleSheet } from 'react-native';
 import { Row } from './layout';
 import { Text } from './text';
 import type { Ink } from './theme/colors';
+import { space } from './theme/metrics';
+import { useTextRoom } from './theme/text-size';
 
 interface FactRowProps {
   label: string;
@@ -13,17 +15,26 @@ interface FactRowProps {
 }
 
 export function FactRow({ label, value, strong, color }: FactRowProps): ReactNode {
+  const room = useTextRoom(110);
   if (!value) return null;
   return (
-    <Row accessible gap="lg" align="baseline">
-      <Text color="muted" style={styles.label}>
-        {label}
-      </Text>
-      <Text grow selectable align="right" variant={strong ? 'strong' : 'body'} color={color}>
+    <Row accessible wrap gap="none" align="baseline" style={styles.row}>
+      <Text color="muted">{label}</Text>
+      <Text
+        selectable
+        align="right"
+        variant={strong ? 'strong' : 'body'}
+        color={color}
+        style={value.includes(' ') ? room : styles.whole}
+      >
         {value}
       </Text>
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ label: { maxWidth: '55%' } });
+const styles = StyleSheet.create({
+  row: { columnGap: space.lg },
+  // An amount that does not fit beside its label goes below it, unbroken.
+  whole: { flexGrow: 1 },
+});

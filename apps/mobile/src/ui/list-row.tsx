@@ -8,6 +8,7 @@ import { Tappable } from './tappable';
 import { Text } from './text';
 import type { Tone } from './theme/colors';
 import { space } from './theme/metrics';
+import { useTextRoom } from './theme/text-size';
 import { themedStyles } from './theme/themed-styles';
 
 interface RowFrameProps {
@@ -67,26 +68,29 @@ export function ListRow({
   ...frame
 }: ListRowProps): ReactNode {
   const ink = danger ? 'danger' : 'text';
+  const room = useTextRoom(110);
   const leadsOn = frame.onPress && !frame.disabled && trailing === undefined;
   return (
     <RowFrame {...frame}>
       <Row gap="md">
         {icon && <IconTile icon={icon} tone={frame.disabled ? 'neutral' : tone} />}
-        <Stack grow>
-          <Text variant={subtitle ? 'strong' : 'body'} color={frame.disabled ? 'muted' : ink}>
-            {title}
-          </Text>
-          {subtitle ? (
-            <Text variant="caption" color="muted">
-              {subtitle}
+        <Row grow wrap gap="none" style={{ columnGap: space.md }}>
+          <Stack style={room}>
+            <Text variant={subtitle ? 'strong' : 'body'} color={frame.disabled ? 'muted' : ink}>
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text variant="caption" color="muted">
+                {subtitle}
+              </Text>
+            ) : null}
+          </Stack>
+          {value ? (
+            <Text variant="strong" figures>
+              {value}
             </Text>
           ) : null}
-        </Stack>
-        {value ? (
-          <Text variant="strong" align="right" figures style={{ maxWidth: '50%' }}>
-            {value}
-          </Text>
-        ) : null}
+        </Row>
         {leadsOn ? <Icon icon={ChevronRight} color="muted" size={18} /> : trailing}
       </Row>
     </RowFrame>

@@ -1,8 +1,9 @@
 import apple from '@iconify-icons/logos/apple';
 import google from '@iconify-icons/logos/google-icon';
 import type { ReactNode } from 'react';
-import { useColorScheme, View } from 'react-native';
+import { View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
+import { useIsDark } from './theme/themed-styles';
 
 const LOGOS = { apple, google };
 
@@ -11,7 +12,7 @@ export type Brand = keyof typeof LOGOS;
 /** Google's keeps its own colours. Apple's has none, and may only be black or white. */
 export function Logo({ brand }: { brand: Brand }): ReactNode {
   const { width = 0, height = 0, body } = LOGOS[brand];
-  const fill = useColorScheme() === 'dark' ? 'white' : 'black';
+  const fill = useIsDark() ? 'white' : 'black';
   const xml = `<svg viewBox="0 0 ${width} ${height}" fill="${fill}">${body}</svg>`;
   return (
     <View aria-hidden>

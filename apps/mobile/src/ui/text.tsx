@@ -15,12 +15,16 @@ interface TextProps extends NativeTextProps {
   figures?: boolean;
 }
 
+/** Type that is already large grows less, so that a long amount still fits a phone. */
+const MOST_GROWTH: Partial<Record<keyof typeof typography, number>> = { display: 1.3, title: 1.7 };
+
 export function Text({
   variant = 'body',
   color = 'text',
   align,
   grow,
   figures,
+  maxFontSizeMultiplier = MOST_GROWTH[variant],
   style,
   ...props
 }: TextProps): ReactNode {
@@ -29,10 +33,11 @@ export function Text({
   return (
     <NativeText
       {...props}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[
         styles.text,
         styles[variant],
-        textSize(fontSize, lineHeight, props.maxFontSizeMultiplier ?? undefined),
+        textSize(fontSize, lineHeight, maxFontSizeMultiplier ?? undefined),
         grow && styles.grow,
         figures && styles.figures,
         { color: colors[color], textAlign: align },

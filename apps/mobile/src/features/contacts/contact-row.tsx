@@ -12,6 +12,7 @@ interface ContactRowProps extends Omit<ComponentProps<typeof ListRow>, 'title' |
 export function ContactRow({ contact, note, ...row }: ContactRowProps): ReactNode {
   const { name, city, phone } = contact;
   const title = partyName(contact);
-  const details = [name !== title && name, city, phone && formatPhone(phone)];
+  const unbroken = phone && formatPhone(phone).replaceAll(' ', '\u00a0');
+  const details = [name !== title && name, city, unbroken];
   return <ListRow title={title} subtitle={note ?? details.filter(Boolean).join(' · ')} {...row} />;
 }

@@ -48,6 +48,8 @@ export function ContactsScreen(): ReactNode {
     router.push({ pathname: '/contacts/new', params });
   }
 
+  const adding = { icon: Plus, label: t('new'), onPress: addContact };
+
   function row(line: DirectoryLine): ReactElement {
     if (line.kind === 'heading') {
       return <SectionHeader inset title={t(`group.${line.group}`)} detail={String(line.count)} />;
@@ -102,10 +104,11 @@ export function ContactsScreen(): ReactNode {
           icon: Users,
           title: t(only ? 'empty.group' : 'empty.title'),
           message: only ? undefined : t('empty.message'),
+          action: adding,
           secondaryAction: only ? undefined : [...fromPhonebook, fromFile],
         }}
       />
-      <FloatingButton icon={Plus} label={t('new')} onPress={addContact} />
+      {query.rows && (!hasNoRows || isSearching) && <FloatingButton {...adding} />}
     </Screen>
   );
 }

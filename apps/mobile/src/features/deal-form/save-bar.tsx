@@ -8,9 +8,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { Row } from '../../ui/layout';
+import { Row, Stack } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme/metrics';
+import { useTextRoom } from '../../ui/theme/text-size';
 import type { SectionProps } from './use-deal-form';
 import { useObstacle } from './use-obstacle';
 import type { SaveDeal } from './use-save-deal';
@@ -28,6 +29,7 @@ export function SaveBar({ form, save, offersAnother }: SaveBarProps): ReactNode 
   const value = goods && dealValue(goods);
   const hasTotal = goods !== null && !isTotalHidden(goods);
   const caption = value === null ? t('totalNeedsWeight') : t('total');
+  const room = useTextRoom(72);
   const state = { disabled: obstacle !== null, busy: save.busy };
   return (
     <>
@@ -43,7 +45,7 @@ export function SaveBar({ form, save, offersAnother }: SaveBarProps): ReactNode 
             </Text>
           )}
         </Row>
-        <Row style={styles.half}>
+        <Row wrap style={styles.half}>
           {offersAnother && (
             <Button
               variant="secondary"
@@ -52,7 +54,9 @@ export function SaveBar({ form, save, offersAnother }: SaveBarProps): ReactNode 
               {...state}
             />
           )}
-          <Button grow label={t('common:save')} onPress={() => save.run('show')} {...state} />
+          <Stack style={room}>
+            <Button label={t('common:save')} onPress={() => save.run('show')} {...state} />
+          </Stack>
         </Row>
       </Row>
     </>

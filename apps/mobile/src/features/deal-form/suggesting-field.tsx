@@ -7,7 +7,6 @@ import { Chip, ChipRow } from '../../ui/chip';
 import type { InputProps } from '../../ui/fields/input-box';
 import { FormTextField } from '../../ui/form/form-fields';
 import { arrowStep, KeyScope } from '../../ui/form/key-scope';
-import { Row } from '../../ui/layout';
 import { useIsWide } from '../../ui/use-is-wide';
 import { AS_IF_TYPED, type SectionProps } from './use-deal-form';
 
@@ -82,7 +81,7 @@ export function SuggestingField({
         onChangeText={setTyped}
         {...input}
       />
-      {chips.length > 0 && (atDesk ? <Row wrap>{chips}</Row> : <ChipRow>{chips}</ChipRow>)}
+      {chips.length > 0 && <ChipRow>{chips}</ChipRow>}
     </KeyScope>
   );
 }

@@ -8,6 +8,7 @@ import { useLanguage } from '../../i18n/use-language';
 import { Row, Stack } from '../../ui/layout';
 import { RowFrame } from '../../ui/list-row';
 import { Text } from '../../ui/text';
+import { useTextRoom } from '../../ui/theme/text-size';
 import { SendingMark } from '../sharing/sending-mark';
 import { QueueMark } from '../sync/queue-mark';
 import { StatusBadge } from './status-badge';
@@ -29,12 +30,13 @@ function openDeal({ id }: NamedDeal): void {
 export function DealRow({ deal, note, selected, onOpen = openDeal }: DealRowProps): ReactNode {
   const language = useLanguage();
   const words = useDealWords();
+  const room = useTextRoom(120);
   const ink = deal.status === 'cancelled' ? 'muted' : 'text';
   return (
     <RowFrame selected={selected} onPress={() => onOpen(deal)}>
       <Stack style={styles.lines}>
         <Row wrap align="baseline" style={styles.wrapping}>
-          <Text variant="heading" color={ink} numberOfLines={2} style={styles.goods}>
+          <Text variant="heading" color={ink} numberOfLines={2} style={room}>
             {words.goods(deal)}
           </Text>
           <Text variant="heading" color={ink}>
@@ -45,7 +47,7 @@ export function DealRow({ deal, note, selected, onOpen = openDeal }: DealRowProp
             >{` ${shortRateUnit(deal.rateUnit, language)}`}</Text>
           </Text>
         </Row>
-        <Text color={ink} numberOfLines={2}>
+        <Text color={ink} numberOfLines={3}>
           {words.parties(deal)}
         </Text>
         <Row wrap style={styles.wrapping}>
@@ -65,6 +67,5 @@ export function DealRow({ deal, note, selected, onOpen = openDeal }: DealRowProp
 const styles = StyleSheet.create({
   lines: { gap: 2 },
   wrapping: { rowGap: 0 },
-  goods: { flexGrow: 1, flexBasis: 120 },
   facts: { flexGrow: 1 },
 });

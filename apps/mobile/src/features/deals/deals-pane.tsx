@@ -12,6 +12,7 @@ import { Screen } from '../../ui/screen/screen';
 import { DraftReminder } from '../deal-form/draft-reminder';
 import { ToDeliverChip } from '../deliveries/to-deliver-links';
 import { SendingChips } from '../sharing/sending-chips';
+import { useSyncStatus } from '../session/book-context';
 import { useBookQuery } from '../session/use-book-query';
 import { DealSearch } from './filter/deal-search';
 import { FilterChips } from './filter/filter-chips';
@@ -27,6 +28,7 @@ export function DealsPane(list: Omit<FilteredDealListProps, 'onShowAll'>): React
   const { t } = useTranslation('deals');
   const { filter } = list;
   const { data: count } = useBookQuery(['anyDeal'], (book) => countDeals(book, {}, 1));
+  const { restore } = useSyncStatus();
   const isEmpty = count === 0 && !isFiltered(filter);
   return (
     <Screen
@@ -57,7 +59,7 @@ export function DealsPane(list: Omit<FilteredDealListProps, 'onShowAll'>): React
     >
       <DraftReminder />
       <FilteredDealList {...list} onShowAll={() => setFilter({})} />
-      {!isEmpty && (
+      {(!isEmpty || restore) && (
         <FloatingButton
           icon={Plus}
           label={t('newDeal')}

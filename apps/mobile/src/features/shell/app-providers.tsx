@@ -2,14 +2,13 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { DefaultTheme, ThemeProvider, type Theme } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { useColorScheme } from 'react-native';
 import { createI18n } from '../../i18n/create-i18n';
 import { useServices } from '../../services/services-context';
 import { OverlayProvider } from '../../ui/overlays/overlay-context';
 import { OverlayOutlet } from '../../ui/overlays/overlay-outlet';
 import { KeyboardProvider } from '../../ui/screen/keyboard';
 import { SystemTheme } from '../../ui/theme/system-theme';
-import { useColors } from '../../ui/theme/themed-styles';
+import { useColors, useIsDark } from '../../ui/theme/themed-styles';
 
 function createQueryClient(): QueryClient {
   // The book is on the device, so reads and saves must run while offline too.
@@ -18,7 +17,7 @@ function createQueryClient(): QueryClient {
 }
 
 function useNavigationTheme(): Theme {
-  const dark = useColorScheme() === 'dark';
+  const dark = useIsDark();
   const { ground, accent } = useColors();
   return useMemo(
     () => ({

@@ -2,8 +2,6 @@ import { placeholders } from '@dealbook/domain/templates/placeholders';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '../../ui/chip';
-import { Row } from '../../ui/layout';
-import { useIsWide } from '../../ui/use-is-wide';
 
 export function PlaceholderChips({ onInsert }: { onInsert: (text: string) => void }): ReactNode {
   const { t } = useTranslation('templates');
@@ -17,12 +15,5 @@ export function PlaceholderChips({ onInsert }: { onInsert: (text: string) => voi
         onPress={() => onInsert(placeholder)}
       />
     ));
-  // A mouse cannot swipe a row sideways.
-  return useIsWide() ? (
-    <Row wrap style={{ rowGap: 0 }}>
-      {chips}
-    </Row>
-  ) : (
-    <ChipRow>{chips}</ChipRow>
-  );
+  return <ChipRow>{chips}</ChipRow>;
 }

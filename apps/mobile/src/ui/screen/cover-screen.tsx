@@ -46,7 +46,7 @@ export function CoverScreen({ headline, tagline, children }: CoverScreenProps): 
               </View>
             )}
             <Stack gap="xs">
-              <Text variant="display" color="onCover" maxFontSizeMultiplier={1.3}>
+              <Text variant="display" color="onCover">
                 {headline}
               </Text>
               <Text color="onCover">{tagline}</Text>

@@ -2,11 +2,12 @@ import { useIsFocused, type Href } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { createContext, useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { IconButton } from '../icon-button';
 import { Row, Stack } from '../layout';
 import { Text } from '../text';
 import { space } from '../theme/metrics';
+import { useTextRoom } from '../theme/text-size';
 import { goBack } from './go-back';
 
 /** What the header of the screen in front shows under its title, such as being offline. */
@@ -26,8 +27,10 @@ export function Header({ title, subtitle, back, large = !back, actions }: Header
   const { t } = useTranslation();
   const notice = useContext(HeaderNoticeContext);
   const inFront = useIsFocused();
+  const room = useTextRoom(110);
   return (
     <>
+      {Platform.OS === 'web' && inFront && <title>{`${title} · ${t('appName')}`}</title>}
       <Row gap="none" paddingY="sm" style={[styles.header, !back && styles.withoutBack]}>
         {back && (
           <IconButton
@@ -37,7 +40,7 @@ export function Header({ title, subtitle, back, large = !back, actions }: Header
           />
         )}
         <Row grow wrap gap="none" justify="space-between">
-          <Stack style={styles.titles}>
+          <Stack style={room}>
             <Text
               role="heading"
               variant={large ? 'display' : 'title'}
@@ -67,5 +70,4 @@ const styles = StyleSheet.create({
     paddingRight: space.md,
   },
   withoutBack: { paddingLeft: space.lg },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
 });

@@ -21,9 +21,9 @@ export function SidePane({
 
 const useStyles = themedStyles((colors) => ({
   pane: {
-    width: '40%',
+    width: '47%',
     minWidth: 330,
-    maxWidth: 460,
+    maxWidth: 520,
     borderRightWidth: 1,
     borderRightColor: colors.line,
   },

@@ -12,6 +12,7 @@ export function SystemTheme(): ReactNode {
       @font-face { font-family: Inter; font-weight: 600; font-display: swap; src: url("${Inter_600SemiBold}"); }
       html { color-scheme: light dark; background: ${ground}; -webkit-font-smoothing: antialiased; }
       :focus-visible { outline: 2px solid ${accent}; outline-offset: 2px; }
+      input { text-overflow: ellipsis; }
       input:focus-visible, textarea:focus-visible { outline: none; }
     `}</style>
   );

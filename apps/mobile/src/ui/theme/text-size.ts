@@ -1,8 +1,10 @@
-import { useWindowDimensions, type TextStyle } from 'react-native';
+import { useWindowDimensions, type TextStyle, type ViewStyle } from 'react-native';
 
-/** How many times the usual size the user wants text to be. */
-export function useFontScale(): number {
-  return useWindowDimensions().fontScale;
+/** In a wrapping row, takes the room that is left, and at least `width` for text of the usual size. */
+export function useTextRoom(
+  width: number,
+): Pick<ViewStyle, 'flexGrow' | 'flexShrink' | 'flexBasis'> {
+  return { flexGrow: 1, flexShrink: 1, flexBasis: width * useWindowDimensions().fontScale };
 }
 
 /** Sizes that follow the user's setting, up to `most` times. A phone sees to that by itself. */

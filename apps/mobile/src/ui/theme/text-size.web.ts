@@ -1,16 +1,16 @@
 import type { CSSProperties } from 'react';
 
-const USUAL_REM = 16;
-
-export function useFontScale(): number {
-  return parseFloat(getComputedStyle(document.documentElement).fontSize) / USUAL_REM;
+/** A browser's text size setting reaches only what is measured in rem. */
+function rem(size: number): string {
+  return `${size / 16}rem`;
 }
 
-/** A browser's text size setting reaches only what is measured in rem. */
+export function useTextRoom(width: number): CSSProperties {
+  return { flexGrow: 1, flexShrink: 1, flexBasis: rem(width) };
+}
+
 export function textSize(fontSize: number, lineHeight?: number, most?: number): CSSProperties {
-  function scaled(size: number): string {
-    const rem = `${size / USUAL_REM}rem`;
-    return most ? `min(${rem}, ${size * most}px)` : rem;
-  }
+  const scaled = (size: number): string =>
+    most ? `min(${rem(size)}, ${size * most}px)` : rem(size);
   return { fontSize: scaled(fontSize), lineHeight: lineHeight && scaled(lineHeight) };
 }

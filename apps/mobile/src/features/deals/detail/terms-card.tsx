@@ -21,7 +21,7 @@ export function TermsCard({ deal }: { deal: NamedDeal }): ReactNode {
   const words = useDealWords();
   return (
     <Card>
-      <Row>
+      <Row align="baseline">
         <Text grow selectable role="heading" aria-level={2} variant="title">
           {words.goods(deal)}
         </Text>
