@@ -27,7 +27,7 @@ const COTTON = {
 const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
 const dealRows = (page: Page) => page.getByRole('button', { name: /Malwa Agro/ });
 
-async function newDeal(page: Page) {
+async function beginNextDeal(page: Page) {
   await button(page, 'Back').click();
   await newDeal(page).click();
 }
@@ -50,7 +50,7 @@ test('entry: a picker puts recent parties first, and finds by name, firm, city o
   );
   await tab(page, 'Deals').click();
   await recordDeal(page);
-  await newDeal(page);
+  await beginNextDeal(page);
 
   await picker(page, 'Seller').click();
   const rows = page.getByRole('dialog').getByRole('button', { name: /\+91/ });
@@ -74,7 +74,7 @@ test('entry: choosing an item fills its units and weight, and only shows its las
   page,
 }) => {
   await recordDeal(page, { ...COTTON, delivery: 'Ex-gin', payment: '15 days' });
-  await newDeal(page);
+  await beginNextDeal(page);
 
   await button(page, 'Cotton').click();
   await expect(button(page, 'Quantity unit: bales')).toBeVisible();
@@ -187,7 +187,7 @@ test('entry: a half-typed deal survives the app being killed, and is gone once s
   await saveDeal(page);
   await expect(shown(page, '₹26,05,309.04')).toBeVisible();
 
-  await newDeal(page);
+  await beginNextDeal(page);
   await expect(field(page, 'Item')).toHaveValue('');
 });
 
