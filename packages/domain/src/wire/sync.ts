@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema, instantSchema } from '../text/fields';
+import { columnSchema } from './column';
 
 export const MAX_PUSH_CHANGES = 1000;
 export const MAX_PUSH_BYTES = 4 * 1024 * 1024;
@@ -62,7 +63,7 @@ export const pushReplySchema = z.object({ head: headSchema, results: z.array(cha
 
 export type PushReply = z.infer<typeof pushReplySchema>;
 
-const columnsSchema = z.record(z.string(), z.array(z.unknown()));
+const columnsSchema = z.record(z.string(), columnSchema);
 
 /** Rows as one list for each field, which compresses to about half the size of a list of rows. */
 export type Columns = z.infer<typeof columnsSchema>;
