@@ -23,8 +23,8 @@ export function beginRewind(book: Book): Promise<void> {
 }
 
 /**
- * The highest number goes first. It lifts the server's counter, so that a row whose number was
- * taken meanwhile is renumbered above all the others instead of taking its neighbour's.
+ * The highest number goes first. That way a row whose number was taken meanwhile is
+ * renumbered above all the others instead of taking its neighbour's.
  */
 async function nextOffers(
   { book, batches }: Link,

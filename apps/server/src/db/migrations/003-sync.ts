@@ -7,8 +7,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       "workspaceId" uuid primary key references workspaces on delete cascade,
       version bigint not null,
       token text not null,
-      "tableVersions" jsonb not null default '{}',
-      "lastDealNo" bigint not null default 0
+      "tableVersions" jsonb not null default '{}'
     );
 
     create table heads (

@@ -1,6 +1,7 @@
 import { sql, type Kysely } from 'kysely';
 import { createSyncedTable } from './synced-table';
 
+// Numbers have no gaps, since a workspace has one writer at a time and deleted deals stay.
 // A deal brings its own number when a device offers it back to a restored server. It keeps that
 // number unless another deal has taken it meanwhile. An upsert fires the trigger for edits too.
 // The range and order lead the planner to the number's index. Asked for equality in a workspace
@@ -13,12 +14,10 @@ const numbering = sql`
       where "workspaceId" = new."workspaceId" and "dealNo" between new."dealNo" and new."dealNo"
       order by "dealNo"
     ) <> new.id then
-      update counters set "lastDealNo" = "lastDealNo" + 1
-      where "workspaceId" = new."workspaceId"
-      returning "lastDealNo" into new."dealNo";
-    else
-      update counters set "lastDealNo" = new."dealNo"
-      where "workspaceId" = new."workspaceId" and "lastDealNo" < new."dealNo";
+      new."dealNo" := 1 + coalesce((
+        select "dealNo" from deals where "workspaceId" = new."workspaceId"
+        order by "dealNo" desc limit 1
+      ), 0);
     end if;
     return new;
   end $$;
