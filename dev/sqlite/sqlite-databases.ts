@@ -1,15 +1,26 @@
 import { rmSync } from 'node:fs';
 import { join } from 'node:path';
 import type { SqlDatabase, SqlDatabases, SqlRow } from '@dealbook/book/ports/sql-database';
-import Database from 'better-sqlite3';
+import Database, { type Statement } from 'better-sqlite3';
+
+const STATEMENTS_KEPT = 50;
 
 /** The book's SQLite under Node, for tests, benchmarks and dev scripts. */
 export function openSqlite(file: string): SqlDatabase {
   const database = new Database(file);
+  const statements = new Map<string, Statement<unknown[], SqlRow>>();
+
+  function prepared(sql: string): Statement<unknown[], SqlRow> {
+    if (statements.size === STATEMENTS_KEPT) statements.clear();
+    const statement = statements.get(sql) ?? database.prepare(sql);
+    statements.set(sql, statement);
+    return statement;
+  }
+
   return {
     execute: (sql, parameters) =>
       new Promise((resolve) => {
-        const statement = database.prepare<unknown[], SqlRow>(sql);
+        const statement = prepared(sql);
         if (!statement.reader) statement.run(parameters);
         resolve(statement.reader ? statement.all(parameters) : []);
       }),

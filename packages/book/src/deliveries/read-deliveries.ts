@@ -1,5 +1,5 @@
 import { deliveriesTable, type Delivery } from '@dealbook/domain/deliveries/delivery';
-import { jsonList } from '../store/json-list';
+import { isAmong } from '../store/json-list';
 import type { BookDb } from '../store/schema';
 import { fromStored } from '../store/stored-row';
 
@@ -11,7 +11,7 @@ export async function deliveriesByDeal(
   const rows = await db
     .selectFrom('deliveries')
     .selectAll()
-    .where('dealId', 'in', jsonList(dealIds))
+    .where(isAmong('deliveries', 'dealId', dealIds))
     .where('deleted', '=', 0)
     .orderBy('deliveryDate')
     .orderBy('id')

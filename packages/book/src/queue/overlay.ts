@@ -3,7 +3,7 @@ import { syncedTables } from '@dealbook/domain/sync/tables';
 import { blankRow } from '@dealbook/domain/sync/values';
 import type { Change } from '@dealbook/domain/wire/sync';
 import type { BookTransaction } from '../store/derivation';
-import { eraseRows, writeRows } from '../store/write-rows';
+import { eraseRows, rewriteRows, writeRows } from '../store/write-rows';
 import { queuedChanges } from './pending-changes';
 import { dropServerCopies, keepServerCopies, readServerCopies } from './server-copies';
 
@@ -52,7 +52,7 @@ async function layOver(
     table,
     [...copies.values()].filter(({ id }) => stillQueued.has(id)),
   );
-  await writeRows(transaction, table, [...shown.values()]);
+  await rewriteRows(transaction, table, [...shown.values()]);
   await eraseRows(
     transaction,
     table,

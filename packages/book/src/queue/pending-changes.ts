@@ -1,6 +1,6 @@
 import type { Change, Refusal } from '@dealbook/domain/wire/sync';
 import { sql } from 'kysely';
-import { jsonList, jsonRows } from '../store/json-list';
+import { isAmong, jsonList, jsonRows } from '../store/json-list';
 import type { BookDb } from '../store/schema';
 
 export interface PendingChange {
@@ -47,7 +47,8 @@ export async function queuedChanges(
   rowIds?: readonly string[],
 ): Promise<PendingChange[]> {
   const all = db.selectFrom('pendingChanges').select(['payload', 'refusal']).orderBy('position');
-  return parsed(await (rowIds ? all.where('rowId', 'in', jsonList(rowIds)) : all).execute());
+  const chosen = rowIds ? all.where(isAmong('pendingChanges', 'rowId', rowIds)) : all;
+  return parsed(await chosen.execute());
 }
 
 export async function refusedChanges(db: BookDb): Promise<PendingChange[]> {

@@ -27,6 +27,10 @@ function takingTurns(database: SqlDatabase): Driver {
   };
   return {
     async init() {
+      // A restore writes and indexes large pages in about two thirds of the time of small ones.
+      await run('pragma page_size = 16384');
+      await run('pragma cache_size = -4000');
+      await run('pragma temp_store = memory');
       await run('pragma journal_mode = wal');
       await run('pragma synchronous = full');
     },

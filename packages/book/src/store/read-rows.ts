@@ -1,6 +1,6 @@
 import type { SyncedRow, SyncedTable } from '@dealbook/domain/sync/synced-table';
 import { sql } from 'kysely';
-import { jsonList } from './json-list';
+import { isAmong } from './json-list';
 import type { BookDb } from './schema';
 import { fromStored, type Stored } from './stored-row';
 
@@ -12,7 +12,7 @@ export async function readRows<Row extends SyncedRow>(
   field: keyof Row & string = 'id',
 ): Promise<Row[]> {
   const { rows } = await sql<Stored<Row>>`
-    select * from ${sql.id(table.name)} where ${sql.id(field)} in ${jsonList(ids)}`.execute(db);
+    select * from ${sql.id(table.name)} where ${isAmong(table.name, field, ids)}`.execute(db);
   return rows.map((row) => fromStored(table, row));
 }
 

@@ -1,5 +1,6 @@
 import { fieldsOf, type SyncedRow, type SyncedTable } from '@dealbook/domain/sync/synced-table';
 import { fieldValue, type Values } from '@dealbook/domain/sync/values';
+import type { SqlValue } from '../ports/sql-database';
 
 type StoredValue<Value> = Value extends boolean ? 0 | 1 : Value extends object ? string : Value;
 
@@ -8,6 +9,12 @@ export type Stored<Row> = { [Field in keyof Row]: StoredValue<Row[Field]> };
 
 interface FieldSchema {
   def: { type: string; innerType?: FieldSchema };
+}
+
+export function toStoredValue(value: unknown): SqlValue {
+  if (typeof value === 'string' || typeof value === 'number') return value;
+  if (typeof value === 'boolean') return value ? 1 : 0;
+  return value == null ? null : JSON.stringify(value);
 }
 
 function fromStoredValue(schema: FieldSchema | undefined, value: unknown): unknown {

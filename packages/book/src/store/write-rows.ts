@@ -1,29 +1,15 @@
 import { fieldsOf, type SyncedRow, type SyncedTable } from '@dealbook/domain/sync/synced-table';
 import { fieldValue } from '@dealbook/domain/sync/values';
-import { sql, type RawBuilder } from 'kysely';
-import type { BookTransaction, Derivation } from './derivation';
+import { sql } from 'kysely';
+import { assignments, listed, runOnRows, type Layout } from './bulk-statement';
+import type { BookTransaction } from './derivation';
 import { derivations } from './derivations';
-import { jsonList, jsonRows } from './json-list';
+import { jsonList } from './json-list';
 import { readRows } from './read-rows';
 
-/** Each row's `fields`, followed by its derived columns. */
-async function cellsOf(
-  transaction: BookTransaction,
-  rows: readonly SyncedRow[],
-  fields: readonly string[],
-  derived: readonly Derivation[],
-): Promise<unknown[][]> {
-  const cells = rows.map((row) => fields.map((field) => fieldValue(row, field)));
-  for (const derivation of derived) {
-    (await derivation.compute(rows, transaction)).forEach((values, index) => {
-      for (const column of derivation.columns) cells[index]?.push(fieldValue(values, column));
-    });
-  }
-  return cells;
-}
-
-function assignments(columns: readonly string[], source: string): RawBuilder<unknown> {
-  return sql.join(columns.map((column) => sql`${sql.id(column)} = ${sql.id(source, column)}`));
+function wholeRow(table: SyncedTable): Layout {
+  const derived = derivations.filter((derivation) => derivation.table === table);
+  return { fields: fieldsOf(table), derived };
 }
 
 async function refreshParents(
@@ -34,19 +20,17 @@ async function refreshParents(
   const { parentField } = table;
   const stale = derivations.filter(({ dependsOn }) => dependsOn?.includes(table));
   const parent = stale[0]?.table;
-  if (!parent || parentField === undefined) return;
+  if (!parent || parentField === undefined || rows.length === 0) return;
   const ids = rows.map((row) => String(fieldValue(row, parentField)));
-  const cells = await cellsOf(
+  await runOnRows(
     transaction,
     await readRows(transaction.db, parent, ids),
-    ['id'],
-    stale,
+    { fields: ['id'], derived: stale },
+    (columns, values) => `
+      with fresh (${listed(columns)}) as (${values})
+      update "${parent.name}" as parent set ${assignments(columns, 'fresh')}
+      from fresh where parent.id = fresh.id`,
   );
-  const columns = stale.flatMap((derivation) => derivation.columns);
-  await sql`
-    update ${sql.id(parent.name)} set ${assignments(columns, 'fresh')}
-    from (${jsonRows(['id', ...columns], cells)}) as fresh
-    where ${sql.id(parent.name, 'id')} = fresh.id`.execute(transaction.db);
 }
 
 /** Never replaces a row with an older version. */
@@ -55,17 +39,46 @@ export async function writeRows(
   table: SyncedTable,
   rows: readonly SyncedRow[],
 ): Promise<void> {
-  if (rows.length === 0) return;
-  const derived = derivations.filter((derivation) => derivation.table === table);
-  const fields = fieldsOf(table);
-  const columns = [...fields, ...derived.flatMap((derivation) => derivation.columns)];
-  const updated = columns.filter((column) => column !== 'id');
-  await sql`
-    insert into ${sql.id(table.name)} (${sql.join(columns.map((column) => sql.id(column)))})
-    ${jsonRows(columns, await cellsOf(transaction, rows, fields, derived))}
-    on conflict (id) do update set ${assignments(updated, 'excluded')}
-    where excluded.version >= version`.execute(transaction.db);
+  await runOnRows(
+    transaction,
+    rows,
+    wholeRow(table),
+    (columns, values) => `
+      insert into "${table.name}" (${listed(columns)}) ${values}
+      on conflict (id) do update set ${assignments(columns, 'excluded')}
+      where excluded.version >= version`,
+  );
   await refreshParents(transaction, table, rows);
+}
+
+/**
+ * As `writeRows`, for rows that mostly differ from the stored ones only in what the server sets.
+ * SQLite rewrites the index entry of every column that is assigned, whether or not it changes.
+ */
+export async function rewriteRows(
+  transaction: BookTransaction,
+  table: SyncedTable,
+  rows: readonly SyncedRow[],
+): Promise<void> {
+  const stamps = ['version', 'updatedAt', 'savedAt'].concat(table.numberField ?? []);
+  const stamped = await runOnRows(transaction, rows, wholeRow(table), (columns, values) => {
+    const rest = columns.filter((column) => !stamps.includes(column));
+    return `
+      insert into "${table.name}" (${listed(columns)}) ${values}
+      on conflict (id) do update set ${assignments(stamps, 'excluded')}
+      where excluded.version >= version and (${listed(rest)}) is (${listed(rest, 'excluded.')})
+      returning id`;
+  });
+  await refreshParents(
+    transaction,
+    table,
+    rows.filter(({ id }) => stamped.has(id)),
+  );
+  await writeRows(
+    transaction,
+    table,
+    rows.filter(({ id }) => !stamped.has(id)),
+  );
 }
 
 /** For rows that the server does not have. A row deleted by a user stays, as a tombstone. */

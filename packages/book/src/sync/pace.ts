@@ -12,7 +12,7 @@ export interface Pace {
 
 /** Well inside the limit of ten seconds, since a weak signal varies. */
 const AIM_MS = 4000;
-const MOST_GROWTH = 8;
+const MOST_GROWTH = 25;
 
 export function createPace(clock: Clock, first: number, most: number): Pace {
   let size = first;

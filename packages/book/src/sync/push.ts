@@ -66,6 +66,14 @@ async function sendQueued(link: Link, changes: readonly Change[]): Promise<Answe
   }
 }
 
+/** If the reply holds every row that was written since the cursor, none need be pulled back. */
+function cursorAfter({ head, answers }: Answered, cursor: number | null): number | null {
+  if (cursor === null || head === null) return cursor;
+  const versions = answers.map(({ row }) => row?.version ?? 0);
+  const fresh = new Set(versions.filter((version) => version > cursor));
+  return cursor + fresh.size === head.version ? head.version : cursor;
+}
+
 export async function pushQueue(link: Link): Promise<void> {
   const { book, batches } = link;
   for (;;) {
@@ -82,7 +90,8 @@ export async function pushQueue(link: Link): Promise<void> {
         if (refusal) await markRefused(db, change.id, refusal);
       }
       await showSettled(transaction, answers);
-      await saveSyncState(db, { head });
+      const { cursor } = await readSyncState(db);
+      await saveSyncState(db, { head, cursor: cursorAfter({ head, answers }, cursor) });
     });
   }
 }

@@ -1,5 +1,11 @@
-import type { Head, RestorePlace, RestoreReply } from '@dealbook/domain/wire/sync';
+import {
+  MAX_PAGE_ROWS,
+  type Head,
+  type RestorePlace,
+  type RestoreReply,
+} from '@dealbook/domain/wire/sync';
 import type { BookTransaction } from '../store/derivation';
+import { rebuildIndexes, restIndexes } from '../store/resting-indexes';
 import type { Link } from './link';
 import { rowCount, storePage } from './page';
 import { pushQueue } from './push';
@@ -20,6 +26,8 @@ function fetchPage(
 async function storeRestored(transaction: BookTransaction, page: RestoreReply): Promise<void> {
   const { db } = transaction;
   const { head, next } = page;
+  // Only a large book on a good link fills a page. Any other restore is not held up by indexes.
+  if (rowCount(page) === MAX_PAGE_ROWS) await restIndexes(db);
   await storePage(transaction, page);
   // The cursor is the first page's: whatever changes during the restore is pulled after it.
   const first = { cursor: head.version, done: 0, total: page.total ?? 0 };
@@ -30,6 +38,7 @@ async function storeRestored(transaction: BookTransaction, page: RestoreReply): 
       restore: { cursor, after: next, done: done + rowCount(page), total },
     });
   } else {
+    await rebuildIndexes(db);
     await eraseStaleRows(transaction);
     await saveSyncState(db, { head, cursor, restore: null });
   }

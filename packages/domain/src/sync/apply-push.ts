@@ -86,7 +86,7 @@ async function applyChange(push: Push, change: CheckedChange): Promise<LogEntry>
   if (kept) push.rows.set(table, kept);
   for (const deviceId of new Set(losers)) tell(push, deviceId, 'lost_conflict', change);
   const subjectId = fieldValue(push.rows.get(table, rowId)?.row ?? {}, table.parentField ?? 'id');
-  return { ...entry, ...outcome, subjectId: String(subjectId), refusal: null };
+  return { refusal: null, ...entry, ...outcome, subjectId: String(subjectId) };
 }
 
 function wasRenumbered({ rows }: Push, { table, rowId, offered }: CheckedChange): boolean {

@@ -94,5 +94,6 @@ export function checkChange(
   // Without proof that the server lost it, an offered row is taken as any other new row is.
   const op = change.op === 'offer' && !offered ? 'create' : change.op;
   const at = offered?.updatedAt ?? correctedTime(change.at, request.now, context.now);
-  return { ...change, table, op, deviceId: request.deviceId, at, values, logOnly, offered };
+  const { id, rowId, bases } = change;
+  return { id, rowId, bases, table, op, deviceId: request.deviceId, at, values, logOnly, offered };
 }

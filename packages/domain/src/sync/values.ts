@@ -38,9 +38,8 @@ export function blankRow(
   change: Pick<Change, 'rowId' | 'at'>,
   userId: string,
 ): SyncedRow {
-  const row: SyncedRow & Values = { ...newRow(change.rowId, userId, change.at) };
-  for (const field of Object.keys(table.schema.shape)) row[field] = null;
-  return row;
+  const empty = Object.keys(table.schema.shape).map((field) => [field, null] as const);
+  return Object.assign(newRow(change.rowId, userId, change.at), Object.fromEntries(empty));
 }
 
 export function referencesIn(table: SyncedTable, values: object): { table: string; id: string }[] {

@@ -26,7 +26,7 @@ export const dealsMigration = [
     weightGrams integer,
     valuePaise integer
   )`,
-  `create index dealsByDate on deals (dealDate, id)`,
+  `create index dealsByDate on deals (dealDate desc, id desc)`,
   `create index dealsByNumber on deals (dealNo)`,
   `create index dealsByItem on deals (itemKey, dealDate)`,
   `create index dealsByQuality on deals (quality, dealDate) where quality is not null`,
