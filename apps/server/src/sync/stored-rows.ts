@@ -31,7 +31,7 @@ export async function writeRows<Row extends SyncedRow>(
 ): Promise<Row[]> {
   const name = sql.id(table.name);
   const fields = ['workspaceId', 'stamps', ...fieldsOf(table)];
-  const records = JSON.stringify(kept.map(({ row, stamps }) => ({ ...row, workspaceId, stamps })));
+  const records = JSON.stringify(kept.map(({ row, stamps }) => ({ workspaceId, stamps, ...row })));
   const { rows } = await sql<{ id: string }>`
     insert into ${name} (${columnList(fields)})
     select ${columnList(fields)} from jsonb_populate_recordset(null::${name}, ${records})
