@@ -27,7 +27,7 @@ function takingTurns(database: SqlDatabase): Driver {
   };
   return {
     async init() {
-      // A restore writes and indexes large pages in about two thirds of the time of small ones.
+      // Large pages halve the time that a restore spends on commits.
       await run('pragma page_size = 16384');
       await run('pragma cache_size = -4000');
       await run('pragma temp_store = memory');

@@ -3,7 +3,7 @@ import { jsonList } from './json-list';
 import type { BookDb } from './schema';
 
 /**
- * Built from a full table, these take less than half the time that keeping them up row by row does.
+ * Built from a full table, these take about half the time of keeping them up row by row.
  * They only speed up searches and filters, so every query is right without them.
  */
 const MAY_REST = [
@@ -19,20 +19,26 @@ const MAY_REST = [
 ];
 
 /** Call in a transaction: each index's definition is kept as it is dropped, so a kill loses none. */
-export async function restIndexes(db: BookDb): Promise<void> {
-  const { rows } = await sql<{ name: string }>`
-    insert into restingIndexes
-    select name, sql from sqlite_schema where name in ${jsonList(MAY_REST)}
-    returning name`.execute(db);
-  for (const { name } of rows) await db.schema.dropIndex(name).execute();
+export async function restIndexes(db: BookDb, tableName: string): Promise<void> {
+  const { rows } = await sql<{ name: string; definition: string }>`
+    select name, sql as definition from sqlite_schema
+    where tbl_name = ${tableName} and name in ${jsonList(MAY_REST)}`.execute(db);
+  for (const { name, definition } of rows) {
+    await db.insertInto('restingIndexes').values({ tableName, definition }).execute();
+    await db.schema.dropIndex(name).execute();
+  }
 }
 
-/** Call in a transaction. */
-export async function rebuildIndexes(db: BookDb): Promise<void> {
-  const resting = await db.deleteFrom('restingIndexes').returning('definition').execute();
-  for (const { definition } of resting) await sql.raw(definition).execute(db);
+/** Call in a transaction. Those of a table that is still being filled go on resting. */
+export async function rebuildIndexes(db: BookDb, stillFilling = ''): Promise<void> {
+  const rested = await db
+    .deleteFrom('restingIndexes')
+    .where('tableName', '!=', stillFilling)
+    .returning('definition')
+    .execute();
+  for (const { definition } of rested) await sql.raw(definition).execute(db);
 }
 
 export async function areIndexesResting(db: BookDb): Promise<boolean> {
-  return (await db.selectFrom('restingIndexes').select('name').execute()).length > 0;
+  return (await db.selectFrom('restingIndexes').select('tableName').execute()).length > 0;
 }

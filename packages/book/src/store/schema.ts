@@ -54,7 +54,7 @@ export interface BookSchema {
   dismissedNotices: { id: string };
   lastUsedApp: { app: MessagingApp };
   pendingChanges: PendingChangeRow;
-  restingIndexes: { name: string; definition: string };
+  restingIndexes: { tableName: string; definition: string };
   /** The server's copy, in JSON, of each row that has changes in the queue. */
   serverCopies: { tableName: string; rowId: string; row: string };
   syncState: { deviceId: string; state: string };

@@ -27,8 +27,9 @@ async function storeRestored(transaction: BookTransaction, page: RestoreReply): 
   const { db } = transaction;
   const { head, next } = page;
   // Only a large book on a good link fills a page. Any other restore is not held up by indexes.
-  if (rowCount(page) === MAX_PAGE_ROWS) await restIndexes(db);
+  if (next && rowCount(page) === MAX_PAGE_ROWS) await restIndexes(db, next.table);
   await storePage(transaction, page);
+  await rebuildIndexes(db, next?.table);
   // The cursor is the first page's: whatever changes during the restore is pulled after it.
   const first = { cursor: head.version, done: 0, total: page.total ?? 0 };
   const { cursor, done, total } = (await readSyncState(db)).restore ?? first;
@@ -38,7 +39,6 @@ async function storeRestored(transaction: BookTransaction, page: RestoreReply): 
       restore: { cursor, after: next, done: done + rowCount(page), total },
     });
   } else {
-    await rebuildIndexes(db);
     await eraseStaleRows(transaction);
     await saveSyncState(db, { head, cursor, restore: null });
   }

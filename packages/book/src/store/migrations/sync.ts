@@ -19,7 +19,7 @@ export const syncMigration = [
     row text not null,
     primary key (tableName, rowId)
   )`,
-  `create table restingIndexes (name text not null, definition text not null)`,
+  `create table restingIndexes (tableName text not null, definition text not null)`,
   `create table notices (
     ${SYNCED_COLUMNS},
     deviceId text not null,
