@@ -4,7 +4,7 @@ import { isAmong } from './json-list';
 import type { BookDb } from './schema';
 import { fromStored, type Stored } from './stored-row';
 
-/** The rows, deleted ones too, whose `field` is one of `ids`. */
+/** The rows, deleted ones too, whose `field` is one of `ids`, in the order of their own ids. */
 export async function readRows<Row extends SyncedRow>(
   db: BookDb,
   table: SyncedTable<Row, object>,
@@ -12,7 +12,8 @@ export async function readRows<Row extends SyncedRow>(
   field: keyof Row & string = 'id',
 ): Promise<Row[]> {
   const { rows } = await sql<Stored<Row>>`
-    select * from ${sql.id(table.name)} where ${isAmong(table.name, field, ids)}`.execute(db);
+    select * from ${sql.id(table.name)} where ${isAmong(table.name, field, ids)}
+    order by id`.execute(db);
   return rows.map((row) => fromStored(table, row));
 }
 
