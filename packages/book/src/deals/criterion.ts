@@ -15,8 +15,8 @@ interface ColumnTest {
 export type Criterion = readonly ColumnTest[];
 
 /**
- * Fewer deals than this are quickest fetched by index and then sorted. More are dense enough that
- * going down the book by date soon fills a page.
+ * Fewer deals than this are quickest found by index. More are dense enough that going down the
+ * book by date soon fills a page.
  */
 export const FEW_DEALS = 2000;
 
@@ -38,19 +38,27 @@ function isMet(criterion: Criterion): RawBuilder<SqlBool> {
   return sql`(${sql.join(tests, sql` or `)})`;
 }
 
-function lookUp(criterion: Criterion): RawBuilder<unknown> {
+function lookUp(wanted: 'rowid' | 'dealDate', criterion: Criterion): RawBuilder<unknown> {
   const selects = criterion.map(
     ({ column, test }) => sql`
-      select rowid from deals where ${sql.id(column)} is not null and ${sql.id(column)} ${test}`,
+      select ${sql.raw(wanted)} from deals
+      where ${sql.id(column)} is not null and ${sql.id(column)} ${test}`,
   );
   return sql.join(selects, sql` union all `);
+}
+
+/** By way of their days, so that a page reads only its own deals and finds the rest in indexes. */
+function among(few: Criterion): RawBuilder<unknown> {
+  return sql`deals.dealDate in (${lookUp('dealDate', few)})
+    and +deals.rowid in (${lookUp('rowid', few)})`;
 }
 
 /** The condition that leads SQLite to the deals, so that it tests as few of them as it can. */
 async function wayIn(db: BookDb, criteria: readonly Criterion[]): Promise<RawBuilder<unknown>> {
   for (const criterion of criteria) {
-    const beyond = await sql`${lookUp(criterion)} limit 1 offset ${sql.lit(FEW_DEALS)}`.execute(db);
-    if (beyond.rows.length === 0) return sql`deals.rowid in (${lookUp(criterion)})`;
+    const beyond =
+      await sql`${lookUp('rowid', criterion)} limit 1 offset ${sql.lit(FEW_DEALS)}`.execute(db);
+    if (beyond.rows.length === 0) return among(criterion);
   }
   const dated = criteria.find((tests) => tests.length === 1 && tests[0]?.isOneValue)?.[0];
   return dated ? sql`${sql.id('deals', dated.column)} ${dated.test}` : sql`true`;

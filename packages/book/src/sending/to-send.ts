@@ -3,7 +3,7 @@ import type { NamedDeal } from '@dealbook/domain/deals/named-deal';
 import { awaitsMessage, partyStates } from '@dealbook/domain/sending/party-state';
 import { MAX_DEALS_IN_MESSAGE } from '@dealbook/domain/sending/send';
 import { tradeRoles } from '@dealbook/domain/workspaces/workspace';
-import { sql } from 'kysely';
+import { sql, type SqlBool } from 'kysely';
 import type { Book } from '../book';
 import type { DealsQuery } from '../deals/filtered-deals';
 import { pageOfDeals, type DealCursor, type DealPage } from '../deals/list-deals';
@@ -71,10 +71,12 @@ export async function dealsOfSameDays(
 ): Promise<NamedDeal[]> {
   const { db } = book;
   const days = db.selectFrom('deals').select('dealDate').where('id', 'in', jsonList(dealIds));
+  const sides = tradeRoles.map((side) => sql.id(`${side}Id`));
   const query = db
     .selectFrom('deals')
     .where('dealDate', 'in', days)
-    .where((eb) => eb.or(tradeRoles.map((side) => eb(`${side}Id`, '=', partyId))))
+    // Given `or`, SQLite would go through all of the party's deals and not just these days'.
+    .where(sql<SqlBool>`${partyId} in (${sql.join(sides)})`)
     .where((eb) => eb('status', '!=', 'cancelled').or('id', 'in', jsonList(dealIds)))
     .where('deleted', '=', 0);
   return (await pageOfDeals(book, query, { limit: MOST_LISTED })).deals;

@@ -14,7 +14,7 @@ import { ChoiceFilter } from './choice-filter';
 import { DateFilter } from './date-filter';
 import type { FilterProps } from './filter-props';
 
-const MOST_COUNTED = 999;
+const MOST_COUNTED = 99;
 
 /** Each choice applies at once, so closing the sheet in any way loses none. */
 export function FilterSheet({
