@@ -73,7 +73,7 @@ test('the five filters combine with search, and go along to Export', async ({ pa
   await expect(page).toHaveURL(/\/export\?contact=[\w-]+&item=Wheat$/);
 });
 
-test('a long list keeps its place after Back, and shows a new top row', async ({
+test('a long list keeps its place after Back, and shows what changed', async ({
   page,
   backend,
 }) => {
@@ -99,6 +99,9 @@ test('a long list keeps its place after Back, and shows a new top row', async ({
   await expect(dealRow(page, 5)).toBeInViewport();
 
   await dealRow(page, 6).click();
+  await button(page, 'Mark confirmed').click();
+  await expect(button(page, 'Mark confirmed')).toBeHidden();
   await button(page, 'Back').click();
+  await expect(dealRow(page, 6)).toContainText('Confirmed');
   await expect(dealRow(page, 6)).toBeInViewport();
 });

@@ -2,7 +2,7 @@ import type { NamedDeal } from '@dealbook/domain/deals/named-deal';
 import { formatQuantity, shortRateUnit } from '@dealbook/domain/deals/unit-words';
 import { formatRupees } from '@dealbook/domain/numbers/money';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLanguage } from '../../i18n/use-language';
 import { Row, Stack } from '../../ui/layout';
@@ -27,7 +27,12 @@ function openDeal({ id }: NamedDeal): void {
   router.push(`/deals/${id}`);
 }
 
-export function DealRow({ deal, note, selected, onOpen = openDeal }: DealRowProps): ReactNode {
+export const DealRow = memo(function DealRow({
+  deal,
+  note,
+  selected,
+  onOpen = openDeal,
+}: DealRowProps): ReactNode {
   const language = useLanguage();
   const words = useDealWords();
   const room = useTextRoom(120);
@@ -62,7 +67,7 @@ export function DealRow({ deal, note, selected, onOpen = openDeal }: DealRowProp
       </Stack>
     </RowFrame>
   );
-}
+});
 
 const styles = StyleSheet.create({
   lines: { gap: 2 },

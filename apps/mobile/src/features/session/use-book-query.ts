@@ -7,6 +7,7 @@ import {
   type QueryKey,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { useBook } from './book-context';
 import { BOOK_KEY } from './follow-book';
 
@@ -58,10 +59,13 @@ export function usePagedBookQuery<Row, Cursor>(
   read: (book: Book, cursor: Cursor | null) => Promise<Page<Row, Cursor>>,
 ): PagedRows<Row> {
   const book = useBook();
+  const inFront = useIsFocused();
   const { data, isError, isRefetching, refetch, fetchNextPage, hasNextPage } = useInfiniteQuery({
     ...LOCAL_READ,
     queryKey: [BOOK_KEY, 'paged', ...key],
     queryFn: ({ pageParam }) => read(book, pageParam.cursor),
+    // Each commit rereads every loaded page, so a long list waits until it is in sight again.
+    enabled: ({ state }) => inFront || (state.data?.pages.length ?? 0) <= 1,
     initialPageParam: { cursor: null as Cursor | null },
     getNextPageParam: ({ next }) => (next === null ? null : { cursor: next }),
     placeholderData: keepPreviousData,
