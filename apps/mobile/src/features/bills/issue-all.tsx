@@ -16,10 +16,11 @@ import { useBillingAction } from './use-billing-action';
 interface IssueAllProps {
   scope: BillScope;
   parties: readonly UnbilledParty[];
+  onIssuing: (issuing: boolean) => void;
   onIssued: () => void;
 }
 
-export function IssueAll({ scope, parties, onIssued }: IssueAllProps): ReactNode {
+export function IssueAll({ scope, parties, onIssuing, onIssued }: IssueAllProps): ReactNode {
   const { t } = useTranslation('bills');
   const toast = useToast();
   const form = useTermsForm(scope);
@@ -29,7 +30,9 @@ export function IssueAll({ scope, parties, onIssued }: IssueAllProps): ReactNode
   const issue = useBillingAction(async (billing) => {
     const report = (done: number): void => setProgress({ done, total: billable.length });
     report(0);
-    const { issued, skipped } = await issueAll(billing, billable, form.terms, report);
+    onIssuing(true);
+    const billed = issueAll(billing, billable, form.terms, report);
+    const { issued, skipped } = await billed.finally(() => onIssuing(false));
     const notes = [
       t('all.issued', { count: issued }),
       skipped > 0 && t('all.skipped', { count: skipped }),

@@ -31,7 +31,11 @@ interface UnbilledListProps {
 export function UnbilledList({ scope, onScope, onAllIssued }: UnbilledListProps): ReactNode {
   const { t } = useTranslation('bills');
   const [search, setSearch] = useState('');
-  const query = useTotalsQuery(['unbilled', scope], (book) => unbilledParties(book, scope));
+  const [issuing, setIssuing] = useState(false);
+  // Each bill is a commit, and adding up the whole period again for each would hold up the next.
+  const query = useTotalsQuery(['unbilled', scope], (book) => unbilledParties(book, scope), {
+    paused: issuing,
+  });
   const parties = query.data ?? [];
   const words = searchWords(search);
   const header = (
@@ -50,7 +54,7 @@ export function UnbilledList({ scope, onScope, onAllIssued }: UnbilledListProps)
           value={scope.withUndelivered}
           onChange={(withUndelivered) => onScope({ ...scope, withUndelivered })}
         />
-        <IssueAll scope={scope} parties={parties} onIssued={onAllIssued} />
+        <IssueAll scope={scope} parties={parties} onIssuing={setIssuing} onIssued={onAllIssued} />
       </Card>
       {(parties.length > FITS_ONE_SCREEN || search !== '') && (
         <SearchField label={t('search')} value={search} onChangeText={setSearch} />

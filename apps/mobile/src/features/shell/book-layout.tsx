@@ -5,6 +5,7 @@ import { HeaderNoticeContext } from '../../ui/screen/header';
 import { SideBar } from '../../ui/screen/navigation-bars';
 import { useIsWide } from '../../ui/use-is-wide';
 import { DealsDesk } from '../deals/deals-desk';
+import { AddingUp } from '../reports/adding-up';
 import { BookProvider } from '../session/book-context';
 import { useSessionState } from '../session/session-context';
 import { HeaderNotices } from '../sync/header-notices';
@@ -26,6 +27,7 @@ export function BookLayout(): ReactNode {
           </DealsDesk>
         </HeaderNoticeContext>
       </Row>
+      <AddingUp />
     </BookProvider>
   );
 }

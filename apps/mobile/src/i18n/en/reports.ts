@@ -11,6 +11,7 @@ export const reports = {
   },
   deals_one: '{{count}} deal',
   deals_other: '{{count}} deals',
+  addingUp: 'Adding up your deals',
   failed: "Couldn't read this report",
   empty: {
     title: 'No deals in this period',

@@ -11,6 +11,7 @@ export const reports = {
   },
   deals_one: '{{count}} સોદો',
   deals_other: '{{count}} સોદા',
+  addingUp: 'સોદાનો સરવાળો થઈ રહ્યો છે',
   failed: 'આ રિપોર્ટ ખૂલ્યો નહીં',
   empty: {
     title: 'આ ગાળામાં કોઈ સોદો નથી',

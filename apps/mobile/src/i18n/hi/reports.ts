@@ -11,6 +11,7 @@ export const reports = {
   },
   deals_one: '{{count}} सौदा',
   deals_other: '{{count}} सौदे',
+  addingUp: 'सौदों का जोड़ लग रहा है',
   failed: 'यह रिपोर्ट खुल नहीं सकी',
   empty: {
     title: 'इस अवधि में कोई सौदा नहीं',
