@@ -33,7 +33,7 @@ export interface Book {
   close: () => Promise<void>;
 }
 
-export interface BookOptions {
+interface BookOptions {
   database: SqlDatabase;
   membership: Membership;
   clock: Clock;

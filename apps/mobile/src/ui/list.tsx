@@ -43,16 +43,18 @@ export function List<Item>({
     ? { icon: SearchX, title: t('list.noMatch'), message: t('list.noMatchHint'), ...noMatch }
     : empty;
   return (
-    <Resting><FlashList
-      ItemSeparatorComponent={Divider}
-      ListEmptyComponent={props.data ? <EmptyState {...nothing} /> : null}
-      contentContainerStyle={END_ROOM}
-      keyboardShouldPersistTaps="handled"
-      // A browser takes any scroll for a drag, even the one that a shrinking list causes.
-      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-      maintainVisibleContentPosition={FOLLOW_TOP}
-      onEndReachedThreshold={1.5}
-      {...props}
-    /></Resting>
+    <Resting>
+      <FlashList
+        ItemSeparatorComponent={Divider}
+        ListEmptyComponent={props.data ? <EmptyState {...nothing} /> : null}
+        contentContainerStyle={END_ROOM}
+        keyboardShouldPersistTaps="handled"
+        // A browser takes any scroll for a drag, even the one that a shrinking list causes.
+        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+        maintainVisibleContentPosition={FOLLOW_TOP}
+        onEndReachedThreshold={1.5}
+        {...props}
+      />
+    </Resting>
   );
 }

@@ -9,7 +9,7 @@ import { syncMigration } from './migrations/sync';
 import { workspaceMigration } from './migrations/workspace';
 
 /** The statements of one step. */
-export type Migration = readonly string[];
+type Migration = readonly string[];
 
 /** Once released, a step is never edited or moved: its place is the database's version. */
 export const bookMigrations: readonly Migration[] = [

@@ -3,7 +3,7 @@ import type { Clock } from '../ports/clock';
 const FIRST_WAITS_MS = [1000, 5000, 30_000];
 const LATER_WAIT_MS = 300_000;
 
-export interface Backoff {
+interface Backoff {
   /** Tries again after the next wait, unless a try is already due. */
   schedule: () => void;
   reset: () => void;

@@ -4,7 +4,7 @@ import type { Link } from './link';
 
 const SILENCE_MS = HEARTBEAT_MS + 10_000;
 
-export interface Realtime {
+interface Realtime {
   /** Drops any present connection, which may have died unnoticed, and opens another. */
   reconnect: () => void;
   stop: () => void;

@@ -19,7 +19,7 @@ export const typedGoodsSchema = z.object({
 
 export type TypedGoods = z.infer<typeof typedGoodsSchema>;
 
-export interface GoodsReading {
+interface GoodsReading {
   /** Null while there is a problem. */
   goods: (Load & Rate) | null;
   problems: { field: keyof TypedGoods; message: string }[];

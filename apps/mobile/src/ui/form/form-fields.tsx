@@ -18,7 +18,6 @@ import { DateField } from '../fields/date-field';
 import type { DateFieldProps } from '../fields/date-field-props';
 import type { InputHandle } from '../fields/input-box';
 import type { ChoiceProps } from '../fields/option';
-import { SelectField, type SelectFieldProps } from '../fields/select-field';
 import { TextField, type TextFieldProps } from '../fields/text-field';
 import { Toggle, type ToggleProps } from '../fields/toggle';
 import { UnitChooser } from '../fields/unit-chooser';
@@ -73,15 +72,6 @@ export function FormTextField<Values extends FieldValues, Output>({
       }}
     />
   );
-}
-
-export function FormSelectField<Values extends FieldValues, Output, Value>({
-  control,
-  name,
-  ...props
-}: Bound<SelectFieldProps<Value>, Values, Output>): ReactNode {
-  const { value, onChange, error } = useBinding({ control, name });
-  return <SelectField<Value> error={error} {...props} value={value} onChange={onChange} />;
 }
 
 export function FormUnitChooser<Values extends FieldValues, Output, Value>({
