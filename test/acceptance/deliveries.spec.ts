@@ -11,6 +11,7 @@ import {
 import { button, field, recordDeal } from './support/entry';
 import { expect, newEmail, test } from './support/fixtures';
 import { onboard, signIn } from './support/sign-in';
+import { failStatements } from './support/storage';
 
 let email: string;
 
@@ -100,4 +101,19 @@ test('delivery: To deliver totals each item and party, and never adds bags to to
   await page.getByRole('radio', { name: 'By party' }).click();
   await button(page, /^Malwa Agro Chana · 200 bags/).click();
   await expect(button(page, /pending/)).toHaveText([/200 bags pending/]);
+});
+
+test('delivery: deliveries that cannot be read do not pass for none', async ({ page }) => {
+  await recordDeal(page);
+  await recordDelivery(page, FIRST_TRUCK);
+  await button(page, 'Back').click();
+  const mend = await failStatements(page, /select \* from \W*deliveries\b/);
+  await button(page, /Malwa Agro/).click();
+  const warning = button(page, /^Part of your book couldn't be read/);
+  await expect(warning).toBeVisible();
+
+  await mend();
+  await warning.click();
+  await expect(card(page, 'Deliveries')).toContainText('300 bags');
+  await expect(warning).toBeHidden();
 });

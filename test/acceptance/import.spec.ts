@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
-import { button, picker } from './support/entry';
+import { button, picker, shown } from './support/entry';
 import { chooseFile, download } from './support/files';
 import { expect, newEmail, test } from './support/fixtures';
 import { onboard, signIn, tab } from './support/sign-in';
@@ -8,8 +8,6 @@ import { onboard, signIn, tab } from './support/sign-in';
 const REGISTER = readFileSync('test/fixtures/sauda-register.csv');
 const PARTIES = readFileSync('test/fixtures/party-list.csv');
 
-const text = (page: Page, shown: string | RegExp) =>
-  page.getByText(shown).filter({ visible: true });
 const radio = (page: Page, name: string) => page.getByRole('radio', { name, exact: true });
 
 async function choose(page: Page, label: string, name: string) {
@@ -22,7 +20,7 @@ async function importRegister(page: Page) {
   await choose(page, 'Rates are', 'per quintal');
   await radio(page, 'Confirmed').click();
   await button(page, 'Import 4 deals').click();
-  await expect(text(page, '4 deals imported')).toBeVisible();
+  await expect(shown(page, '4 deals imported')).toBeVisible();
 }
 
 test.beforeEach(async ({ page, backend }) => {
@@ -35,25 +33,25 @@ test('import: the preview shows what will happen, and going back writes nothing'
 }) => {
   await button(page, 'Import from a file').click();
   await chooseFile(page, 'sauda.csv', REGISTER);
-  await expect(text(page, 'Not imported: Lorry No')).toBeVisible();
+  await expect(shown(page, 'Not imported: Lorry No')).toBeVisible();
   await expect(button(page, 'Import 4 deals')).toBeDisabled();
 
   await choose(page, 'Rates are', 'per quintal');
   await radio(page, 'Delivered').click();
-  await expect(text(page, '₹5,28,000')).toBeVisible();
+  await expect(shown(page, '₹5,28,000')).toBeVisible();
   await button(page, "Can't read 1").click();
-  await expect(text(page, 'Line 7').locator('..')).toContainText(
+  await expect(shown(page, 'Line 7').locator('..')).toContainText(
     'Date “30/02/2025”: This is not a date',
   );
   await button(page, 'Total differs 1').click();
-  await expect(text(page, 'The file says ₹26,875')).toBeVisible();
+  await expect(shown(page, 'The file says ₹26,875')).toBeVisible();
   await button(page, 'New parties 4').click();
-  await expect(text(page, 'Bansal Dal Mill, Katni')).toBeVisible();
+  await expect(shown(page, 'Bansal Dal Mill, Katni')).toBeVisible();
   await expect(button(page, 'Import 4 deals')).toBeEnabled();
 
   await button(page, 'Back').click();
   await button(page, 'Back').click();
-  await expect(text(page, 'No deals yet')).toBeVisible();
+  await expect(shown(page, 'No deals yet')).toBeVisible();
 });
 
 test('import: a register comes in offline, once only, with its old numbers and nothing to send', async ({
@@ -70,10 +68,10 @@ test('import: a register comes in offline, once only, with its old numbers and n
 
   await device.goOnline();
   await page.goto('/');
-  await expect(text(page, '#4 · 12.5 tonnes')).toBeVisible();
+  await expect(shown(page, '#4 · 12.5 tonnes')).toBeVisible();
   await expect(button(page, /^To send/)).toBeHidden();
-  await text(page, '#1 · 400 bags').click();
-  await expect(text(page, 'A-101')).toBeVisible();
+  await shown(page, '#1 · 400 bags').click();
+  await expect(shown(page, 'A-101')).toBeVisible();
 });
 
 test('import: a Hindi party list is asked for the category that it leaves out', async ({
@@ -85,11 +83,11 @@ test('import: a Hindi party list is asked for the category that it leaves out', 
   await expect(button(page, 'Import 2 contacts')).toBeDisabled();
   await page.getByRole('checkbox', { name: 'Buyer' }).click();
   await button(page, "Can't read 1").click();
-  await expect(text(page, 'Phone “9.19425E+11”: Excel has rounded this number')).toBeVisible();
+  await expect(shown(page, 'Phone “9.19425E+11”: Excel has rounded this number')).toBeVisible();
   await button(page, 'Import 2 contacts').click();
   await button(page, 'See contacts').click();
-  await expect(text(page, 'Hari Patidar · Dhar · +91 98260 11223')).toBeVisible();
-  await expect(text(page, 'Bhopal · +91 94250 33445')).toBeVisible();
+  await expect(shown(page, 'Hari Patidar · Dhar · +91 98260 11223')).toBeVisible();
+  await expect(shown(page, 'Bhopal · +91 94250 33445')).toBeVisible();
 });
 
 test('import: a refused file says why, and unknown columns are assigned by hand', async ({
@@ -97,17 +95,17 @@ test('import: a refused file says why, and unknown columns are assigned by hand'
 }) => {
   await button(page, 'Import from a file').click();
   await chooseFile(page, 'old.xls', Uint8Array.of(0xd0, 0xcf, 0x11, 0xe0, 0xa1, 0xb1));
-  await expect(text(page, /old Excel file \(\.xls\).*Save As/)).toBeVisible();
+  await expect(shown(page, /old Excel file \(\.xls\).*Save As/)).toBeVisible();
 
   await chooseFile(
     page,
     'own.csv',
     'Date,Seller,Taker,Item,Bags,Rate/Bag,Status\n3/5/25,Kisan Agro,Om Mill,Wheat,10,1300,Open',
   );
-  await expect(text(page, 'Choose the column for: Buyer')).toBeVisible();
+  await expect(shown(page, 'Choose the column for: Buyer')).toBeVisible();
   await choose(page, 'Taker', 'Buyer');
   await button(page, 'Done').click();
-  await expect(text(page, 'Kisan Agro → Om Mill')).toBeVisible();
+  await expect(shown(page, 'Kisan Agro → Om Mill')).toBeVisible();
   await expect(button(page, 'Import 1 deal')).toBeEnabled();
 });
 
@@ -129,5 +127,5 @@ test('import: our own workbook fills another workspace with no question asked', 
   await chooseFile(other, name, bytes);
   await button(other, 'Import 4 deals').click();
   await button(other, 'See deals').click();
-  await expect(text(other, '#4 · 12.5 tonnes')).toBeVisible();
+  await expect(shown(other, '#4 · 12.5 tonnes')).toBeVisible();
 });

@@ -23,6 +23,16 @@ const CHANA = {
   rate: '5850',
 };
 
+export const COTTON = {
+  item: 'Cotton',
+  quality: '29 mm',
+  quantity: '100',
+  unit: 'bales',
+  weight: '170',
+  rate: '54,500',
+  rateUnit: 'per candy (355.62 kg)',
+};
+
 /** What is null or absent is left as it is. Units are as the form words them: `bales`, `per kg`. */
 export type DealFields = Partial<
   Record<'seller' | 'buyer' | 'broker', Party | null> &
@@ -52,6 +62,16 @@ export const picker = (page: Page, label: string) => button(page, new RegExp(`^$
 
 /** An empty book has Create in place of the floating button. */
 export const newDeal = (page: Page) => button(page, /^(New deal|Create)/).first();
+
+/** Text that the screen in front contains. Those beneath it stay in the page, hidden. */
+export const shown = (page: Page, text: string | RegExp) =>
+  page.getByText(text).filter({ visible: true });
+
+/** From Deal Detail to an empty form. */
+export async function beginAnother(page: Page) {
+  await button(page, 'Back').click();
+  await newDeal(page).click();
+}
 
 export async function fillContact(page: Page, { name, phone = '', firm = '', city = '' }: Party) {
   await field(page, 'Name').fill(name);
