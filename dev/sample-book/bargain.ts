@@ -3,7 +3,7 @@ import type { NewContact } from '@dealbook/domain/contacts/contact';
 import { addDays } from '@dealbook/domain/dates/calendar-date';
 import type { NewDeal } from '@dealbook/domain/deals/deal';
 import type { NewDelivery } from '@dealbook/domain/deliveries/delivery';
-import type { Chance } from './chance';
+import type { Chance } from '../chance';
 import { COMMODITIES, type Commodity } from './commodities';
 import type { TradingDay } from './trading-year';
 

@@ -5,7 +5,7 @@ import { syncOnce } from '@dealbook/book/sync/sync-once';
 import { addDays, type CalendarDate } from '@dealbook/domain/dates/calendar-date';
 import { receiptsTable, type NewReceipt } from '@dealbook/domain/receipts/receipt';
 import { monthOf } from '@dealbook/domain/reports/period';
-import type { Chance } from './chance';
+import type { Chance } from '../chance';
 
 /** Two rounds of bills: nearly all of the first are paid, and half of the second. */
 const ROUNDS = [

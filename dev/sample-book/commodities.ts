@@ -1,6 +1,5 @@
 import type { BrokerageRates } from '@dealbook/domain/brokerage/brokerage-rate';
 import type { QuantityUnit, RateUnit } from '@dealbook/domain/deals/units';
-import type { Some } from './chance';
 import { MARKETS, type Market } from './firms';
 
 /** How a line of trade counts, quotes and carries its goods. */
@@ -10,7 +9,7 @@ interface Custom {
   rateUnit: RateUnit;
   /** Rates are quoted in multiples of this many rupees. */
   tick: number;
-  lots: Some<number>;
+  lots: readonly number[];
   truckLoad: number;
   /** Where the broker's usual rates do not apply. */
   brokerage?: BrokerageRates;
@@ -20,7 +19,7 @@ export interface Commodity extends Custom {
   item: string;
   market: Market;
   /** Each with the rate, in rupees, that it drifts around. */
-  qualities: Some<[quality: string, rate: number]>;
+  qualities: readonly [quality: string, rate: number][];
 }
 
 const IN_BAGS: Custom = {
@@ -76,7 +75,7 @@ const STEEL: Commodity = {
 
 /** The most traded first. Rates of pulses and grain are near Agmarknet's for April 2025. */
 // prettier-ignore
-export const COMMODITIES: Some<Commodity> = [
+export const COMMODITIES: readonly Commodity[] = [
   { ...WHOLE, item: 'Chana', qualities: [['Desi', 5750], ['Kantewala', 5900], ['Vishal', 5650]] },
   { ...WHOLE, item: 'Toor', qualities: [['Red', 6900], ['White', 7100]] },
   { ...DAL, item: 'Toor dal', qualities: [['Sortex', 10_400], ['Fatka', 11_250]] },

@@ -1,12 +1,11 @@
 import { NO_BROKERAGE } from '@dealbook/domain/brokerage/brokerage-rate';
 import { newContact, type NewContact } from '@dealbook/domain/contacts/contact';
 import type { TradeRole } from '@dealbook/domain/workspaces/workspace';
-import type { Some } from './chance';
 
 /** The firms that trade with each other. They and their people are invented; the towns are real. */
 export interface Market {
-  sellers: Some<NewContact>;
-  buyers: Some<NewContact>;
+  sellers: readonly NewContact[];
+  buyers: readonly NewContact[];
 }
 
 type FirmMaker = (firm: string, name: string, city: string) => NewContact;
@@ -19,7 +18,7 @@ const seller = trading('seller');
 const buyer = trading('buyer');
 const mill = trading('buyer', 'seller');
 
-const TRADERS: Some<NewContact> = [
+const TRADERS: readonly NewContact[] = [
   {
     ...seller('Malwa Agro', 'Rajesh Patidar', 'Dewas'),
     addressLine: '14 Krishi Upaj Mandi, Dewas',
@@ -38,7 +37,7 @@ const TRADERS: Some<NewContact> = [
   seller('Kekri Anaj Bhandar', 'Om Prakash Soni', 'Kekri'),
 ];
 
-const DAL_MILLS: Some<NewContact> = [
+const DAL_MILLS: readonly NewContact[] = [
   {
     ...mill('Shree Ganesh Dal Mill', 'Manoj Agrawal', 'Indore'),
     addressLine: '27 Palda Industrial Area, Indore',

@@ -1,11 +1,8 @@
-import { createHttpAuthProvider } from '@dealbook/api-client/auth-provider';
-import { createHttpSyncClient } from '@dealbook/api-client/sync-client';
 import type { Book } from '@dealbook/book/book';
 import { confirmLink } from '@dealbook/domain/sending/link-path';
-import { nodeClock as clock } from '../node-clock';
-import { WebSocket } from 'ws';
+import { httpDevice, signInByCode } from '../http-device';
+import { nodeClock } from '../node-clock';
 import type { Stack } from '../stack/stack';
-import { memorySecrets } from '../stand-ins/memory-secrets';
 import { SAMPLE_EMAILS } from './emails';
 import { writeSampleBook, type SampleSite } from './sample-book';
 import type { SampleSize } from './sittings';
@@ -32,15 +29,10 @@ async function answerLinks({ db }: Book, serverUrl: string): Promise<void> {
 }
 
 function siteOn({ url: serverUrl, mail }: Stack): SampleSite {
-  const connection = { serverUrl, fetch, clock };
   return {
     serverUrl,
-    async signIn(email) {
-      const auth = createHttpAuthProvider({ ...connection, secrets: memorySecrets() });
-      await auth.requestCode(email);
-      const { userId } = await auth.verifyCode(email, mail.latestCode(email)?.code ?? '');
-      return { userId, client: createHttpSyncClient({ ...connection, auth, WebSocket }) };
-    },
+    signIn: (email) =>
+      signInByCode(httpDevice(serverUrl, nodeClock), email, () => mail.latestCode(email)?.code),
   };
 }
 

@@ -1,10 +1,9 @@
-import { createHttpAuthProvider } from '@dealbook/api-client/auth-provider';
 import { localDate } from '@dealbook/domain/dates/calendar-date';
+import { httpDevice, signInByCode } from '../http-device';
 import { nodeClock } from '../node-clock';
 import { expect, onTestFinished, test } from 'vitest';
 import { createTestDatabase } from '../../test/support/test-database';
 import { startStack } from '../stack/stack';
-import { memorySecrets } from '../stand-ins/memory-secrets';
 import { loadSampleIfEmpty } from './load-sample';
 import { planSittings } from './sittings';
 
@@ -64,14 +63,11 @@ test('an empty database gets the sample once, with each message naming its own d
 test('a database that has an account is left alone', async () => {
   const stack = await emptyStack();
   const email = 'someone@example.com';
-  const auth = createHttpAuthProvider({
-    serverUrl: stack.url,
-    fetch,
-    clock: nodeClock,
-    secrets: memorySecrets(),
-  });
-  await auth.requestCode(email);
-  await auth.verifyCode(email, stack.mail.latestCode(email).code);
+  await signInByCode(
+    httpDevice(stack.url, nodeClock),
+    email,
+    () => stack.mail.latestCode(email).code,
+  );
 
   expect(await loadSampleIfEmpty(stack, { size: 10, seed: 1 })).toBe(false);
   expect(await stack.rows('workspaces')).toEqual([]);

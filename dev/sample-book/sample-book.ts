@@ -10,12 +10,12 @@ import { readProfile } from '@dealbook/book/workspace/profile';
 import { contactsTable, type Contact } from '@dealbook/domain/contacts/contact';
 import { profilesTable } from '@dealbook/domain/workspaces/profile';
 import type { Membership } from '@dealbook/domain/workspaces/workspace';
+import { seededChance } from '../chance';
 import { nodeClock as clock } from '../node-clock';
 import { openSqlite } from '../sqlite/sqlite-databases';
 import { localAccount } from '../stand-ins/local-auth';
 import { USUAL_BROKERAGE } from './bargain';
 import { billAndCollect } from './billing';
-import { createChance } from './chance';
 import { createClerk } from './clerk';
 import { SAMPLE_EMAILS } from './emails';
 import { FIRMS, placeholderPhone } from './firms';
@@ -99,7 +99,7 @@ export async function writeSampleBook(
     if (sittings[index + 1]?.by !== sitting.by) await pushQueue(office[sitting.by]);
   }
   await syncOnce(owner);
-  await billAndCollect(owner, createChance(sample.seed));
+  await billAndCollect(owner, seededChance(sample.seed));
   await finish?.(owner.book);
 
   for (const { book } of [owner, staff]) {

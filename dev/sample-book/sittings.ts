@@ -1,5 +1,5 @@
+import { seededChance } from '../chance';
 import { strikeBargain, type Bargain } from './bargain';
-import { createChance } from './chance';
 import { tradingYear, type TradingDay } from './trading-year';
 
 const MINUTE_MS = 60_000;
@@ -30,7 +30,7 @@ function timeOn({ date }: TradingDay, part: number, now: number): number {
  * in the last days are deals recorded apart, by owner and staff in turn.
  */
 export function planSittings({ size, seed }: SampleSize, now: number): Sitting[] {
-  const chance = createChance(seed);
+  const chance = seededChance(seed);
   return tradingYear(size, now, chance).flatMap((day) => {
     const isRecent = day.age < 3;
     const count = Math.min(day.dealCount, isRecent ? 12 : 1);

@@ -1,5 +1,5 @@
 import { addDays, localDate, type CalendarDate } from '@dealbook/domain/dates/calendar-date';
-import type { Chance } from './chance';
+import type { Chance } from '../chance';
 import { COMMODITIES, type Commodity } from './commodities';
 
 const DAYS = 365;

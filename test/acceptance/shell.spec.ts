@@ -1,20 +1,13 @@
-import { createHttpAuthProvider } from '@dealbook/api-client/auth-provider';
-import { createHttpSyncClient } from '@dealbook/api-client/sync-client';
-import { WebSocket } from 'ws';
-import { memorySecrets } from '../../dev/stand-ins/memory-secrets';
+import { httpDevice, signInByCode } from '../../dev/http-device';
+import { manualClock } from '../support/manual-clock';
 import type { Backend } from './support/backend';
 import { button, field, GANESH, recordDeal } from './support/entry';
 import { expect, newEmail, test } from './support/fixtures';
 import { join, onboard, signIn, tab } from './support/sign-in';
 
 async function millOwner(backend: Backend) {
-  const patientClock = { now: Date.now, after: () => () => undefined };
-  const connection = { serverUrl: backend.url, fetch, clock: patientClock };
-  const auth = createHttpAuthProvider({ ...connection, secrets: memorySecrets() });
-  const email = newEmail('mill');
-  await auth.requestCode(email);
-  const { userId } = await auth.verifyCode(email, await backend.emailedCode(email));
-  const client = createHttpSyncClient({ ...connection, auth, WebSocket });
+  const device = httpDevice(backend.url, manualClock(Date.now()));
+  const { client, userId } = await signInByCode(device, newEmail('mill'), backend.emailedCode);
   const { workspace } = await client.createWorkspace(userId, {
     name: 'Dal Mill',
     ownerRole: 'seller',

@@ -1,4 +1,4 @@
-import { PERSON } from '../support/api-user';
+import { PERSON } from '../support/people';
 import { billOrder, issuedBill } from './bill-order';
 import { newRows, pushBody } from './site';
 

@@ -6,9 +6,9 @@ import { termsFingerprint } from '@dealbook/domain/sending/fingerprint';
 import { newLinkToken } from '@dealbook/domain/sending/link-token';
 import { afterAll } from 'vitest';
 import { createWebFolder } from '../operating/web-folder';
-import { PERSON } from '../support/api-user';
 import { receiptOf } from '../support/billing';
 import { chanaDeal } from '../support/entries';
+import { newEmail, PERSON } from '../support/people';
 import { startTestServer } from '../support/test-server';
 
 /** A word that every test workspace holds, and that no outsider or log may ever show. */
@@ -82,7 +82,7 @@ export async function startSite() {
   afterAll(() => Promise.all([server.stop(), rm(webRoot, { recursive: true })]));
 
   async function newPerson() {
-    const { account, sessionToken: token } = await server.signIn(`${randomUUID()}@example.com`);
+    const { account, sessionToken: token } = await server.signIn(newEmail());
     const post = async (path, body) => (await server.request('POST', path, { token, body })).body;
     return { ...account, token, post };
   }

@@ -1,17 +1,11 @@
-import { randomUUID } from 'node:crypto';
-import { createHttpAuthProvider } from '@dealbook/api-client/auth-provider';
-import { createHttpSyncClient } from '@dealbook/api-client/sync-client';
 import { afterAll, beforeAll, describe, expect } from 'vitest';
-import { WebSocket } from 'ws';
+import { httpDevice } from '../../dev/http-device';
 import { createLocalAuth } from '../../dev/stand-ins/local-auth';
 import { createMemorySyncClient } from '../../dev/stand-ins/memory-sync-client';
 import { manualClock } from '../support/manual-clock';
-import { memorySecrets } from '../../dev/stand-ins/memory-secrets';
+import { newEmail, PERSON, WORKSPACE } from '../support/people';
 import { openTestBook } from '../support/test-book';
 import { startTestServer } from '../support/test-server';
-
-export const PERSON = { displayName: 'Member', phone: '+919800000001' };
-export const WORKSPACE = { ...PERSON, name: 'Indore Pulses Brokers', ownerRole: 'broker' };
 
 function standIns(clock) {
   const codes = [];
@@ -20,12 +14,8 @@ function standIns(clock) {
 }
 
 async function realServer(clock) {
-  const { url: serverUrl, codes, stop } = await startTestServer({ clock });
-  function connect() {
-    const auth = createHttpAuthProvider({ serverUrl, fetch, clock, secrets: memorySecrets() });
-    return { auth, client: createHttpSyncClient({ serverUrl, fetch, clock, auth, WebSocket }) };
-  }
-  return { codes, connect, stop };
+  const { url, codes, stop } = await startTestServer({ clock });
+  return { codes, connect: () => httpDevice(url, clock), stop };
 }
 
 function describeBackend(start, tests) {
@@ -34,7 +24,7 @@ function describeBackend(start, tests) {
   beforeAll(async () => void (backend = await start(clock)));
   afterAll(() => backend.stop?.());
 
-  async function signIn(email = `${randomUUID()}@example.com`) {
+  async function signIn(email = newEmail()) {
     const { auth, client } = backend.connect();
     await auth.requestCode(email);
     const { code } = backend.codes.at(-1);

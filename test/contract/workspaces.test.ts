@@ -1,7 +1,8 @@
 import { listMembers } from '@dealbook/book/workspace/members';
 import { readProfile } from '@dealbook/book/workspace/profile';
 import { expect, test } from 'vitest';
-import { describeContract, expectRefusal, PERSON, WORKSPACE } from './backends';
+import { PERSON, WORKSPACE } from '../support/people';
+import { describeContract, expectRefusal } from './backends';
 
 describeContract(({ clock, signIn, ownerBook, staffBook }) => {
   test('an account is in no workspace at first, and in one at most', async () => {

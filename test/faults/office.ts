@@ -1,21 +1,14 @@
-import { randomUUID } from 'node:crypto';
 import { dealsTable } from '@dealbook/domain/deals/deals-table';
 import { onTestFinished, vi } from 'vitest';
 import { expectLevel, serverRows } from '../support/agreement';
 import { addParties, chanaDeal } from '../support/entries';
 import { manualClock } from '../support/manual-clock';
+import { newEmail, STAFF, WORKSPACE } from '../support/people';
 import { createTestDatabase } from '../support/test-database';
 import { testPhone } from '../support/test-phone';
 import { startTestServer } from '../support/test-server';
 
-const PERSON = { displayName: 'Owner', phone: '+919800000001' };
-
 export const until = (check) => vi.waitFor(check, { timeout: 30_000, interval: 10 });
-
-export const newEmail = () => `${randomUUID()}@example.com`;
-
-export const foundWorkspace = (phone) =>
-  phone.session.createWorkspace({ ...PERSON, name: 'Indore Pulses Brokers', ownerRole: 'broker' });
 
 /** A broker's workspace on a server and database of its own, with two parties and the owner's phone. */
 export async function openOffice({ startServer = startTestServer } = {}) {
@@ -39,7 +32,7 @@ export async function openOffice({ startServer = startTestServer } = {}) {
   const email = newEmail();
   const owner = await newPhone();
   await owner.signIn(email);
-  await foundWorkspace(owner);
+  await owner.session.createWorkspace(WORKSPACE);
   const parties = await addParties(owner.book);
   await owner.sync();
   const deal = (fields) => chanaDeal({ ...parties, dealDate: '2026-04-01', ...fields });
@@ -56,7 +49,7 @@ export async function openOffice({ startServer = startTestServer } = {}) {
       const phone = await newPhone(options);
       await phone.signIn(newEmail());
       const { code } = await owner.client.createInvite(owner.book.scope);
-      await phone.session.joinWorkspace({ ...PERSON, displayName: 'Staff', code });
+      await phone.session.joinWorkspace({ ...STAFF, code });
       await phone.sync();
       return phone;
     },

@@ -1,7 +1,8 @@
 import { readSyncState } from '@dealbook/book/sync/sync-state';
 import { addDays } from '@dealbook/domain/dates/calendar-date';
 import { expect, test } from 'vitest';
-import { foundWorkspace, newEmail, openOffice } from './office';
+import { newEmail, WORKSPACE } from '../support/people';
+import { openOffice } from './office';
 
 const inPagesOf = (limit) => (request, forward) =>
   forward(request.call === 'restore' ? { ...request, body: { ...request.body, limit } } : request);
@@ -28,7 +29,7 @@ test('fault 9: a pull that ends after another account has signed in leaves nothi
 
   await phone.session.signOut();
   await phone.signIn(newEmail());
-  await foundWorkspace(phone);
+  await phone.session.createWorkspace(WORKSPACE);
   release();
   await meet(phone);
   expect(await dealIds(phone)).toEqual([]);

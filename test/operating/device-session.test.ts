@@ -6,6 +6,7 @@ import { DAY, MINUTE } from '@dealbook/server/clock';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { systemClock } from '../../apps/mobile/platform/system-clock';
 import { memorySecrets } from '../../dev/stand-ins/memory-secrets';
+import { newEmail } from '../support/people';
 import { startTestServer, type TestServer } from '../support/test-server';
 
 let server: TestServer;
@@ -34,7 +35,7 @@ async function signedInDevice(skew = 0) {
 }
 
 async function signIn(auth) {
-  const email = `${crypto.randomUUID()}@example.com`;
+  const email = newEmail();
   await auth.requestCode(email);
   return auth.verifyCode(email, server.codes.at(-1).code);
 }

@@ -33,7 +33,7 @@ export const creating = (table, valuesOf) => async (world, phone) => {
 export const editing = (table, valuesOf) => async (world, phone) => {
   // Mostly the same few rows, so that edits collide.
   const rows = await shownRows(world, phone, table);
-  const shown = world.chance.pick(world.chance.happens(0.7) ? rows.slice(0, 2) : rows);
+  const shown = world.chance.pickIfAny(world.chance.happens(0.7) ? rows.slice(0, 2) : rows);
   const values = shown && (await valuesOf(world, phone, shown));
   if (!values) return;
   // The form stays open a while, and its user may be removed meanwhile.
@@ -44,7 +44,7 @@ export const editing = (table, valuesOf) => async (world, phone) => {
 };
 
 export const deleting = (table) => async (world, phone) => {
-  const shown = world.chance.pick(await shownRows(world, phone, table));
+  const shown = world.chance.pickIfAny(await shownRows(world, phone, table));
   if (!shown) return;
   await phone.book.write((writer) => writer.delete(table, shown));
   note(world, phone, table, shown.id, shown, { deleted: true });

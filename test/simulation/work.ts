@@ -22,8 +22,8 @@ const mark = ({ saves }) => saves.length + 1;
 
 async function twoParties(world, phone) {
   const ids = (await shownRows(world, phone, contactsTable)).map(({ id }) => id);
-  const sellerId = world.chance.pick(ids);
-  const buyerId = world.chance.pick(ids.filter((id) => id !== sellerId));
+  const sellerId = world.chance.pickIfAny(ids);
+  const buyerId = world.chance.pickIfAny(ids.filter((id) => id !== sellerId));
   return buyerId ? { sellerId, buyerId } : null;
 }
 
@@ -44,20 +44,20 @@ async function otherParties(world, phone, deal) {
 
 function nextStatus(world, _, deal) {
   // Staff try to reopen too, and must be told that they may not.
-  const status = world.chance.pick(nextStatuses('owner', deal.status));
+  const status = world.chance.pickIfAny(nextStatuses('owner', deal.status));
   return status && { status };
 }
 
 const load = (world) => ({ quantityMilli: mark(world) * 1000, netWeightGrams: mark(world) });
 
 async function newDelivery(world, phone) {
-  const deal = world.chance.pick(await shownRows(world, phone, dealsTable));
+  const deal = world.chance.pickIfAny(await shownRows(world, phone, dealsTable));
   const rest = { deliveryDate: '2026-04-09', quantityUnit: 'bag', truckNo: null, billNo: null };
   return deal && { dealId: deal.id, ...load(world), ...rest };
 }
 
 async function newSend(world, phone) {
-  const deal = world.chance.pick(await shownRows(world, phone, dealsTable));
+  const deal = world.chance.pickIfAny(await shownRows(world, phone, dealsTable));
   if (!deal) return null;
   const link = { fingerprint: termsFingerprint(deal), token: newLinkToken(randomBytes) };
   const message = {
@@ -71,14 +71,14 @@ async function newSend(world, phone) {
 
 /** The party may tap before the send has synced, or after the terms have changed. */
 async function confirmByLink(world) {
-  const send = world.chance.pick(world.saves.filter(({ table }) => table === sendsTable));
+  const send = world.chance.pickIfAny(world.saves.filter(({ table }) => table === sendsTable));
   if (!send) return;
   await world.server.request('POST', `/c/${send.values.token}`, { body: { answer: 'confirmed' } });
   world.announce();
 }
 
 const forAParty = (valuesOf) => async (world, phone) => {
-  const party = world.chance.pick(await shownRows(world, phone, contactsTable));
+  const party = world.chance.pickIfAny(await shownRows(world, phone, contactsTable));
   return party && { partyId: party.id, ...valuesOf(mark(world)) };
 };
 
@@ -94,14 +94,14 @@ async function withServer(world, { book, client, sync }, act) {
 }
 
 async function issueBill(world, phone) {
-  const deal = world.chance.pick(await shownRows(world, phone, dealsTable));
+  const deal = world.chance.pickIfAny(await shownRows(world, phone, dealsTable));
   const preview = deal && (await previewFor(phone.book, deal.buyerId));
   if (preview?.lines.length)
     await withServer(world, phone, (billing) => issuePreviewed(billing, preview));
 }
 
 async function cancelBill(world, phone) {
-  const bill = world.chance.pick(await shownRows(world, phone, billsTable));
+  const bill = world.chance.pickIfAny(await shownRows(world, phone, billsTable));
   if (bill) await withServer(world, phone, (billing) => cancelIssued(billing, bill.id));
 }
 

@@ -1,9 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import { HEARTBEAT_MS } from '@dealbook/domain/wire/sync';
+import { seededChance } from '../../dev/chance';
 import { addParties } from '../support/entries';
+import { newEmail, STAFF, WORKSPACE } from '../support/people';
 import { loseReply } from '../support/phone-network';
 import { testPhone } from '../support/test-phone';
-import { createChance } from './chance';
 
 const YEAR = 365 * 86_400_000;
 /** The server corrects a clock only when it is off by over a minute. */
@@ -11,14 +11,13 @@ export const UNCORRECTED_SKEW = 20_000;
 /** A correction is off by the time that the request took. Slower pushes count as late ones. */
 export const LONGEST_FLIGHT = 10_000;
 const SKEWS = [0, 0, 0, UNCORRECTED_SKEW, -UNCORRECTED_SKEW, 600_000, YEAR, -YEAR];
-const PERSON = { displayName: 'Member', phone: '+919800000001' };
 
 /**
  * Requests wait in one line and reach the server one at a time, in an order that the seed chooses,
  * so that a run can be repeated. The socket is modelled for the same reason.
  */
 export async function createWorld(server, clock, seed) {
-  const chance = createChance(seed);
+  const chance = seededChance(seed);
   const waiting = [];
   const sockets = new Set();
 
@@ -97,7 +96,7 @@ export async function createWorld(server, clock, seed) {
       const [result] = await Promise.all([work, world.flow()]);
       return result;
     },
-    async addPhone(email = `${randomUUID()}@example.com`) {
+    async addPhone(email = newEmail()) {
       const skew = chance.pick(SKEWS);
       const phone = testPhone({
         server,
@@ -118,14 +117,12 @@ export async function createWorld(server, clock, seed) {
     async addStaff() {
       const phone = await world.addPhone();
       const { code } = await world.finish(owner.client.createInvite(owner.book.scope));
-      await world.finish(phone.session.joinWorkspace({ ...PERSON, code }));
+      await world.finish(phone.session.joinWorkspace({ ...STAFF, code }));
     },
   };
 
   const owner = await world.addPhone();
-  await world.finish(
-    owner.session.createWorkspace({ ...PERSON, name: 'Brokers', ownerRole: 'broker' }),
-  );
+  await world.finish(owner.session.createWorkspace(WORKSPACE));
   await world.finish(addParties(owner.book));
   await world.addStaff();
   await world.addStaff();

@@ -1,13 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { createHttpAuthProvider } from '@dealbook/api-client/auth-provider';
-import { createHttpSyncClient } from '@dealbook/api-client/sync-client';
 import type { Scope, SyncClient } from '@dealbook/book/ports/sync-client';
 import { newContact } from '@dealbook/domain/contacts/contact';
 import type { Change, PushReply, PushRequest, SyncEvent } from '@dealbook/domain/wire/sync';
-import { WebSocket } from 'ws';
 import { systemClock } from '../../apps/mobile/platform/system-clock';
+import { httpDevice, signInByCode } from '../../dev/http-device';
 import { chanaDeal } from './entries';
-import { memorySecrets } from '../../dev/stand-ins/memory-secrets';
+import { newEmail, PERSON } from './people';
 import type { TestServer } from './test-server';
 
 /** Someone who calls the API directly, with no book on a device. */
@@ -18,16 +16,9 @@ interface ApiUser {
 
 type ApiMember = ApiUser & Scope;
 
-export const PERSON = { displayName: 'Ramesh', phone: '+919876543210' };
-
-export async function newUser(server: TestServer): Promise<ApiUser> {
-  const connection = { serverUrl: server.url, fetch, clock: systemClock };
-  const auth = createHttpAuthProvider({ ...connection, secrets: memorySecrets() });
-  const email = `${randomUUID()}@example.com`;
-  await auth.requestCode(email);
-  const code = server.codes.find((sent) => sent.email === email)?.code ?? '';
-  const { userId } = await auth.verifyCode(email, code);
-  return { userId, client: createHttpSyncClient({ ...connection, auth, WebSocket }) };
+export function newUser({ url, codes }: TestServer): Promise<ApiUser> {
+  const codeSentTo = (email: string) => codes.find((sent) => sent.email === email)?.code;
+  return signInByCode(httpDevice(url, systemClock), newEmail(), codeSentTo);
 }
 
 /** Makes the user the owner of a seller's workspace. */

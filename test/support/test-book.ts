@@ -6,8 +6,7 @@ import { onTestFinished } from 'vitest';
 import { openSqlite } from '../../dev/sqlite/sqlite-databases';
 import { createMemorySyncClient } from '../../dev/stand-ins/memory-sync-client';
 import { manualClock } from './manual-clock';
-
-const PERSON = { displayName: 'Owner', phone: '+919800000001' };
+import { STAFF, WORKSPACE } from './people';
 
 /** A real book, restored through the client. It syncs only when `sync` is called. */
 export async function openTestBook(client, membership, clock) {
@@ -26,12 +25,11 @@ export async function testBook({ ownerRole = 'broker', clock = manualClock() } =
   const client = createMemorySyncClient(clock);
 
   const open = (membership) => openTestBook(client, membership, clock);
-  const workspace = { name: 'Indore Pulses Brokers', ownerRole, ...PERSON };
-  const book = await open(await client.createWorkspace(randomUUID(), workspace));
+  const book = await open(await client.createWorkspace(randomUUID(), { ...WORKSPACE, ownerRole }));
 
   async function staffBook() {
     const { code } = await client.createInvite(book.scope);
-    return open(await client.redeemInvite(randomUUID(), { ...PERSON, displayName: 'Staff', code }));
+    return open(await client.redeemInvite(randomUUID(), { ...STAFF, code }));
   }
 
   return { ...book, staffBook };

@@ -1,9 +1,9 @@
-import { randomBytes } from 'node:crypto';
 import { test as base, expect, type BrowserContextOptions } from '@playwright/test';
 import { startBackend, type Backend } from './backend';
 import { createDevice, type Device } from './device';
 import { DEV_APP, exportFolder } from './export-app';
 
+export { newEmail } from '../../support/people';
 export { expect };
 
 interface TestFixtures {
@@ -47,8 +47,3 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
   device: async ({ openDevice }, use) => use(await openDevice()),
   page: ({ device }, use) => use(device.page),
 });
-
-/** An address that no other test has used, since tests share a server. */
-export function newEmail(name = 'broker') {
-  return `${name}-${randomBytes(4).toString('hex')}@example.com`;
-}

@@ -1,16 +1,13 @@
 import { randomBytes } from 'node:crypto';
-import { createHttpAuthProvider } from '@dealbook/api-client/auth-provider';
-import { createHttpSyncClient } from '@dealbook/api-client/sync-client';
 import { openBook } from '@dealbook/book/book';
 import type { SyncClient } from '@dealbook/book/ports/sync-client';
 import { createLink } from '@dealbook/book/sync/link';
 import { syncOnce } from '@dealbook/book/sync/sync-once';
 import type { Membership, TradeRole } from '@dealbook/domain/workspaces/workspace';
-import { WebSocket } from 'ws';
+import { httpDevice, signInByCode } from '../../../dev/http-device';
 import { openSqlite } from '../../../dev/sqlite/sqlite-databases';
 import { addContact, addDeal, addParties } from '../../support/entries';
 import { manualClock } from '../../support/manual-clock';
-import { memorySecrets } from '../../../dev/stand-ins/memory-secrets';
 import type { Backend } from './backend';
 import { newEmail } from './fixtures';
 
@@ -20,11 +17,8 @@ type Enter = (client: SyncClient, userId: string) => Promise<Membership>;
 async function screenlessDevice(backend: Backend, enter: Enter) {
   const email = newEmail();
   const clock = manualClock(Date.now());
-  const connection = { serverUrl: backend.url, fetch, clock };
-  const auth = createHttpAuthProvider({ ...connection, secrets: memorySecrets() });
-  await auth.requestCode(email);
-  const { userId } = await auth.verifyCode(email, await backend.emailedCode(email));
-  const client = createHttpSyncClient({ ...connection, auth, WebSocket });
+  const device = httpDevice(backend.url, clock);
+  const { client, userId } = await signInByCode(device, email, backend.emailedCode);
   const membership = await enter(client, userId);
   const book = await openBook({ database: openSqlite(':memory:'), membership, clock, randomBytes });
   const link = createLink(book, client);

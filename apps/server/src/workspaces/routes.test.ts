@@ -7,9 +7,9 @@ import {
   newBuyer,
   newSale,
   newUser,
-  PERSON,
   pushAs,
 } from '../../../../test/support/api-user';
+import { PERSON } from '../../../../test/support/people';
 import { startTestServer, type TestServer } from '../../../../test/support/test-server';
 import { HOUR } from '../clock';
 

@@ -3,11 +3,16 @@ import { v7 as uuidV7 } from 'uuid';
 
 /** Choices that follow from the seed alone. */
 export interface Chance {
+  /** From -1 to 1. */
+  swing: () => number;
+  /** A whole number, both ends included. */
   between: (least: number, most: number) => number;
   happens: (probability: number) => boolean;
   pick: <Item>(items: readonly Item[]) => Item;
+  pickIfAny: <Item>(items: readonly Item[]) => Item | undefined;
   /** By Zipf's law: the first few come up all the time, and the last hardly ever. */
   favour: <Item>(items: readonly Item[]) => Item;
+  weighted: <Item>(pairs: readonly (readonly [weight: number, item: Item])[]) => Item;
   /** An id as a device would make at that instant. */
   idAt: (instant: number) => string;
 }
@@ -35,11 +40,17 @@ export function seededChance(seed: number | string): Chance {
     return item;
   }
 
+  const pick: Chance['pick'] = (items) => itemAt(items, fraction() * items.length);
+
   return {
+    swing: () => fraction() * 2 - 1,
     between: (least, most) => least + Math.floor(fraction() * (most - least + 1)),
     happens: (probability) => fraction() < probability,
-    pick: (items) => itemAt(items, fraction() * items.length),
+    pick,
+    pickIfAny: (items) => (items.length > 0 ? pick(items) : undefined),
     favour: (items) => itemAt(items, (items.length + 1) ** fraction() - 1),
+    weighted: (pairs) =>
+      pick(pairs.flatMap(([length, item]) => Array.from({ length }, () => item))),
     idAt: (msecs) => uuidV7({ msecs, random: bytes(16) }),
   };
 }
