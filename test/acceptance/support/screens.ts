@@ -46,7 +46,8 @@ export async function sampleAddresses({ server }: Backend) {
     from deals join deliveries on deliveries."dealId" = deals.id, bills
     order by deals.status = 'confirmed' desc, "dealNo" desc, bills.version limit 1
   `.execute(server.db);
-  const [{ deal, seller, bill, billed }] = rows;
+  if (!rows[0]) throw new Error('The sample lacks a delivery or a bill');
+  const { deal, seller, bill, billed } = rows[0];
   const ids: Record<string, string> = {
     deals: deal,
     contacts: billed,
@@ -58,7 +59,7 @@ export async function sampleAddresses({ server }: Backend) {
     '/bills/new': `?party=${seller}&from=2000-01-01`,
   };
   return (route: string) => {
-    const id = ids[route.split('/')[1]] ?? '[id]';
+    const id = ids[route.split('/')[1] ?? ''] ?? '[id]';
     const address = route.replace('[id]', id).replace('[kind]', 'buyer');
     if (address.includes('[')) throw new Error(`Name a record of the sample for ${route}`);
     return address + (queries[route] ?? '');
