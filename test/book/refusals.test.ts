@@ -5,9 +5,10 @@ import { findRow } from '@dealbook/book/store/read-rows';
 import { dealsTable } from '@dealbook/domain/deals/deals-table';
 import { deliveriesTable } from '@dealbook/domain/deliveries/delivery';
 import { expect, test } from 'vitest';
+import { issueTo } from '../support/billing';
 import { addDeal, addParties } from '../support/entries';
 import { testBook } from '../support/test-book';
-import { TWO_TRUCKS } from '../support/trucks';
+import { TWO_TRUCKS, USUAL_BROKERAGE, withRatedDeal } from '../support/trucks';
 
 /** The form of a phone whose calendar is a year ahead accepts this date. The server does not. */
 async function misdatedDeal() {
@@ -53,4 +54,11 @@ test('an edit that does not cure a refused new deal is kept with it', async () =
   await book.sync();
   expect(await refusedChanges(book.db)).toMatchObject([{ refusal: 'invalid' }]);
   expect(await deal()).toMatchObject({ dealNo: null, ratePaise: 590_000 });
+});
+
+test("a refused new deal does not hold up its party's bill", async () => {
+  const { book, parties, id } = await withRatedDeal(await testBook());
+  await addDeal(book, { ...parties, brokerage: USUAL_BROKERAGE, dealDate: '2027-03-07' });
+  await book.sync();
+  expect((await issueTo(book, parties.sellerId)).lines).toMatchObject([{ dealId: id }]);
 });

@@ -26,7 +26,7 @@ interface UnbilledSide {
   paise: number | null;
 }
 
-/** A side that does not pay is not among them. */
+/** Not among them: a side that does not pay, and a deal that the server refused to take. */
 function sidesQuery({ period, withUndelivered }: BillScope, partyId?: string): RawBuilder<unknown> {
   const select = (side: PayingSide): RawBuilder<unknown> => sql`
     select id as dealId, dealDate,
@@ -35,6 +35,7 @@ function sidesQuery({ period, withUndelivered }: BillScope, partyId?: string): R
     where dealDate between ${period.from} and ${period.to} and deleted = 0 and paise is not 0
       and ${withUndelivered ? sql`status != 'cancelled'` : sql`status = 'delivered'`}
       and ${partyId === undefined ? sql`true` : sql`payerId = ${partyId}`}
+      and (version != 0 or id not in (select rowId from pendingChanges where refusal is not null))
       and not exists (
         select 1 from billLines join bills on bills.id = billId
         where billLines.dealId = deals.id and side = ${side} and cancelledAt is null
