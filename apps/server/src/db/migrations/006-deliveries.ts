@@ -1,4 +1,4 @@
-import type { Kysely } from 'kysely';
+import { sql, type Kysely } from 'kysely';
 import { createSyncedTable } from './synced-table';
 
 export async function up(db: Kysely<unknown>): Promise<void> {
@@ -13,4 +13,5 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     "truckNo" text,
     "billNo" text`,
   );
+  await sql`create index on deliveries ("workspaceId", "dealId")`.execute(db);
 }

@@ -49,6 +49,5 @@ export async function up(db: Kysely<unknown>): Promise<void> {
   await sql`
     create index on bills ("workspaceId", series);
     create index on "billLines" ("workspaceId", "dealId");
-    create index on deliveries ("workspaceId", "dealId");
   `.execute(db);
 }

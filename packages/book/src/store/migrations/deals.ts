@@ -24,7 +24,16 @@ export const dealsMigration = [
     reference text,
     itemKey text not null,
     weightGrams integer,
-    valuePaise integer
+    valuePaise integer,
+    pendingMilli integer not null default 0,
+    tradedMilli integer,
+    tradedGrams integer,
+    tradedPaise integer,
+    sellerBrokeragePaise integer,
+    buyerBrokeragePaise integer,
+    lastSharedAt integer,
+    needsSending integer not null default 0,
+    disputed integer not null default 0
   )`,
   `create index dealsByDate on deals (dealDate desc, id desc)`,
   `create index dealsByNumber on deals (dealNo)`,
@@ -36,4 +45,7 @@ export const dealsMigration = [
   `create index dealsByBuyer on deals (buyerId, dealDate) where buyerId is not null`,
   `create index dealsBySeller on deals (sellerId, dealDate) where sellerId is not null`,
   `create index dealsByBroker on deals (brokerId, dealDate) where brokerId is not null`,
+  `create index dealsToDeliver on deals (dealDate, id) where pendingMilli > 0`,
+  `create index dealsToSend on deals (dealDate, id) where needsSending = 1`,
+  `create index disputedDeals on deals (dealDate, id) where disputed = 1`,
 ];

@@ -17,11 +17,6 @@ export const sendingMigration = [
     remark text
   )`,
   `create index responsesByDeal on responses (dealId)`,
-  `alter table deals add column lastSharedAt integer`,
-  `alter table deals add column needsSending integer not null default 0`,
-  `alter table deals add column disputed integer not null default 0`,
-  `create index dealsToSend on deals (dealDate, id) where needsSending = 1`,
-  `create index disputedDeals on deals (dealDate, id) where disputed = 1`,
   `create table lastUsedApp (app text not null)`,
   `insert into lastUsedApp values ('whatsapp')`,
 ];
