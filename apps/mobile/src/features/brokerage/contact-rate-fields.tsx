@@ -1,10 +1,8 @@
 import { hasTypedRate } from '@dealbook/domain/brokerage/typed-rates';
-import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../ui/button';
-import { Row } from '../../ui/layout';
+import { Folded } from '../../ui/form/folded';
 import type { ContactFormApi } from '../contacts/use-contact-form';
 import { RateField } from './rate-field';
 import { useBrokerageSlots, type PayerSlot } from './use-brokerage-slots';
@@ -17,22 +15,21 @@ export function ContactRateFields({ form }: { form: ContactFormApi }): ReactNode
     control: form.control,
     name: ['categories', 'brokerage'],
   });
-  const [isOpen, setOpen] = useState(hasTypedRate(rates));
   const slots = useBrokerageSlots().filter(
     ({ side, field }) =>
       rates[side].rate !== '' || categories.some((each) => field === `${each}Id`),
   );
   if (slots.length === 0) return null;
-  return isOpen ? (
-    <FormProvider {...form}>
-      {slots.map((slot) => (
-        <OwnRate key={slot.side} {...slot} />
-      ))}
-    </FormProvider>
-  ) : (
-    <Row>
-      <Button variant="text" icon={Plus} label={t('ownRate')} onPress={() => setOpen(true)} />
-    </Row>
+  return (
+    <Folded label={t('ownRate')} filled={hasTypedRate(rates)}>
+      {() => (
+        <FormProvider {...form}>
+          {slots.map((slot) => (
+            <OwnRate key={slot.side} {...slot} />
+          ))}
+        </FormProvider>
+      )}
+    </Folded>
   );
 }
 

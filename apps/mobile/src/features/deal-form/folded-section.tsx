@@ -1,38 +1,30 @@
 import { hasTypedRate } from '@dealbook/domain/brokerage/typed-rates';
-import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../ui/button';
+import { Folded } from '../../ui/form/folded';
 import { FormTextField } from '../../ui/form/form-fields';
-import { Row } from '../../ui/layout';
 import { DealRateFields } from '../brokerage/deal-rate-fields';
 import type { SectionProps } from './use-deal-form';
 
 /** What most deals do without. */
 export function FoldedSection({ form, editedId }: SectionProps & { editedId?: string }): ReactNode {
   const { t } = useTranslation('dealForm');
-  const [wasFilled] = useState(
-    () => Boolean(form.getValues('notes')) || hasTypedRate(form.getValues('brokerage')),
-  );
-  const [asked, setAsked] = useState(false);
-  if (!wasFilled && !asked) {
-    return (
-      <Row>
-        <Button variant="text" icon={Plus} label={t('addNotes')} onPress={() => setAsked(true)} />
-      </Row>
-    );
-  }
+  const filled = Boolean(form.getValues('notes')) || hasTypedRate(form.getValues('brokerage'));
   return (
-    <>
-      <FormTextField
-        control={form.control}
-        name="notes"
-        label={t('fields.notes')}
-        multiline
-        lines={2}
-        autoFocus={asked}
-      />
-      <DealRateFields form={form} isEdit={editedId !== undefined} />
-    </>
+    <Folded label={t('addNotes')} filled={filled}>
+      {(asked) => (
+        <>
+          <FormTextField
+            control={form.control}
+            name="notes"
+            label={t('fields.notes')}
+            multiline
+            lines={2}
+            autoFocus={asked}
+          />
+          <DealRateFields form={form} isEdit={editedId !== undefined} />
+        </>
+      )}
+    </Folded>
   );
 }

@@ -1,52 +1,45 @@
 import type { TypedProfile } from '@dealbook/domain/workspaces/profile-form';
-import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../ui/button';
+import { Folded } from '../../ui/form/folded';
 import { FormTextField, FormToggle } from '../../ui/form/form-fields';
-import { Row } from '../../ui/layout';
 import { SectionHeader } from '../../ui/section-header';
 
 /** Only brokerage bills need these, so they stay folded away until they are wanted. */
 export function BillFields(): ReactNode {
   const { t } = useTranslation('profile');
   const { control, getValues } = useFormContext<TypedProfile>();
-  const [open, setOpen] = useState(() =>
-    getValues(['gstRegistered', 'bankDetails', 'upiId']).some(Boolean),
-  );
-  if (!open) {
-    return (
-      <Row>
-        <Button variant="text" icon={Plus} label={t('bills.add')} onPress={() => setOpen(true)} />
-      </Row>
-    );
-  }
+  const filled = getValues(['gstRegistered', 'bankDetails', 'upiId']).some(Boolean);
   return (
-    <>
-      <SectionHeader title={t('bills.title')} />
-      <FormToggle
-        control={control}
-        name="gstRegistered"
-        label={t('bills.gstRegistered')}
-        hint={t('bills.gstHint')}
-      />
-      <FormTextField
-        control={control}
-        name="bankDetails"
-        label={t('bills.bankDetails')}
-        hint={t('bills.bankHint')}
-        multiline
-        lines={2}
-      />
-      <FormTextField
-        control={control}
-        name="upiId"
-        label={t('bills.upiId')}
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
-    </>
+    <Folded label={t('bills.add')} filled={filled}>
+      {() => (
+        <>
+          <SectionHeader title={t('bills.title')} />
+          <FormToggle
+            control={control}
+            name="gstRegistered"
+            label={t('bills.gstRegistered')}
+            hint={t('bills.gstHint')}
+          />
+          <FormTextField
+            control={control}
+            name="bankDetails"
+            label={t('bills.bankDetails')}
+            hint={t('bills.bankHint')}
+            multiline
+            lines={2}
+          />
+          <FormTextField
+            control={control}
+            name="upiId"
+            label={t('bills.upiId')}
+            inputMode="email"
+            autoCapitalize="none"
+            autoCorrect={false}
+          />
+        </>
+      )}
+    </Folded>
   );
 }
