@@ -70,8 +70,9 @@ export const title = (page: Page) => page.getByRole('heading', { level: 1 }).las
 
 /** Waits until a screen is there and its reads have all been shown. */
 export async function settled(page: Page) {
-  await expect(page.getByRole('heading').first()).toBeVisible({ timeout: 30_000 });
-  await expect(page.getByRole('progressbar', { name: 'Restoring your book' })).toBeHidden();
+  const starting = { timeout: 30_000 };
+  await expect(page.getByRole('heading').first()).toBeVisible(starting);
+  await expect(page.getByRole('progressbar', { name: 'Restoring your book' })).toBeHidden(starting);
   let before = '';
   await expect(async () => {
     const [earlier, now] = [before, await page.locator('body').innerHTML()];

@@ -1,0 +1,188 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+import { SAMPLE_EMAILS } from '../../dev/sample-book/emails';
+import { dealRow, expectListed } from './support/deal-list';
+import { button, field, fillDeal, picker, recordDeal } from './support/entry';
+import { expect, newEmail } from './support/fixtures';
+import { layoutFaults } from './support/layout-faults';
+import { listedBook, ownersBook } from './support/listed-book';
+import { routes, sampleAddresses, settled, test, visit } from './support/screens';
+import { askForCode, join, signIn } from './support/sign-in';
+
+const PHONE = { width: 390, height: 844 };
+const DESK = { width: 1280, height: 800 };
+const SIZES = [
+  { width: 320, height: 568, textScale: 1 },
+  { ...DESK, textScale: 2 },
+  { ...PHONE, textScale: 2 },
+];
+
+/** The buttons that open each main sheet, from its screen. */
+const SHEETS: [route: string, ...buttons: (string | RegExp)[]][] = [
+  ['/', /^Filter/],
+  ['/deals/new', /^Date: /],
+  ['/deals/new', /^Rate unit: /],
+  ['/deals/new', /^Seller: /],
+  ['/deals/new', /^Seller: /, 'New contact'],
+  ['/deals/new', /^Seller: /, 'From phonebook'],
+  ['/deals/[id]', 'Delete deal'],
+  ['/contacts/[id]', 'More'],
+  ['/reports', /^Period: /],
+];
+
+/** The browser's own "Font size" setting. */
+async function setTextScale(page: Page, scale: number) {
+  const browser = await page.context().newCDPSession(page);
+  await browser.send('Page.setFontSizes', { fontSizes: { standard: 16 * scale } });
+}
+
+async function seriousFindings(page: Page) {
+  const { violations } = await new AxeBuilder({ page })
+    .exclude('#dev-panel')
+    .options({ resultTypes: ['violations'] })
+    .setLegacyMode()
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+}
+
+async function expectAccessible(page: Page, name: string) {
+  await settled(page);
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme });
+    await settled(page);
+    expect.soft(await seriousFindings(page), `${name}, ${colorScheme}`).toEqual([]);
+  }
+  for (const { textScale, ...size } of SIZES) {
+    await setTextScale(page, textScale);
+    await page.setViewportSize(size);
+    await settled(page);
+    const where = `${name}, ${size.width} wide, text at ${textScale * 100}%`;
+    expect.soft(await page.evaluate(layoutFaults), where).toEqual([]);
+  }
+  await setTextScale(page, 1);
+}
+
+test('accessibility: every screen of the book passes axe, and fits a small phone and large text', async ({
+  page,
+  backend,
+}) => {
+  test.setTimeout(routes({ inBook: true }).length * 20_000);
+  const addressOf = await sampleAddresses(backend);
+  await signIn(page, backend, SAMPLE_EMAILS.owner);
+  for (const route of routes({ inBook: true })) {
+    await visit(page, addressOf(route));
+    await expectAccessible(page, route);
+  }
+  await page.setViewportSize(DESK);
+  await visit(page, addressOf('/deals/[id]'));
+  await expectAccessible(page, 'the desk');
+});
+
+test('accessibility: so does every main sheet', async ({ page, backend }) => {
+  test.slow();
+  const addressOf = await sampleAddresses(backend);
+  await signIn(page, backend, SAMPLE_EMAILS.owner);
+  for (const [route, ...buttons] of SHEETS) {
+    await visit(page, addressOf(route));
+    for (const name of buttons) await button(page, name).click();
+    await expect(page.getByRole('dialog')).toBeVisible();
+    await expectAccessible(page, [route, ...buttons].join(' > '));
+  }
+});
+
+test('accessibility: so does every screen outside the book', async ({ page, device, backend }) => {
+  test.slow();
+  const checked = new Set<string>();
+  async function check(route: string, heading: string | RegExp) {
+    await expect(page.getByRole('heading', { name: heading })).toBeVisible();
+    await expectAccessible(page, route);
+    checked.add(route);
+  }
+
+  await page.goto('/no-such-page');
+  await check('/+not-found', 'Page not found');
+  await page.goto('/social-return?error=failed');
+  await check('/social-return', /sign/i);
+  await page.goto('/');
+  await check('/sign-in', 'Sign in');
+  const email = newEmail();
+  await askForCode(page, email);
+  await check('/sign-in', /code|e-mail/);
+  await page.getByLabel('6-digit code').fill(await backend.emailedCode(email));
+  await check('/onboarding', 'Set up your book');
+  await button(page, /^Join a workspace/).click();
+  await check('/join', 'Join a workspace');
+  await button(page, 'Back').click();
+
+  device.allowConsoleError(/status of 4\d\d/);
+  const { client, scope } = await ownersBook(backend);
+  await join(page, (await client.createInvite(scope)).code);
+  await client.deleteWorkspace(scope);
+  await check('/removed', 'Workspace deleted');
+
+  expect([...checked].sort()).toEqual(routes({ inBook: false }));
+});
+
+test("accessibility: text follows the browser's font size", async ({ page }) => {
+  await expect(field(page, 'E-mail')).toHaveCSS('font-size', '16px');
+  await setTextScale(page, 2);
+  await expect(field(page, 'E-mail')).toHaveCSS('font-size', '32px');
+  await expect(page.getByText('Send code')).toHaveCSS('font-size', '30px');
+});
+
+test('accessibility: arrow keys go round a radio group, and choose unless that closes a sheet', async ({
+  page,
+  backend,
+}) => {
+  const radio = (name: string) => page.getByRole('radio', { name, exact: true });
+  await signIn(page, backend, (await listedBook(backend)).owner.email);
+  await button(page, /^Filter/).click();
+  const periods = page.getByRole('radiogroup').first().getByRole('radio');
+  await periods.first().press('ArrowLeft');
+  await expect(periods.last()).toBeChecked();
+  await page.keyboard.press('ArrowRight');
+  await expect(periods.first()).toBeChecked();
+
+  await page.goto('/deals/new');
+  await picker(page, 'Quantity unit').press('Enter');
+  await expect(radio('bags')).toBeFocused();
+  await page.keyboard.press('ArrowDown');
+  await expect(radio('bales')).toBeFocused();
+  await page.keyboard.press('Enter');
+  await expect(button(page, 'Quantity unit: bales')).toBeFocused();
+});
+
+test('accessibility: a screen that throws shows a way back and loses nothing', async ({
+  page,
+  device,
+  backend,
+}) => {
+  device.allowConsoleError(/A fault on purpose/);
+  await signIn(page, backend, (await listedBook(backend)).owner.email);
+  await expectListed(page, [4, 3, 2, 1]);
+  await device.goOffline();
+  await recordDeal(page, { item: 'Moong' });
+  await button(page, 'Back').click();
+  await button(page, 'New deal').click();
+  await fillDeal(page, { quantity: '750' });
+
+  // The form puts the item into one letter case as it draws its suggestions.
+  await page.evaluate(() => {
+    const { toLowerCase } = String.prototype;
+    String.prototype.toLowerCase = function () {
+      if (String(this) === 'Urad' && document.activeElement?.ariaLabel === 'Item')
+        throw new Error('A fault on purpose');
+      return toLowerCase.call(this);
+    };
+  });
+  await fillDeal(page, { item: 'Urad' });
+  await expect(page.getByText('This screen ran into a problem')).toBeVisible();
+
+  await device.goOnline();
+  await button(page, 'Go to Deals').click();
+  await expect(dealRow(page, 5)).toContainText('Moong');
+  await button(page, 'Finish it').click();
+  await expect(field(page, 'Quantity')).toHaveValue('750');
+});
