@@ -11,7 +11,7 @@ export const bills = {
   deals_other: '{{count}} સોદા',
   parties_one: '{{count}} પાર્ટી',
   parties_other: '{{count}} પાર્ટીઓ',
-  unbilled: 'બિલ બાકી દલાલી · {{parties}}',
+  unbilled: 'બિલ કરવાની બાકી દલાલી · {{parties}}',
   withUndelivered: 'ડિલિવરી બાકી હોય તે સોદા પણ લો',
   search: 'પાર્ટી શોધો',
   nothingToBill: {
@@ -23,8 +23,8 @@ export const bills = {
     message: 'પહેલું બિલ બનાવવા “બિલ બનાવવાનાં” માંથી પાર્ટી પસંદ કરો.',
   },
   unpriced: {
-    count_one: '{{count}}માં દર કે વજન જોઈએ',
-    count_other: '{{count}}માં દર કે વજન જોઈએ',
+    count_one: '{{count}} દર કે વજન વગરનો',
+    count_other: '{{count}} દર કે વજન વગરના',
     title_one: '{{count}} સોદો બિલમાં નથી',
     title_other: '{{count}} સોદા બિલમાં નથી',
     message: 'દલાલી માટે દર જોઈએ, અને દર વજન પર હોય તો વજન પણ. ત્યાં સુધી સોદાનું બિલ બનાવવાનું બાકી રહેશે.',

@@ -20,7 +20,7 @@ export const dealForm = {
     dealDate: 'તારીખ',
   },
   weightPer: '{{unit}} દીઠ ભરતી',
-  itemExamples: 'કોઈ પણ માલ: રૂ, ચણા, સળિયા',
+  itemExamples: 'કોઈ પણ માલ: કપાસ, ચણા, સળિયા',
   keys: 'Enter: આગળનું ખાનું · ઉપર અને નીચે: સૂચનો · Ctrl+Enter: સેવ',
   optional: 'મરજિયાત',
   addNotes: 'નોંધ કે દલાલી ઉમેરો',

@@ -28,6 +28,7 @@ export const deals = {
     all: 'બધા સોદા',
     remove: '{{filter}}, આ ફિલ્ટર હટાવો',
     clear: 'બધું હટાવો',
+    show_zero: '{{amount}} સોદા બતાવો',
     show_one: '{{amount}} સોદો બતાવો',
     show_other: '{{amount}} સોદા બતાવો',
     search: '“{{search}}”',
@@ -60,7 +61,7 @@ export const deals = {
   detail: {
     title: 'સોદો',
     numbered: 'સોદો #{{dealNo}}',
-    repeat: 'ફરી લખો',
+    repeat: 'રિપીટ',
     goods: '{{load}}, ભાવ {{rate}} {{rateUnit}}',
     total: 'અંદાજે કુલ રકમ',
     needsWeight: 'કુલ રકમ માટે ભરતી લખો',

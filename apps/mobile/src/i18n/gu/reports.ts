@@ -9,6 +9,7 @@ export const reports = {
     backwards: 'આ શરૂની તારીખ પહેલાંની છે',
     useDates: 'આ તારીખો લો',
   },
+  deals_zero: '{{count}} સોદા',
   deals_one: '{{count}} સોદો',
   deals_other: '{{count}} સોદા',
   addingUp: 'સોદાનો સરવાળો થઈ રહ્યો છે',

@@ -11,7 +11,7 @@ export const bills = {
   deals_other: '{{count}} सौदे',
   parties_one: '{{count}} पार्टी',
   parties_other: '{{count}} पार्टियाँ',
-  unbilled: 'बिल बाकी दलाली · {{parties}}',
+  unbilled: 'दलाली जिसका बिल बाकी है · {{parties}}',
   withUndelivered: 'डिलीवरी बाकी वाले सौदे भी लें',
   search: 'पार्टी खोजें',
   nothingToBill: {

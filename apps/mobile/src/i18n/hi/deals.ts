@@ -28,6 +28,7 @@ export const deals = {
     all: 'सारे सौदे',
     remove: '{{filter}}, यह फ़िल्टर हटाएँ',
     clear: 'सब हटाएँ',
+    show_zero: '{{amount}} सौदे दिखाएँ',
     show_one: '{{amount}} सौदा दिखाएँ',
     show_other: '{{amount}} सौदे दिखाएँ',
     search: '“{{search}}”',

@@ -9,6 +9,7 @@ export const reports = {
     backwards: 'यह शुरू की तारीख से पहले है',
     useDates: 'ये तारीखें लें',
   },
+  deals_zero: '{{count}} सौदे',
   deals_one: '{{count}} सौदा',
   deals_other: '{{count}} सौदे',
   addingUp: 'सौदों का जोड़ लग रहा है',
