@@ -56,7 +56,7 @@ test('language: a cotton broker goes from sign-up to his bill in Gujarati', asyn
   await fill(page, { 'ગાંસડી દીઠ ભરતી': '૧૭૦', ભાવ: '૫૪,૫૦૦', 'વેચનારની દલાલી': '૦.૫' }, 'સેવ કરો');
   await expect(shownText(page, 'સોદો #1')).toBeVisible();
 
-  await button(page, 'અંબિકા સ્પિનિંગને મોકલો').click();
+  await button(page, 'અંબિકા સ્પિનિંગ ને મોકલો').click();
   await button(page, 'WhatsApp પર મોકલો').click();
   const { text } = await devPanel.lastMessage();
   expect(text).toContain('ભાવ: ₹54,500 પ્રતિ ખાંડી (355.62 કિલો)\nકુલ રકમ: ₹26,05,309.04');

@@ -33,10 +33,10 @@ test('templates: placeholders go in at the cursor, and the preview follows', asy
   const body = field(page, 'Template');
   await body.fill('Sold  today');
   for (let step = 0; step < ' today'.length; step++) await body.press('ArrowLeft');
-  await button(page, '{quantity}, insert').click();
+  await button(page, 'Quantity, insert').click();
   await page.keyboard.type(' of ');
-  await button(page, '{item}, insert').click();
-  await button(page, '{dealNo}, insert').click();
+  await button(page, 'Item, insert').click();
+  await button(page, 'Deal no., insert').click();
   await expect(body).toHaveValue('Sold {quantity} of {item}{dealNo} today');
   await expect(bubble(page, 'Preview')).toHaveText('Sold 500 bags of Chana1 today');
 });

@@ -1,3 +1,5 @@
+import { readTypedDate } from '@dealbook/domain/dates/typed-date';
+import { languages } from '@dealbook/domain/text/language';
 import { expect, it } from 'vitest';
 import { createI18n } from './create-i18n';
 import { dateWords } from './use-dates';
@@ -24,4 +26,10 @@ it.each([
 ])('words dates in %s', (language, day, moment) => {
   const words = dateWords(createI18n([language]).t, () => at('2027-01-07T00:10'));
   expect([words.day('2026-12-31'), words.moment(at('2027-01-06T23:55'))]).toEqual([day, moment]);
+});
+
+it.each(languages)('reads back every month as a date field shows it in %s', (language) => {
+  const { full } = dateWords(createI18n([language]).t, Date.now);
+  const days = Array.from({ length: 12 }, (_, month) => `2026-${`0${month + 1}`.slice(-2)}-05`);
+  expect(days.map((day) => readTypedDate(full(day), '2027-01-07'))).toEqual(days);
 });

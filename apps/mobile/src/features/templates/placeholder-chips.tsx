@@ -5,15 +5,13 @@ import { Chip, ChipRow } from '../../ui/chip';
 
 export function PlaceholderChips({ onInsert }: { onInsert: (text: string) => void }): ReactNode {
   const { t } = useTranslation('templates');
-  const chips = placeholders
-    .map((name) => `{${name}}`)
-    .map((placeholder) => (
-      <Chip
-        key={placeholder}
-        label={placeholder}
-        accessibilityLabel={t('insert', { placeholder })}
-        onPress={() => onInsert(placeholder)}
-      />
-    ));
+  const chips = placeholders.map((name) => (
+    <Chip
+      key={name}
+      label={t(`placeholder.${name}`)}
+      accessibilityLabel={t('insert', { placeholder: t(`placeholder.${name}`) })}
+      onPress={() => onInsert(`{${name}}`)}
+    />
+  ));
   return <ChipRow>{chips}</ChipRow>;
 }

@@ -12,7 +12,7 @@ export const common = {
   done: 'Done',
   earlier: 'Earlier',
   edit: 'Edit',
-  language: 'Language',
+  language: 'App language',
   later: 'Later',
   loading: 'Loading',
   more: 'More',

@@ -75,7 +75,7 @@ export const bills = {
     total: 'કુલ',
     due: 'લેણી રકમ',
     share: 'PDF મોકલો',
-    seller: '{{name}}ને વેચાણ',
+    seller: '{{name}} ને વેચાણ',
     buyer: '{{name}} પાસેથી ખરીદી',
     now: 'પછીથી બદલાયો: હવે {{amount}}',
     showMore: 'વધુ બતાવો',

@@ -12,7 +12,7 @@ export const common = {
   done: 'થઈ ગયું',
   earlier: 'પહેલાંનું',
   edit: 'સુધારો',
-  language: 'ભાષા',
+  language: 'ઍપની ભાષા',
   later: 'પછીનું',
   loading: 'ખૂલી રહ્યું છે',
   more: 'વધુ',

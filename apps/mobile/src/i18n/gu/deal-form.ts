@@ -46,7 +46,7 @@ export const dealForm = {
   saveFailed: 'સેવ થયું નહીં, પણ તમે લખેલું બધું અહીં જ છે. સ્ટોરેજ ભરાઈ ગયું હોય તો જગ્યા ખાલી કરીને ફરી પ્રયાસ કરો.',
   doubt: {
     title: 'આ ભાવ બરાબર છે?',
-    message: 'તમે {{rate}} {{unit}} લખ્યો છે. {{item}}નો છેલ્લો ભાવ {{expected}} {{unit}} હતો.',
+    message: 'તમે {{rate}} {{unit}} લખ્યો છે. {{item}} નો છેલ્લો ભાવ {{expected}} {{unit}} હતો.',
     save: 'તો પણ સેવ કરો',
     fix: 'ભાવ બદલો',
   },

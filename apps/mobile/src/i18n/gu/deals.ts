@@ -8,7 +8,7 @@ export const deals = {
   side: { seller: 'વેચનાર', buyer: 'ખરીદનાર', broker: 'દલાલ' },
   parties: {
     broker: '{{seller}} → {{buyer}}',
-    seller: '{{buyer}}ને',
+    seller: '{{buyer}} ને',
     buyer: '{{seller}} પાસેથી',
     via: '{{parties}} · {{broker}} મારફત',
   },

@@ -18,7 +18,7 @@ export const receipts = {
   dueOf: '{{amount}} બાકી',
   settled: 'હિસાબ ચૂકતે',
   remind: 'યાદ અપાવો',
-  remindParty: '{{party}}ને યાદ અપાવો',
+  remindParty: '{{party}} ને યાદ અપાવો',
   unpaid: 'બાકી',
   postings: 'બિલ અને જમા',
   bill: 'બિલ {{number}}',

@@ -31,7 +31,7 @@ export const reports = {
   rates: {
     title: 'તમારા ભાવ',
     item: 'માલ',
-    chart: '{{item}}નો દિવસવાર ભાવ',
+    chart: '{{item}} નો દિવસવાર ભાવ',
     range: 'દિવસની સરેરાશ {{low}}થી {{high}} સુધી',
     average_one: '{{count}} સોદો',
     average_other: '{{count}} સોદાની સરેરાશ',

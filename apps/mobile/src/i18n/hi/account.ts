@@ -1,6 +1,6 @@
 export const account = {
   title: 'अकाउंट',
-  summary: 'सिंक की स्थिति, साइन आउट, डेटा मिटाना',
+  summary: 'सिंक, साइन आउट, डेटा मिटाना',
   role: { owner: '{{firm}} के मालिक', staff: '{{firm}} का स्टाफ़' },
   syncStatus: 'सिंक की स्थिति',
   signOut: {

@@ -12,7 +12,7 @@ export const common = {
   done: 'हो गया',
   earlier: 'पिछला',
   edit: 'बदलें',
-  language: 'भाषा',
+  language: 'ऐप की भाषा',
   later: 'अगला',
   loading: 'खुल रहा है',
   more: 'और',
