@@ -15,7 +15,7 @@ export interface LayoutProps extends ViewProps {
 }
 
 export function Stack({
-  gap = 'none',
+  gap,
   padding,
   paddingX = padding,
   paddingY = padding,
@@ -26,7 +26,7 @@ export function Stack({
   ...props
 }: LayoutProps): ReactNode {
   const layout: ViewStyle = {
-    gap: space[gap],
+    gap: gap && space[gap],
     paddingHorizontal: paddingX && space[paddingX],
     paddingVertical: paddingY && space[paddingY],
     alignItems: align,
