@@ -85,6 +85,10 @@ export function memoryWorkspaces(
           if (member) await removeMember(found.book, { ...member, phone: null }, clock.now());
         }
       }),
-    isWorkspaceDeleted: (workspaceId) => handle(() => deleted.has(workspaceId)),
+    isErased: ({ userId, workspaceId }) =>
+      handle(() => {
+        const home = hosted.get(workspaceId);
+        return home ? memberOf(home, userId)?.phone === null : deleted.has(workspaceId);
+      }),
   };
 }

@@ -89,9 +89,22 @@ describeContract(({ clock, signIn, ownerBook, staffBook }) => {
     const owner = await ownerBook();
     const staff = await staffBook(owner);
     const { client, scope } = owner;
-    expect(await client.isWorkspaceDeleted(scope.workspaceId)).toBe(false);
+    expect(await client.isErased(scope)).toBe(false);
     await client.deleteWorkspace(scope);
-    expect(await client.isWorkspaceDeleted(scope.workspaceId)).toBe(true);
+    expect(await client.isErased(scope)).toBe(true);
     await expectRefusal(staff.sync(), 'workspace_deleted');
+  });
+
+  test("a member's book is erased by deleting the account, and by nothing less", async () => {
+    const owner = await ownerBook();
+    const { client, scope } = await staffBook(owner);
+    await owner.sync();
+    const member = (await listMembers(owner)).find(({ role }) => role === 'staff');
+    await owner.client.removeMember(owner.scope, member.id);
+    expect(await client.isErased(scope)).toBe(false);
+    expect(await client.isErased({ ...scope, userId: owner.newId() })).toBe(false);
+    await client.deleteAccount(scope.userId);
+    expect(await client.isErased(scope)).toBe(true);
+    expect(await client.isErased(owner.scope)).toBe(false);
   });
 });

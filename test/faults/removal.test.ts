@@ -82,3 +82,12 @@ test("deleting a workspace reaches the staff's phones and the owner's other ones
     ]);
   });
 });
+
+test('staff who delete their account leave no book on their other phones', async () => {
+  const { newPhone, staffPhone } = await openOffice();
+  const [staff, other] = [await staffPhone(), await newPhone()];
+  await other.signIn(staff.state.account.email);
+  await other.sync();
+  await staff.session.deleteMyData();
+  await until(() => expect([other.state.name, other.disk.bookFiles()]).toEqual(['signed_out', []]));
+});

@@ -49,8 +49,8 @@ export function createHttpSyncClient(connection: Connection & EventConnection): 
     async deleteAccount(userId) {
       await asUser(userId)({ method: 'DELETE', path: '/v1/account', reply: doneSchema });
     },
-    async isWorkspaceDeleted(workspaceId) {
-      const path = `/v1/workspaces/${workspaceId}/deleted`;
+    async isErased({ userId, workspaceId }) {
+      const path = `/v1/workspaces/${workspaceId}/deleted?userId=${userId}`;
       return (await http({ method: 'GET', path, reply: tombstoneReplySchema })).deleted;
     },
 

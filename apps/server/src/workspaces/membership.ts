@@ -66,6 +66,18 @@ export async function isWorkspaceDeleted(db: Db, id: string): Promise<boolean> {
   return (await tombstone.executeTakeFirst()) !== undefined;
 }
 
+/** Not for an account that was lost with a backup: its devices hold the only copy of its deals. */
+export async function hasDeletedAccount(db: Db, { userId, workspaceId }: Scope): Promise<boolean> {
+  const leaver = await db
+    .selectFrom('members')
+    .select('id')
+    .where('workspaceId', '=', workspaceId)
+    .where('userId', '=', userId)
+    .where('phone', 'is', null)
+    .executeTakeFirst();
+  return leaver !== undefined;
+}
+
 /**
  * A transaction in which nothing else can make this account join, found or leave a workspace.
  * An account is always locked before any book, so that the two locks cannot deadlock.

@@ -124,12 +124,12 @@ test('a deleted workspace leaves only its id, and its staff are told', async () 
   const buyer = newBuyer();
   await pushAs(owner, [buyer, newSale(buyer)]);
   const heard = await listenAs(staff);
-  expect(await owner.client.isWorkspaceDeleted(owner.workspaceId)).toBe(false);
+  expect(await owner.client.isErased(owner)).toBe(false);
 
   await owner.client.deleteWorkspace(owner);
   expect(await tablesMentioning(owner.workspaceId)).toEqual(['deletedWorkspaces']);
   expect(await tablesMentioning(owner.userId)).toEqual([]);
-  expect(await owner.client.isWorkspaceDeleted(owner.workspaceId)).toBe(true);
+  expect(await owner.client.isErased(owner)).toBe(true);
   expect(await outcome(pushAs(staff, []))).toBe('workspace_deleted');
   await vi.waitFor(() => expect(heard.at(-1)).toBe('closed'), 20_000);
 });

@@ -9,6 +9,7 @@ import {
 } from '@dealbook/domain/wire/workspaces';
 import { membershipSchema } from '@dealbook/domain/workspaces/workspace';
 import type { FastifyPluginAsyncZod, FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 import { spendAttempt } from '../auth/rate-limiter';
 import { requireSession, sessionOf } from '../auth/session';
 import type { ServerContext } from '../context';
@@ -17,6 +18,7 @@ import { deleteAccount, deleteWorkspace, removeStaff } from './departures';
 import { createInvite, inviteLimits, redeemInvite } from './invites';
 import {
   findMembership,
+  hasDeletedAccount,
   isWorkspaceDeleted,
   scopeOf,
   workspaceParams as params,
@@ -50,8 +52,9 @@ const schemas = {
   },
   leave: { summary: 'Delete an account that owns no workspace', response: { 200: doneSchema } },
   tombstone: {
-    summary: 'Ask whether a workspace was deleted',
+    summary: 'Ask whether a workspace was deleted, or one member’s account',
     params,
+    querystring: z.object({ userId: idSchema.optional() }),
     response: { 200: tombstoneReplySchema },
   },
 };
@@ -60,12 +63,14 @@ export const workspaceRoutes: FastifyPluginAsyncZod<{ context: ServerContext }> 
   app,
   { context },
 ) => {
-  // Open to anyone, since the owner's other devices lose their tokens with the workspace.
+  // Open to anyone, since a user's other devices lose their tokens with the account.
   app.get(
     '/v1/workspaces/:workspaceId/deleted',
     { schema: schemas.tombstone },
-    async (request) => ({
-      deleted: await isWorkspaceDeleted(context.db, request.params.workspaceId),
+    async ({ params: { workspaceId }, query: { userId } }) => ({
+      deleted:
+        (await isWorkspaceDeleted(context.db, workspaceId)) ||
+        (userId !== undefined && (await hasDeletedAccount(context.db, { userId, workspaceId }))),
     }),
   );
 

@@ -35,8 +35,8 @@ export interface WorkspaceClient {
   deleteWorkspace: (scope: Scope) => Promise<void>;
   /** Deletes the account of someone who owns no workspace. Staff leave theirs by it. */
   deleteAccount: (userId: string) => Promise<void>;
-  /** Needs no sign-in, so that a device whose token was refused can still learn of a deletion. */
-  isWorkspaceDeleted: (workspaceId: string) => Promise<boolean>;
+  /** Whether the workspace or this member's account was deleted. It needs no sign-in. */
+  isErased: (scope: Scope) => Promise<boolean>;
 }
 
 /** The shared database, as a device sees it. Calls fail with a `ServiceError`. */

@@ -91,11 +91,12 @@ export function createSessionKeeper(options: SessionOptions): SessionKeeper {
     return { name: 'open', account, book, sync };
   }
 
-  /** A deleted workspace takes its owner's account along, so its books can only ask by its id. */
+  /** A deleted account's tokens are refused like lapsed ones, so its books have to ask which it is. */
   async function wipeIfDeleted(membership: Membership): Promise<void> {
-    if (!(await syncClient.isWorkspaceDeleted(membership.workspace.id))) return;
+    const { userId, workspace } = membership;
+    if (!(await syncClient.isErased({ userId, workspaceId: workspace.id }))) return;
     await turn.runExclusive(async () => {
-      const isInUse = (await auth.account())?.userId === membership.userId;
+      const isInUse = (await auth.account())?.userId === userId;
       if (!closed && !isInUse) await (await shelf()).wipe(membership);
     });
   }
