@@ -14,7 +14,11 @@ export function pull(db: Db, scope: Scope, request: PullRequest): Promise<PullRe
     const cursor = Math.min(head.version, request.cursor + request.limit);
     if (tables.length === 0) return { head, cursor, tables: [] };
     const inRange = sql`version > ${request.cursor} and version <= ${cursor}`;
-    const selects = tables.map((table) => selectColumns(workspaceId, table, inRange));
+    const selects = tables.map(
+      (table) => sql`
+        select ${sql.lit(table.name)} as name, to_json(lists) as columns
+        from (${selectColumns(workspaceId, table, inRange)}) lists`,
+    );
     const { rows } = await sql<TablePage>`${sql.join(selects, sql` union all `)}`.execute(trx);
     return {
       head,

@@ -39,11 +39,11 @@ async function fillPage(
   let room = limit;
   for (const table of tables.slice(start)) {
     const choice = newestFirst(table, after?.table === table.name ? after : null, room);
-    const [page] = (await selectColumns(workspaceId, table, choice).execute(trx)).rows;
-    if (!page) continue;
-    pages.push(page);
-    room -= page.columns.id?.length ?? 0;
-    if (room === 0) return { tables: pages, next: lastPlace(table, page.columns) };
+    const [columns] = (await selectColumns(workspaceId, table, choice).execute(trx)).rows;
+    if (!columns) continue;
+    pages.push({ name: table.name, columns });
+    room -= columns.id?.length ?? 0;
+    if (room === 0) return { tables: pages, next: lastPlace(table, columns) };
   }
   return { tables: pages, next: null };
 }

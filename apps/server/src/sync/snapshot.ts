@@ -1,6 +1,6 @@
 import { fieldsOf, type SyncedTable } from '@dealbook/domain/sync/synced-table';
 import { readableTables } from '@dealbook/domain/sync/tables';
-import type { Head, Page } from '@dealbook/domain/wire/sync';
+import type { Columns, Head, Page } from '@dealbook/domain/wire/sync';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../db/database';
 import { requireMembership, type Scope } from '../workspaces/membership';
@@ -46,11 +46,11 @@ export function selectColumns(
   workspaceId: string,
   table: SyncedTable,
   choice: RawBuilder<unknown>,
-): RawBuilder<TablePage> {
+): RawBuilder<Columns> {
   const fields = fieldsOf(table);
-  const lists = fields.map((field) => sql`${sql.lit(field)}, json_agg(${sql.id(field)})`);
+  const lists = fields.map((field) => sql`json_agg(${sql.id(field)}) as ${sql.id(field)}`);
   return sql`
-    select ${sql.lit(table.name)} as name, json_build_object(${sql.join(lists)}) as columns
+    select ${sql.join(lists)}
     from (
       select ${columnList(fields)} from ${sql.id(table.name)}
       where "workspaceId" = ${workspaceId} and ${choice}
