@@ -89,7 +89,7 @@ describe('filtering the deals', () => {
 
   it('offers each item once, and archived parties too', async () => {
     const { book } = await smallBook();
-    const labels = (choices) => choices.map(({ label }) => label);
+    const labels = ({ rows }) => rows.map(({ label }) => label);
     expect(labels(await itemChoices(book, ''))).toEqual(['CHANA', 'Cotton']);
     expect(labels(await partyChoices(book, 'al'))).toEqual(['Malwa Agro', 'Shree Ganesh Dal Mill']);
   });
@@ -169,6 +169,6 @@ describe('changing a deal', () => {
     expect(await numbers(book, {})).toEqual([3, 1]);
     expect(await numbers(book, { search: '#2' })).toEqual([]);
     expect(await countDeals(book, {})).toBe(2);
-    expect(await itemChoices(book, 'cotton')).toEqual([]);
+    expect((await itemChoices(book, 'cotton')).rows).toEqual([]);
   });
 });

@@ -2,9 +2,9 @@ import { contactsTable, partyName } from '@dealbook/domain/contacts/contact';
 import { matchesSearch, searchKey, searchWords } from '@dealbook/domain/text/search-key';
 import { sql } from 'kysely';
 import type { Book } from '../book';
+import { byPartyName, contactsMatching, pageOfContacts } from '../contacts/contact-pages';
 import { jsonList } from '../store/json-list';
 import { findRow } from '../store/read-rows';
-import { contactHasWord } from './contact-search-key';
 import { creatorNames } from './creators';
 import type { DealFilter } from './deal-filter';
 import { distinctValues } from './distinct-values';
@@ -16,24 +16,24 @@ export interface FilterChoice {
   detail?: string | null;
 }
 
+export interface ChoicePage {
+  rows: FilterChoice[];
+  /** The offset of the next page. Null on the last. */
+  next: number | null;
+}
+
 /** Archived contacts too, since their deals stay in the book. */
-export async function partyChoices({ db }: Book, search: string): Promise<FilterChoice[]> {
-  const contacts = await db
-    .selectFrom('contacts')
-    .select(['id', 'name', 'firm', 'city'])
-    .where('deleted', '=', 0)
-    .where((eb) => eb.and(searchWords(search).map(contactHasWord)))
-    .orderBy(sql`coalesce(firm, name) collate nocase`)
-    .execute();
-  return contacts.map((contact) => ({
-    value: contact.id,
-    label: partyName(contact),
-    detail: contact.city,
-  }));
+export async function partyChoices(book: Book, search: string, offset = 0): Promise<ChoicePage> {
+  const contacts = contactsMatching(book, search).orderBy(byPartyName());
+  const { rows, next } = await pageOfContacts(contacts, offset);
+  return {
+    rows: rows.map((party) => ({ value: party.id, label: partyName(party), detail: party.city })),
+    next,
+  };
 }
 
 /** Each item once, spelled as on its latest deal. */
-export async function itemChoices(book: Book, search: string): Promise<FilterChoice[]> {
+export async function itemChoices(book: Book, search: string): Promise<ChoicePage> {
   const words = searchWords(search);
   const keys = (await distinctValues(book, 'itemKey')).filter((key) =>
     matchesSearch(searchKey(key), words),
@@ -42,7 +42,8 @@ export async function itemChoices(book: Book, search: string): Promise<FilterCho
     select (
       select item from deals where itemKey = value and deleted = 0 order by dealDate desc limit 1
     ) as item from ${jsonList(keys)}`.execute(book.db);
-  return rows.flatMap(({ item }) => (item === null ? [] : { value: item, label: item }));
+  const items = rows.flatMap(({ item }) => item ?? []);
+  return { rows: items.map((item) => ({ value: item, label: item })), next: null };
 }
 
 interface FilterNames {

@@ -1,5 +1,5 @@
 import type { Book } from '@dealbook/book/book';
-import type { FilterChoice } from '@dealbook/book/deals/filter-choices';
+import type { ChoicePage, FilterChoice } from '@dealbook/book/deals/filter-choices';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,14 +8,14 @@ import { SearchField } from '../../../ui/fields/search-field';
 import { List } from '../../../ui/list';
 import { ListRow } from '../../../ui/list-row';
 import { Sheet } from '../../../ui/overlays/sheet';
-import { useBookQuery } from '../../session/use-book-query';
+import { usePagedBookQuery } from '../../session/use-book-query';
 
 interface ChoiceFilterProps {
   label: string;
   anyLabel: string;
   searchLabel: string;
   chosen: string | null | undefined;
-  readChoices: (book: Book, search: string) => Promise<FilterChoice[]>;
+  readChoices: (book: Book, search: string, offset: number) => Promise<ChoicePage>;
   onChoose: (value: string | undefined) => void;
 }
 
@@ -45,10 +45,9 @@ function ChoiceSheet({
 }: ChoiceFilterProps & { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
-  const choices = useBookQuery(
+  const choices = usePagedBookQuery(
     ['filterChoices', label, search],
-    (book) => readChoices(book, search),
-    { keepPrevious: true },
+    (book, offset: number | null) => readChoices(book, search, offset ?? 0),
   );
   const any: FilterChoice[] = search === '' ? [{ value: '', label: anyLabel }] : [];
 
@@ -68,7 +67,8 @@ function ChoiceSheet({
       }
     >
       <List
-        data={choices.data && [...any, ...choices.data]}
+        data={choices.rows && [...any, ...choices.rows]}
+        onEndReached={choices.loadMore}
         query={choices}
         keyExtractor={({ value }) => value}
         empty={{ icon: SearchX, title: t('list.noMatch'), message: t('list.noMatchHint') }}
