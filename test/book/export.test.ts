@@ -92,6 +92,13 @@ it('writes real numbers and dates, and text as text, with deliveries and brokera
   ]);
 });
 
+it('leaves brokerage out of a workbook that staff export', async () => {
+  const staff = await (await billableBook()).book.staffBook();
+  const { Deals } = await readWorkbook((await dealsWorkbook(staff, {}, unwatched)).content);
+  expect(Deals).toMatchObject([{ 'Delivered Quantity': 480 }]);
+  expect(Object.keys(Deals[0]).join()).not.toContain('Brokerage');
+});
+
 it("splits a period's GST, counts no cancelled bill, and lists its receipts", async () => {
   const { book, sellerId, buyerId } = await billableBook();
   const { bill } = await issueTo(book, sellerId, { placeOfSupply: '27' });

@@ -72,9 +72,9 @@ export async function bookWorkbook(
   book: Book,
   progress: Progress,
 ): Promise<ExportFile<Uint8Array>> {
-  const { role, workspace } = book.membership;
+  const { role } = book.membership;
   if (role !== 'owner') throw new ServiceError('not_allowed');
-  const columns = workbookColumns(workspace.ownerRole);
+  const columns = workbookColumns(book.membership);
   const deals = book.db.selectFrom('deals');
   const standing = await tableOfDeals(
     book,

@@ -64,7 +64,7 @@ export async function dealsWorkbook(
   filter: DealFilter,
   progress: Progress,
 ): Promise<ExportFile<Uint8Array>> {
-  const columns = workbookColumns(book.membership.workspace.ownerRole);
+  const columns = workbookColumns(book.membership);
   const table = await tableOfDeals(
     book,
     await filteredDeals(book, filter),

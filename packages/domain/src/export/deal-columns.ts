@@ -6,7 +6,7 @@ import { formatQuantity, rateUnitName, unitPlural } from '../deals/unit-words';
 import { dealValue, weightGrams } from '../deals/value';
 import { deliveredQuantity, pendingQuantity, type Truckload } from '../deliveries/goods';
 import { plainDecimal } from '../numbers/decimal';
-import type { TradeRole } from '../workspaces/workspace';
+import type { Membership, TradeRole } from '../workspaces/workspace';
 import { count, date, money, text, thousandths, word, type Column } from './columns';
 
 export interface ExportedDeal extends NamedDeal {
@@ -69,7 +69,10 @@ function brokerageColumns(side: PayingSide, ownerRole: TradeRole): Column<Export
   ];
 }
 
-export function workbookColumns(ownerRole: TradeRole): Column<ExportedDeal>[] {
+export function workbookColumns({ workspace, role }: Membership): Column<ExportedDeal>[] {
+  const { ownerRole } = workspace;
+  // A column is as good as its total, and brokerage totals are the owner's.
+  const paying = role === 'owner' ? brokerageSlots(ownerRole) : [];
   return [
     ...csvColumns,
     thousandths('Quantity', (deal) => deal.quantityMilli),
@@ -78,7 +81,7 @@ export function workbookColumns(ownerRole: TradeRole): Column<ExportedDeal>[] {
     ...partySlots(ownerRole).flatMap(({ side }) => partyColumns(side)),
     thousandths('Delivered Quantity', delivered),
     thousandths('Pending Quantity', (deal) => pendingQuantity(deal, deal.loads)),
-    ...brokerageSlots(ownerRole).flatMap(({ side }) => brokerageColumns(side, ownerRole)),
+    ...paying.flatMap(({ side }) => brokerageColumns(side, ownerRole)),
     text('Notes', (deal) => deal.notes),
     text('Reference', (deal) => deal.reference),
   ];
