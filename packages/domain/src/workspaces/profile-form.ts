@@ -18,7 +18,7 @@ export const profileFormSchema = profileSchema
   // A bill with GST must carry the GSTIN, whose state also decides which tax it is.
   .refine(({ gstRegistered, taxId }) => !gstRegistered || parseGstin(taxId) !== null, {
     path: ['taxId'],
-    message: 'gstin.required',
+    error: 'gstin.required',
   });
 
 /** The profile as it stands in the form's fields. */
