@@ -1,3 +1,4 @@
+import { templateKinds } from '@dealbook/domain/templates/template';
 import { readStationery } from '@dealbook/book/templates/templates';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -6,9 +7,10 @@ import { TemplateEditor } from './template-editor';
 
 export function TemplateScreen(): ReactNode {
   const { kind } = useLocalSearchParams();
-  const { data: stationery, isPending } = useBookQuery(['stationery'], readStationery);
-  if (isPending) return null;
+  const { data: stationery } = useBookQuery(['stationery'], readStationery);
+  if (!templateKinds.some((each) => each === kind)) return <Redirect href="/settings/templates" />;
+  // On a new device the templates are still on their way.
   const template = stationery?.templates.find((each) => each.kind === kind);
-  if (!stationery || !template) return <Redirect href="/settings/templates" />;
+  if (!stationery || !template) return null;
   return <TemplateEditor key={template.id} template={template} business={stationery.business} />;
 }
