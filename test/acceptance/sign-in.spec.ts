@@ -23,7 +23,9 @@ test('a wrong code is refused, and the right one still works as pasted', async (
 });
 
 test('a mistyped address can be changed, and a code sent again', async ({ backend, page }) => {
+  // A running app could not clear its real timers with the fake clock.
   await page.clock.install();
+  await page.reload();
   await askForCode(page, 'ramesh');
   await expect(page.getByText('Enter an e-mail address')).toBeVisible();
 
