@@ -38,8 +38,6 @@ export const common = {
     weekdays: 'રવિવાર સોમવાર મંગળવાર બુધવાર ગુરુવાર શુક્રવાર શનિવાર',
     pattern: 'દિવસ/મહિનો/વર્ષ',
     howToType: 'પહેલાં દિવસ લખો, જેમ કે 25/4/2026',
-    pattern: 'દિવસ/મહિનો/વર્ષ',
-    howToType: 'પહેલાં દિવસ લખો, જેમ કે 25/4/2026',
     today: 'આજે',
     todayAt: 'આજે, {{time}}',
     yesterdayAt: 'ગઈકાલે, {{time}}',

@@ -38,8 +38,6 @@ export const common = {
     weekdays: 'रविवार सोमवार मंगलवार बुधवार गुरुवार शुक्रवार शनिवार',
     pattern: 'दिन/महीना/साल',
     howToType: 'पहले दिन लिखें, जैसे 25/4/2026',
-    pattern: 'दिन/महीना/साल',
-    howToType: 'पहले दिन लिखें, जैसे 25/4/2026',
     today: 'आज',
     todayAt: 'आज, {{time}}',
     yesterdayAt: 'कल, {{time}}',
