@@ -5,7 +5,7 @@ import type { FieldProps } from './field';
 import type { ChoiceProps } from './option';
 import { PickerField } from './picker-field';
 
-export interface SelectFieldProps<Value> extends FieldProps, ChoiceProps<Value> {
+interface SelectFieldProps<Value> extends FieldProps, ChoiceProps<Value> {
   placeholder?: string;
   disabled?: boolean;
 }
