@@ -1,5 +1,6 @@
-import { useRef, useState } from 'react';
+import { useContext, useLayoutEffect, useRef, useState } from 'react';
 import { useProblems } from '../../i18n/use-problems';
+import { OverlaysContext } from '../overlays/overlay-context';
 import { useToast } from '../overlays/use-toast';
 
 /** A local save ends between the two taps of a double tap, so success holds the lock this long. */
@@ -31,8 +32,16 @@ export function useAction<Args extends unknown[]>(
   const [busy, setBusy] = useState(false);
   const [problem, setProblem] = useState<string | null>(null);
 
+  // A tap that follows the answer to a question is a new one, however soon it comes.
+  const { question } = useContext(OverlaysContext);
+  const asked = useRef(false);
+  useLayoutEffect(() => {
+    if (question) asked.current = true;
+  }, [question]);
+
   function lock(on: boolean): void {
     locked.current = on;
+    asked.current = false;
     setBusy(on);
   }
 
@@ -42,7 +51,8 @@ export function useAction<Args extends unknown[]>(
     setProblem(null);
     try {
       await work(...args);
-      setTimeout(() => lock(false), DOUBLE_TAP_MS);
+      if (asked.current) lock(false);
+      else setTimeout(() => lock(false), DOUBLE_TAP_MS);
     } catch (error) {
       const message = explain?.(error) ?? problems.ofError(error);
       setProblem(message);
