@@ -4,8 +4,9 @@ import { devPanel } from './dev-panel';
 
 export type Device = Awaited<ReturnType<typeof createDevice>>;
 
-/** What Chromium itself logs about a request made in airplane mode. */
-const OFFLINE_REQUEST = /^Failed to load resource: net::ERR_INTERNET_DISCONNECTED/;
+/** What Chromium itself logs about a request or a socket that airplane mode cuts off. */
+const OFFLINE_REQUEST =
+  /^(Failed to load resource|WebSocket connection to .*): net::ERR_INTERNET_DISCONNECTED/;
 
 /** One phone: a browser context with its own storage, network and dev panel. */
 export async function createDevice(context: BrowserContext, webRoot: string) {
