@@ -14,8 +14,13 @@ export function dealRow(page: Page, dealNo: number) {
   return button(page, new RegExp(`#${dealNo} · `));
 }
 
+/** In the order in which they are drawn: the list recycles its rows, so the page's may differ. */
 export function expectListed(page: Page, dealNos: number[]) {
-  return expect(button(page, /#\d+ · /)).toHaveText(
-    dealNos.map((dealNo) => new RegExp(`#${dealNo} · `)),
-  );
+  const drawn = () =>
+    button(page, /#\d+ · /).evaluateAll((rows) =>
+      rows
+        .sort((one, other) => one.getBoundingClientRect().y - other.getBoundingClientRect().y)
+        .map((row) => Number(/#(\d+)\s·/.exec(row.textContent)[1])),
+    );
+  return expect.poll(drawn).toEqual(dealNos);
 }
