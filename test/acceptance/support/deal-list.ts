@@ -14,13 +14,13 @@ export function dealRow(page: Page, dealNo: number) {
   return button(page, new RegExp(`#${dealNo} · `));
 }
 
-/** In the order in which they are drawn: the list recycles its rows, so the page's may differ. */
-export function expectListed(page: Page, dealNos: number[]) {
-  const drawn = () =>
+/** Compares by vertical position, since the list recycles rows and the DOM order may differ. */
+export function expectListed(page: Page, expectedDealNos: number[]) {
+  const readDealNos = () =>
     button(page, /#\d+ · /).evaluateAll((rows) =>
       rows
-        .sort((one, other) => one.getBoundingClientRect().y - other.getBoundingClientRect().y)
-        .map((row) => Number(/#(\d+)\s·/.exec(row.textContent)[1])),
+        .sort((left, right) => left.getBoundingClientRect().y - right.getBoundingClientRect().y)
+        .map((row) => Number(/#(\d+)\s·/.exec(row.textContent)?.[1])),
     );
-  return expect.poll(drawn).toEqual(dealNos);
+  return expect.poll(readDealNos).toEqual(expectedDealNos);
 }
