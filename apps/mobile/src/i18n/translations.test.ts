@@ -2,7 +2,7 @@ import { languages } from '@dealbook/domain/text/language';
 import { describe, expect, it } from 'vitest';
 import { createI18n } from './create-i18n';
 
-const LISTS = ['common.dates.months', 'common.dates.weekdays', 'reports.monthInitials'];
+const LISTS = ['common.dates.weekdays', 'reports.monthInitials'];
 const PLACEHOLDER = /{{.*?}}/g;
 /** What every language writes in Latin letters. */
 const NAMES = /Deal Book|WhatsApp( Business)?|\S+@\S+|\b[A-Z]{2,}\b/g;

@@ -2,10 +2,12 @@ import { readTypedDate } from '@dealbook/domain/dates/typed-date';
 import { languages } from '@dealbook/domain/text/language';
 import { expect, it } from 'vitest';
 import { createI18n } from './create-i18n';
-import { dateWords } from './use-dates';
+import { createDateFormatters } from './use-dates';
 
 const at = (local: string) => new Date(local).getTime();
-const dates = dateWords(createI18n(['en-IN']).getFixedT('en'), () => at('2027-01-07T00:10'));
+const dates = createDateFormatters(createI18n(['en-IN']).getFixedT('en'), 'en', () =>
+  at('2027-01-07T00:10'),
+);
 
 it('heads a day with "Today" or its weekday, and adds any other year', () => {
   expect(['2027-01-07', '2027-01-06', '2026-12-31'].map(dates.day)).toEqual([
@@ -22,14 +24,19 @@ it("names a moment by the device's calendar, not by the hours since", () => {
 
 it.each([
   ['hi', 'गुरुवार, 31 दिसंबर 2026', 'कल, 23:55'],
-  ['gu', 'ગુરુવાર, 31 ડિસે 2026', 'ગઈકાલે, 23:55'],
-])('words dates in %s', (language, day, moment) => {
-  const words = dateWords(createI18n([language]).t, () => at('2027-01-07T00:10'));
-  expect([words.day('2026-12-31'), words.moment(at('2027-01-06T23:55'))]).toEqual([day, moment]);
+  ['gu', 'ગુરુવાર, 31 ડિસેમ્બર 2026', 'ગઈકાલે, 23:55'],
+] as const)('formats dates in %s', (language, day, moment) => {
+  const formatters = createDateFormatters(createI18n([language]).t, language, () =>
+    at('2027-01-07T00:10'),
+  );
+  expect([formatters.day('2026-12-31'), formatters.moment(at('2027-01-06T23:55'))]).toEqual([
+    day,
+    moment,
+  ]);
 });
 
 it.each(languages)('reads back every month as a date field shows it in %s', (language) => {
-  const { full } = dateWords(createI18n([language]).t, Date.now);
+  const { full } = createDateFormatters(createI18n([language]).t, language, Date.now);
   const days = Array.from({ length: 12 }, (_, month) => `2026-${`0${month + 1}`.slice(-2)}-05`);
   expect(days.map((day) => readTypedDate(full(day), '2027-01-07'))).toEqual(days);
 });

@@ -1,8 +1,11 @@
 import { addDays, localDate } from '@dealbook/domain/dates/calendar-date';
+import { formatDate, formatDayAndMonth, formatMonth } from '@dealbook/domain/dates/date-words';
+import type { Language } from '@dealbook/domain/text/language';
 import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../services/services-context';
+import { useLanguage } from './use-language';
 
 /** A date is 'YYYY-MM-DD'; an instant is milliseconds, shown in the device's time zone. */
 interface Dates {
@@ -21,35 +24,42 @@ interface Dates {
   moment: (instant: number) => string;
 }
 
-export function dateWords(t: TFunction, now: () => number): Dates {
-  const today = (): string => localDate(now());
-  const name = (list: 'months' | 'weekdays', index: number): string =>
-    t(`dates.${list}`).split(' ')[index] ?? '';
-  const month = (date: string): string => name('months', Number(date.slice(5, 7)) - 1);
-  const dayAndMonth = (date: string): string => `${Number(date.slice(8))} ${month(date)}`;
-  const full = (date: string): string => `${dayAndMonth(date)} ${date.slice(0, 4)}`;
-  const short = (date: string): string =>
-    date.startsWith(today().slice(0, 4)) ? dayAndMonth(date) : full(date);
-  const time = (instant: number): string => new Date(instant).toTimeString().slice(0, 5);
+export function createDateFormatters(t: TFunction, language: Language, now: () => number): Dates {
+  const getToday = (): string => localDate(now());
+  const formatTime = (instant: number): string => new Date(instant).toTimeString().slice(0, 5);
 
-  function day(date: string): string {
-    const weekday =
-      date === today() ? t('dates.today') : name('weekdays', new Date(date).getUTCDay());
-    return `${weekday}, ${short(date)}`;
+  function formatShortDate(date: string): string {
+    const isCurrentYear = date.startsWith(getToday().slice(0, 4));
+    return isCurrentYear ? formatDayAndMonth(date, language) : formatDate(date, language);
   }
 
-  function moment(instant: number): string {
+  function formatDay(date: string): string {
+    const weekday = t('dates.weekdays').split(' ')[new Date(date).getUTCDay()] ?? '';
+    return `${date === getToday() ? t('dates.today') : weekday}, ${formatShortDate(date)}`;
+  }
+
+  function formatInstant(instant: number): string {
     const date = localDate(instant);
-    if (date === today()) return t('dates.todayAt', { time: time(instant) });
-    if (date === addDays(today(), -1)) return t('dates.yesterdayAt', { time: time(instant) });
-    return `${short(date)}, ${time(instant)}`;
+    const time = formatTime(instant);
+    if (date === getToday()) return t('dates.todayAt', { time });
+    if (date === addDays(getToday(), -1)) return t('dates.yesterdayAt', { time });
+    return `${formatShortDate(date)}, ${time}`;
   }
 
-  return { today, day, short, full, month, time, moment };
+  return {
+    today: getToday,
+    day: formatDay,
+    short: formatShortDate,
+    full: (date) => formatDate(date, language),
+    month: (date) => formatMonth(date, language),
+    time: formatTime,
+    moment: formatInstant,
+  };
 }
 
 export function useDates(): Dates {
   const { t } = useTranslation();
+  const language = useLanguage();
   const { clock } = useServices();
-  return useMemo(() => dateWords(t, clock.now), [t, clock]);
+  return useMemo(() => createDateFormatters(t, language, clock.now), [t, language, clock]);
 }

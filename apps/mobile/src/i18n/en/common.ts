@@ -37,7 +37,6 @@ export const common = {
   notFound: { title: 'Page not found', message: 'The link may be old or mistyped.' },
   goHome: 'Go to Deals',
   dates: {
-    months: 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec',
     weekdays: 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday',
     pattern: 'dd/mm/yyyy',
     howToType: 'Type the day first, like 25/4/2026',
