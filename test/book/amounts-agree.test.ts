@@ -3,7 +3,10 @@ import { listBills } from '@dealbook/book/bills/read-bills';
 import { totalUnbilled, unbilledParties } from '@dealbook/book/bills/unbilled';
 import { findContact } from '@dealbook/book/contacts/find-contacts';
 import { addDelivery } from '@dealbook/book/deliveries/change-delivery';
-import { statementOfAccount, statementOfDeals } from '@dealbook/book/documents/statements';
+import {
+  createAccountStatement,
+  createDealsStatement,
+} from '@dealbook/book/documents/create-documents';
 import { readAccount } from '@dealbook/book/receipts/accounts';
 import { saveReceipt } from '@dealbook/book/receipts/change-account';
 import { tallyDeals } from '@dealbook/book/reports/tallies';
@@ -11,7 +14,7 @@ import { dealBrokerage } from '@dealbook/domain/brokerage/brokerage';
 import { brokerageBases } from '@dealbook/domain/brokerage/brokerage-rate';
 import { dealStatuses } from '@dealbook/domain/deals/status';
 import { rateUnits } from '@dealbook/domain/deals/units';
-import { amount } from '@dealbook/domain/documents/parts';
+import { formatAmount } from '@dealbook/domain/documents/parts';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import {
@@ -66,14 +69,14 @@ async function expectPapersAgree(book, bill, owed, paid) {
   const printed = async (statement) =>
     printedText((await statement(book, party, TERMS.period)).html);
   expect(bill.brokeragePaise).toBe(owed);
-  expect(await printed(statementOfDeals)).toContain(`Brokerage ₹${amount(owed)} `);
+  expect(await printed(createDealsStatement)).toContain(`Brokerage ₹${formatAmount(owed)} `);
 
   await saveReceipt(book, party.id, null, receiptOf(paid, { tdsPaise: 7 }));
   const left = owed + sum(bill.taxes.map(({ paise }) => paise)) - paid - 7;
   const { dues } = await readAccount(book, party.id);
   expect(sum(dues.map(({ duePaise }) => duePaise))).toBe(Math.max(left, 0));
-  expect(await printed(statementOfAccount)).toContain(
-    `${left < 0 ? 'Paid in advance' : 'Balance due'} ₹${amount(Math.abs(left))} `,
+  expect(await printed(createAccountStatement)).toContain(
+    `${left < 0 ? 'Paid in advance' : 'Balance due'} ₹${formatAmount(Math.abs(left))} `,
   );
 }
 

@@ -1,77 +1,110 @@
 import { billNumber, type Bill } from '../bills/bill';
 import type { Line } from '../bills/bill-line';
 import { taxName } from '../bills/tax';
-import { formatDate } from '../dates/date-words';
-import { rupeesInWords } from '../numbers/rupee-words';
-import { BROKERAGE_COLUMN, DEAL_COLUMNS, tradedWith } from './deal-columns';
+import { formatRupeesInWords } from '../numbers/rupee-words';
+import type { Language } from '../text/language';
+import { BROKERAGE_COLUMN, DEAL_COLUMNS, describeTrade } from './deal-columns';
 import { html, type Html } from './html';
+import { LABELS, PHRASES, type LabelKey } from './labels';
 import {
-  addressee,
-  amount,
-  facts,
-  periodText,
-  printable,
-  stateText,
-  table,
+  formatDocumentDate,
+  formatPeriod,
+  renderLabel,
+  renderTerm,
+  type DocumentLocale,
+} from './locale';
+import {
+  buildPrintable,
+  formatAmount,
+  renderAddressee,
+  renderFacts,
+  renderState,
   type Fact,
   type Printable,
 } from './parts';
-import { qrCode, upiLink } from './upi-code';
+import { renderTable } from './table';
+import { buildUpiLink, qrCode } from './upi-code';
 
-/** GST's heading for services in wholesale trade, which takes in commodity brokers. */
+/** The GST service accounting code for wholesale trade, which includes commodity brokers. */
 const SERVICE_CODE = '9961';
 
-function about(bill: Bill): Fact[] {
+function formatHeading({ taxes, cancelledAt }: Bill, language: Language): string {
+  const heading = LABELS[taxes.length > 0 ? 'taxInvoice' : 'brokerageBill'][language];
+  return cancelledAt === null ? heading : `${LABELS.cancelled[language]} ${heading}`;
+}
+
+function getBillFacts(bill: Bill, locale: DocumentLocale): Fact[] {
   const { billDate, periodFrom: from, periodTo: to, placeOfSupply } = bill;
+  const facts: Fact[] = [
+    [renderLabel('billNumber', locale), billNumber(bill)],
+    [renderLabel('date', locale), formatDocumentDate(billDate, locale.language)],
+    [renderLabel('period', locale), formatPeriod({ from, to }, locale.language)],
+  ];
+  if (placeOfSupply === null) return facts;
+  const service = html`${renderLabel('brokerage', locale)}, SAC ${SERVICE_CODE}`;
   return [
-    ['Bill no.', billNumber(bill)],
-    ['Date', formatDate(billDate, 'en')],
-    ['Period', periodText({ from, to })],
-    ['Service', placeOfSupply && `Brokerage, SAC ${SERVICE_CODE}`],
-    ['Place of supply', placeOfSupply && stateText(placeOfSupply)],
-    ['Reverse charge', placeOfSupply && 'No'],
+    ...facts,
+    [renderLabel('service', locale), service],
+    [renderLabel('placeOfSupply', locale), renderState(placeOfSupply, locale)],
+    [renderLabel('reverseCharge', locale), renderLabel('no', locale)],
   ];
 }
 
-function totals({ lineCount, brokeragePaise, taxes, totalPaise }: Bill): Html {
-  const sums = facts([
-    [`Brokerage on ${lineCount} ${lineCount === 1 ? 'deal' : 'deals'}`, amount(brokeragePaise)],
-    ...taxes.map((tax): Fact => [taxName(tax), amount(tax.paise)]),
-    ['Total', `₹${amount(totalPaise)}`],
+function renderTotals(bill: Bill, locale: DocumentLocale): Html {
+  const { lineCount, brokeragePaise, taxes, totalPaise } = bill;
+  const subtotalLabel = renderTerm(
+    (language) => PHRASES[language].brokerageOnDeals(lineCount),
+    locale,
+  );
+  const totalInWords = renderTerm((language) => formatRupeesInWords(totalPaise, language), locale);
+  const totals = renderFacts([
+    [subtotalLabel, formatAmount(brokeragePaise)],
+    ...taxes.map((tax): Fact => [taxName(tax), formatAmount(tax.paise)]),
+    [renderLabel('total', locale), `₹${formatAmount(totalPaise)}`],
   ]);
   return html`<section>
     <div>
-      <h3>Amount in words</h3>
-      <strong>${rupeesInWords(totalPaise)}</strong>
+      <h3>${renderLabel('amountInWords', locale)}</h3>
+      <strong>${totalInWords}</strong>
     </div>
-    ${sums}
+    ${totals}
   </section>`;
 }
 
-function payment(bill: Bill): Html {
+function renderPaymentMethods(bill: Bill, locale: DocumentLocale): Html {
   const { bankDetails, upiId } = bill.issuer;
-  const way = (title: string, text: string | null): Html | null =>
-    text === null
+  const renderMethod = (label: LabelKey, details: string | null): Html | null =>
+    details === null
       ? null
-      : html`<h3>${title}</h3>
-          <p>${text}</p>`;
-  return html`${upiId && qrCode(upiLink(upiId, bill))}
-    <div>${way('Bank details', bankDetails)}${way('Scan to pay by UPI', upiId)}</div>`;
+      : html`<h3>${renderLabel(label, locale)}</h3>
+          <p>${details}</p>`;
+  return html`${upiId && qrCode(buildUpiLink(upiId, bill))}
+    <div>${renderMethod('bankDetails', bankDetails)}${renderMethod('payByUpi', upiId)}</div>`;
 }
 
-export function billDocument(bill: Bill, lines: readonly Line[]): Printable {
-  const stands = bill.cancelledAt === null;
-  const kind = bill.taxes.length > 0 ? 'Tax Invoice' : 'Brokerage Bill';
-  const name = `Bill ${billNumber(bill)} - ${bill.party.name}`;
-  const rows = lines.map((line) => ({ ...line, particulars: tradedWith(line) }));
-  const body = html`${addressee('Billed to', bill.party, about(bill))}
-    ${table(name, [...DEAL_COLUMNS, BROKERAGE_COLUMN], rows)}
+/** Builds the bill in `language`. A translated bill also carries the statutory English terms. */
+export function buildBillDocument(
+  bill: Bill,
+  lines: readonly Line[],
+  language: Language,
+): Printable {
+  const locale = { language, isBilingual: true };
+  const { issuer, party } = bill;
+  const title = `${LABELS.bill[language]} ${billNumber(bill)} - ${party.name}`;
+  const heading = renderTerm((termLanguage) => formatHeading(bill, termLanguage), locale);
+  const facts = getBillFacts(bill, locale);
+  const rows = lines.map((line) => ({ ...line, particulars: describeTrade(line, language) }));
+  const body = html`${renderAddressee({ label: 'billedTo', party, facts }, locale)}
+    ${renderTable(title, { columns: [...DEAL_COLUMNS, BROKERAGE_COLUMN], rows }, locale)}
     <footer>
-      ${totals(bill)}
+      ${renderTotals(bill, locale)}
       <section>
-        ${stands && payment(bill)}
-        <div class="signature">For ${bill.issuer.name}<small>Authorised signatory</small></div>
+        ${bill.cancelledAt === null && renderPaymentMethods(bill, locale)}
+        <div class="signature">
+          ${PHRASES[language].signedFor(issuer.name)}
+          <small>${renderLabel('signatory', locale)}</small>
+        </div>
       </section>
     </footer>`;
-  return printable(name, stands ? kind : `CANCELLED ${kind}`, bill.issuer, body);
+  return buildPrintable({ title, heading, issuer, body }, locale);
 }

@@ -1,13 +1,16 @@
 import type { Line } from '../bills/bill-line';
 import type { BrokerageRate } from '../brokerage/brokerage-rate';
 import { formatBrokerageRate } from '../brokerage/rate-words';
-import { formatDate } from '../dates/date-words';
 import { formatQuantity, rateUnitName } from '../deals/unit-words';
 import { isCounted } from '../deals/units';
 import { formatWeight } from '../deliveries/weighing';
-import { amount, type Column } from './parts';
+import type { Language } from '../text/language';
+import { LABELS, PHRASES } from './labels';
+import { formatDocumentDate } from './locale';
+import { formatAmount } from './parts';
+import type { Column } from './table';
 
-/** All that one party may see of a deal. */
+/** The fields of a deal that one party is allowed to see. */
 export interface DealRow extends Omit<
   Line,
   'dealId' | 'side' | 'counterparty' | 'brokerageRate' | 'brokeragePaise'
@@ -17,39 +20,56 @@ export interface DealRow extends Omit<
   brokeragePaise: number | null;
 }
 
-export function tradedWith({ side, counterparty }: Pick<Line, 'side' | 'counterparty'>): string {
-  return `${side === 'seller' ? 'Sold to' : 'Bought from'} ${counterparty}`;
+/** `Sold to Malwa Agro` or `Bought from Malwa Agro`. */
+export function describeTrade(
+  { side, counterparty }: Pick<Line, 'side' | 'counterparty'>,
+  language: Language,
+): string {
+  const { soldTo, boughtFrom } = PHRASES[language];
+  return side === 'seller' ? soldTo(counterparty) : boughtFrom(counterparty);
 }
 
 export const DEAL_COLUMNS: readonly Column<DealRow>[] = [
   {
-    title: 'Date',
+    title: 'date',
     kind: 'short',
-    cell: ({ dealDate }) => formatDate(dealDate, 'en'),
-    note: ({ dealNo }) => (dealNo === null ? null : `Deal ${dealNo}`),
-  },
-  { title: 'Particulars', kind: 'text', cell: (row) => row.item, note: (row) => row.particulars },
-  {
-    title: 'Quantity',
-    kind: 'figure',
-    cell: ({ quantityMilli, quantityUnit }) =>
-      quantityMilli === null ? '—' : formatQuantity({ quantityMilli, quantityUnit }, 'en'),
-    note: ({ weightGrams, quantityUnit, rateUnit }) =>
-      weightGrams && isCounted(quantityUnit) ? formatWeight(weightGrams, { rateUnit }, 'en') : null,
+    formatCell: ({ dealDate }, language) => formatDocumentDate(dealDate, language),
+    formatNote: ({ dealNo }, language) =>
+      dealNo === null ? null : `${LABELS.deal[language]} ${dealNo}`,
   },
   {
-    title: 'Rate (₹)',
-    kind: 'figure',
-    cell: ({ ratePaise }) => amount(ratePaise),
-    note: ({ rateUnit }) => rateUnitName(rateUnit, 'en'),
+    title: 'particulars',
+    kind: 'text',
+    formatCell: (row) => row.item,
+    formatNote: (row) => row.particulars,
   },
-  { title: 'Value (₹)', kind: 'figure', cell: ({ valuePaise }) => amount(valuePaise) },
+  {
+    title: 'quantity',
+    kind: 'figure',
+    formatCell: ({ quantityMilli, quantityUnit }, language) =>
+      quantityMilli === null ? '—' : formatQuantity({ quantityMilli, quantityUnit }, language),
+    formatNote: ({ weightGrams, quantityUnit, rateUnit }, language) =>
+      weightGrams && isCounted(quantityUnit)
+        ? formatWeight(weightGrams, { rateUnit }, language)
+        : null,
+  },
+  {
+    title: 'rateColumn',
+    kind: 'figure',
+    formatCell: ({ ratePaise }) => formatAmount(ratePaise),
+    formatNote: ({ rateUnit }, language) => rateUnitName(rateUnit, language),
+  },
+  {
+    title: 'valueColumn',
+    kind: 'figure',
+    formatCell: ({ valuePaise }) => formatAmount(valuePaise),
+  },
 ];
 
 export const BROKERAGE_COLUMN: Column<DealRow> = {
-  title: 'Brokerage (₹)',
+  title: 'brokerageColumn',
   kind: 'figure',
-  cell: ({ brokeragePaise }) => amount(brokeragePaise),
-  note: ({ brokerageRate: rate, quantityUnit }) =>
-    rate && formatBrokerageRate(rate, quantityUnit, 'en'),
+  formatCell: ({ brokeragePaise }) => formatAmount(brokeragePaise),
+  formatNote: ({ brokerageRate, quantityUnit }, language) =>
+    brokerageRate && formatBrokerageRate(brokerageRate, quantityUnit, language),
 };

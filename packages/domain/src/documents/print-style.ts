@@ -6,7 +6,7 @@ export const PRINT_STYLE = html`<style>
     size: A4;
     margin: 12mm 12mm 15mm;
     @bottom-right {
-      content: 'Page ' counter(page) ' of ' counter(pages);
+      content: counter(page) ' / ' counter(pages);
       font: 8pt sans-serif;
       color: #555;
     }
@@ -41,6 +41,7 @@ export const PRINT_STYLE = html`<style>
   h2 {
     font-size: 13pt;
     color: #0b6b4d;
+    text-align: right;
     white-space: nowrap;
   }
   h3,
@@ -112,13 +113,18 @@ export const PRINT_STYLE = html`<style>
   }
   .facts {
     min-width: 68mm;
+    max-width: 110mm;
   }
   .facts th,
   .facts td {
     padding-top: 0.3mm;
     padding-bottom: 0.3mm;
   }
+  .facts td {
+    white-space: normal;
+  }
   .facts th {
+    white-space: nowrap;
     font-weight: normal;
     color: #555;
   }
@@ -127,6 +133,18 @@ export const PRINT_STYLE = html`<style>
     color: inherit;
     font-size: 11pt;
     font-weight: bold;
+  }
+  .english::before {
+    content: ' / ';
+  }
+  :is(h2, strong, .lines th) .english {
+    display: block;
+  }
+  :is(h2, strong, .lines th) .english::before {
+    content: none;
+  }
+  :is(strong, .lines th) .english {
+    font-weight: normal;
   }
   .signature {
     text-align: right;

@@ -3,43 +3,40 @@ import { partyName, type Contact } from '../contacts/contact';
 import type { DateRange } from '../dates/calendar-date';
 import type { Profile } from '../workspaces/profile';
 import { html } from './html';
-import {
-  addressee,
-  facts,
-  periodText,
-  printable,
-  table,
-  type Column,
-  type Fact,
-  type Printable,
-} from './parts';
+import { LABELS, type LabelKey } from './labels';
+import { formatPeriod, renderLabel } from './locale';
+import { buildPrintable, renderAddressee, renderFacts, type Fact, type Printable } from './parts';
+import { renderTable, type Table } from './table';
 
-export interface StatementHead {
+export interface StatementHeader {
   profile: Profile;
   party: Contact;
   period: DateRange;
 }
 
-interface StatementBody<Row> {
-  columns: readonly Column<Row>[];
-  rows: readonly Row[];
-  remark: string | null;
-  totals: Fact[];
+interface StatementContent<Row> extends Table<Row> {
+  heading: LabelKey;
+  footnote: LabelKey | null;
+  totals: [label: LabelKey, value: string | null][];
 }
 
-export function statement<Row>(
-  heading: string,
-  { profile, party, period }: StatementHead,
-  { columns, rows, remark, totals }: StatementBody<Row>,
+/** Builds a statement in `profile.messageLanguage`. */
+export function buildStatement<Row>(
+  { profile, party, period }: StatementHeader,
+  { heading, footnote, totals, ...table }: StatementContent<Row>,
 ): Printable {
-  const name = `${heading} - ${partyName(party)}`;
-  const body = html`${addressee('Party', partyFirm(party), [['Period', periodText(period)]])}
-    ${table(name, columns, rows)}
+  const language = profile.messageLanguage;
+  const locale = { language, isBilingual: false };
+  const title = `${LABELS[heading][language]} - ${partyName(party)}`;
+  const facts: Fact[] = [[renderLabel('period', locale), formatPeriod(period, language)]];
+  const body = html`${renderAddressee({ label: 'party', party: partyFirm(party), facts }, locale)}
+    ${renderTable(title, table, locale)}
     <footer>
       <section>
-        <div>${remark}</div>
-        ${facts(totals)}
+        <div>${footnote && renderLabel(footnote, locale)}</div>
+        ${renderFacts(totals.map(([label, value]) => [renderLabel(label, locale), value]))}
       </section>
     </footer>`;
-  return printable(name, heading, ownFirm(profile), body);
+  const issuer = ownFirm(profile);
+  return buildPrintable({ title, heading: renderLabel(heading, locale), issuer, body }, locale);
 }

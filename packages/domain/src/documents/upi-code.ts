@@ -3,10 +3,19 @@ import { billNumber, type Bill } from '../bills/bill';
 import { plainRupees } from '../numbers/money';
 import { html, type Html } from './html';
 
-export function upiLink(upiId: string, bill: Bill): string {
+/** An Indic letter encodes to 9 characters, so a long name makes the QR code too dense to scan. */
+const MAX_ENCODED_NAME_LENGTH = 135;
+
+function truncatePayeeName(name: string): string {
+  const codePoints = Array.from(name);
+  while (encodeURIComponent(codePoints.join('')).length > MAX_ENCODED_NAME_LENGTH) codePoints.pop();
+  return codePoints.join('');
+}
+
+export function buildUpiLink(upiId: string, bill: Bill): string {
   const fields = {
     pa: upiId,
-    pn: bill.issuer.name,
+    pn: truncatePayeeName(bill.issuer.name),
     am: plainRupees(bill.totalPaise),
     cu: 'INR',
     tn: `Bill ${billNumber(bill)}`,

@@ -1,6 +1,6 @@
 import { billNumber, type Bill } from '../bills/bill';
 import type { BillLine } from '../bills/bill-line';
-import { gstStates } from '../bills/gst-states';
+import { getGstStateName } from '../bills/gst-states';
 import type { Tax } from '../bills/tax';
 import { formatBrokerageRate } from '../brokerage/rate-words';
 import { rateUnitName, unitPlural } from '../deals/unit-words';
@@ -25,7 +25,7 @@ export const billColumns: Column<Bill>[] = [
   text('Party GSTIN or PAN', (bill) => bill.party.taxId),
   text(
     'Place of Supply',
-    ({ placeOfSupply: code }) => code && [code, gstStates.get(code)].join('-'),
+    ({ placeOfSupply: code }) => code && [code, getGstStateName(code, 'en')].join('-'),
   ),
   charged('Brokerage', (bill) => bill.brokeragePaise),
   thousandths('GST %', ({ taxes }) => taxes.reduce((sum, tax) => sum + tax.rateMilli, 0)),

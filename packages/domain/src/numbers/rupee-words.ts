@@ -1,31 +1,43 @@
-const ONES =
-  'Zero One Two Three Four Five Six Seven Eight Nine Ten Eleven Twelve Thirteen Fourteen Fifteen Sixteen Seventeen Eighteen Nineteen'.split(
-    ' ',
+import type { Language } from '../text/language';
+import { NUMBER_NAMES } from './number-names';
+
+const SCALES: readonly { size: bigint; names: Record<Language, string> }[] = [
+  { size: 10_000_000n, names: { en: 'Crore', hi: 'करोड़', gu: 'કરોડ' } },
+  { size: 100_000n, names: { en: 'Lakh', hi: 'लाख', gu: 'લાખ' } },
+  { size: 1000n, names: { en: 'Thousand', hi: 'हज़ार', gu: 'હજાર' } },
+  { size: 100n, names: { en: 'Hundred', hi: 'सौ', gu: 'સો' } },
+];
+
+/** `paise` is null for a whole number of rupees. */
+const AMOUNT_FORMATS: Record<Language, (rupees: string, paise: string | null) => string> = {
+  en: (rupees, paise) => `Rupees ${rupees}${paise ? ` and Paise ${paise}` : ''} Only`,
+  hi: (rupees, paise) => `रुपये ${rupees}${paise ? ` और पैसे ${paise}` : ''} मात्र`,
+  gu: (rupees, paise) => `અંકે રૂપિયા ${rupees}${paise ? ` અને પૈસા ${paise}` : ''} પૂરા`,
+};
+
+/** Gujarati writes a multiple of 100 as one word, and 200 is irregular. */
+function spellGujaratiHundreds(multiplier: bigint): string {
+  return multiplier === 2n ? 'બસો' : `${spellNumber(multiplier, 'gu')}સો`;
+}
+
+function spellNumber(value: bigint, language: Language): string {
+  const scale = SCALES.find(({ size }) => value >= size);
+  if (!scale) return NUMBER_NAMES[language][Number(value)] ?? '';
+  const multiplier = value / scale.size;
+  const remainder = value % scale.size;
+  const leadingWords =
+    language === 'gu' && scale.size === 100n
+      ? spellGujaratiHundreds(multiplier)
+      : `${spellNumber(multiplier, language)} ${scale.names[language]}`;
+  return remainder === 0n ? leadingWords : `${leadingWords} ${spellNumber(remainder, language)}`;
+}
+
+/** `Rupees Two Lakh Five Hundred and Paise Fifty Only`, which cannot be misread as 550. */
+export function formatRupeesInWords(totalPaise: number | bigint, language: Language): string {
+  const rupees = BigInt(totalPaise) / 100n;
+  const paise = BigInt(totalPaise) % 100n;
+  return AMOUNT_FORMATS[language](
+    spellNumber(rupees, language),
+    paise === 0n ? null : spellNumber(paise, language),
   );
-const TENS = 'Twenty Thirty Forty Fifty Sixty Seventy Eighty Ninety'.split(' ');
-
-const SCALES = [
-  [10_000_000n, 'Crore'],
-  [100_000n, 'Lakh'],
-  [1000n, 'Thousand'],
-  [100n, 'Hundred'],
-] as const;
-
-function belowHundred(count: number): string {
-  const ones = count % 10 === 0 ? [] : [ONES[count % 10]];
-  return ONES[count] ?? [TENS[Math.floor(count / 10) - 2], ...ones].join('-');
-}
-
-function inWords(count: bigint): string {
-  const scale = SCALES.find(([size]) => count >= size);
-  if (!scale) return belowHundred(Number(count));
-  const [size, name] = scale;
-  const rest = count % size === 0n ? '' : ` ${inWords(count % size)}`;
-  return `${inWords(count / size)} ${name}${rest}`;
-}
-
-/** `Rupees Two Lakh Five Hundred and Paise Fifty Only`, which cannot be read as 550. */
-export function rupeesInWords(paise: number | bigint): string {
-  const [rupees, rest] = [BigInt(paise) / 100n, BigInt(paise) % 100n];
-  return `Rupees ${inWords(rupees)}${rest === 0n ? '' : ` and Paise ${inWords(rest)}`} Only`;
 }

@@ -1,7 +1,7 @@
 import { cancelIssued } from '@dealbook/book/bills/issue-bills';
 import { readBill, type IssuedBill } from '@dealbook/book/bills/read-bills';
+import { createBillDocument } from '@dealbook/book/documents/create-documents';
 import { billNumber, type Bill } from '@dealbook/domain/bills/bill';
-import { billDocument } from '@dealbook/domain/documents/bill-document';
 import { formatRupees } from '@dealbook/domain/numbers/money';
 import { useLocalSearchParams } from 'expo-router';
 import Share2 from 'lucide-react-native/icons/share-2';
@@ -18,6 +18,7 @@ import { useConfirm } from '../../ui/overlays/use-confirm';
 import { Screen } from '../../ui/screen/screen';
 import { UnreadScreen } from '../../ui/screen/unread-screen';
 import { AccountRow } from '../receipts/account-row';
+import { useBook } from '../session/book-context';
 import { useBookQuery } from '../session/use-book-query';
 import { BillBadges } from './bill-badges';
 import { BillLines } from './bill-lines';
@@ -43,9 +44,10 @@ export function BillScreen(): ReactNode {
 function Issued({ issued }: { issued: IssuedBill }): ReactNode {
   const { t } = useTranslation('bills', { keyPrefix: 'bill' });
   const { files } = useServices();
+  const book = useBook();
   const dates = useDates();
   const { bill, lines, changed, clashes, duePaise } = issued;
-  const share = useAction(() => files.sharePdf(billDocument(bill, lines)));
+  const share = useAction(async () => files.sharePdf(await createBillDocument(book, issued)));
   const isArriving = lines.length < bill.lineCount;
   return (
     <Screen

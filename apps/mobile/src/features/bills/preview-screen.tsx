@@ -1,12 +1,13 @@
 import { issuePreviewed } from '@dealbook/book/bills/issue-bills';
 import { previewBill, type Preview } from '@dealbook/book/bills/preview';
-import { gstStates } from '@dealbook/domain/bills/gst-states';
+import { listGstStates } from '@dealbook/domain/bills/gst-states';
 import { gstinState } from '@dealbook/domain/bills/gstin';
 import { formatRupees } from '@dealbook/domain/numbers/money';
 import { router, useLocalSearchParams } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLanguage } from '../../i18n/use-language';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
@@ -22,8 +23,6 @@ import { scopeFrom, type ScopeParams } from './preview-address';
 import { TermsFields, useTermsForm, type TermsForm } from './terms-fields';
 import { UnpricedDeals } from './unpriced-deals';
 import { useBillingAction } from './use-billing-action';
-
-const STATES = [...gstStates].map(([value, label]) => ({ value, label }));
 
 export function PreviewScreen(): ReactNode {
   return (
@@ -77,6 +76,7 @@ function NewBill(): ReactNode {
 
 function Draft({ preview, form }: { preview: Preview; form: TermsForm }): ReactNode {
   const { t } = useTranslation('bills');
+  const language = useLanguage();
   const { head, lines, unpriced, overflow } = preview;
   if (lines.length === 0) {
     return (
@@ -91,7 +91,7 @@ function Draft({ preview, form }: { preview: Preview; form: TermsForm }): ReactN
         <SelectField
           label={t('terms.placeOfSupply')}
           hint={t('terms.noGstin')}
-          options={STATES}
+          options={listGstStates(language).map(({ code, name }) => ({ value: code, label: name }))}
           value={head.placeOfSupply}
           onChange={(placeOfSupply) => form.choose({ placeOfSupply })}
         />

@@ -1,4 +1,7 @@
-import { statementOfAccount, statementOfDeals } from '@dealbook/book/documents/statements';
+import {
+  createAccountStatement,
+  createDealsStatement,
+} from '@dealbook/book/documents/create-documents';
 import type { Contact } from '@dealbook/domain/contacts/contact';
 import { financialYear, type DateRange } from '@dealbook/domain/dates/calendar-date';
 import Share2 from 'lucide-react-native/icons/share-2';
@@ -13,7 +16,7 @@ import { Text } from '../../ui/text';
 import { PeriodChooser } from '../reports/period-chooser';
 import { useBook } from '../session/book-context';
 
-const STATEMENTS = { deals: statementOfDeals, account: statementOfAccount };
+const STATEMENTS = { deals: createDealsStatement, account: createAccountStatement };
 
 interface StatementRowProps {
   of: keyof typeof STATEMENTS;

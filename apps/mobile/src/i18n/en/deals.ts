@@ -1,10 +1,12 @@
+import { STATUS_NAMES } from '@dealbook/domain/deals/status-names';
+
 export const deals = {
   title: 'Deals',
   newDeal: 'New deal',
   export: 'Export',
   search: 'Search party, item or number',
   pendingNumber: 'Pending #',
-  status: { open: 'Open', confirmed: 'Confirmed', delivered: 'Delivered', cancelled: 'Cancelled' },
+  status: STATUS_NAMES.en,
   side: { seller: 'Seller', buyer: 'Buyer', broker: 'Broker' },
   parties: {
     broker: '{{seller}} → {{buyer}}',

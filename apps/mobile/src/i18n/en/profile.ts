@@ -10,7 +10,7 @@ export const profile = {
   signature: 'Signature line',
   preview: 'How it reads in your messages',
   messageLanguage: 'Message language',
-  messageLanguageHint: 'A template that you have edited keeps your own words',
+  messageLanguageHint: 'Bills and statements use it too. An edited template keeps your own words.',
   saved: 'Business Profile saved',
   bills: {
     add: 'Add GST and bank details for bills',

@@ -1,10 +1,12 @@
+import { STATUS_NAMES } from '@dealbook/domain/deals/status-names';
+
 export const deals = {
   title: 'સોદા',
   newDeal: 'નવો સોદો',
   export: 'એક્સપોર્ટ',
   search: 'પાર્ટી, માલ કે નંબર શોધો',
   pendingNumber: 'નંબર બાકી',
-  status: { open: 'ખુલ્લો', confirmed: 'પાકો', delivered: 'ડિલિવર', cancelled: 'રદ' },
+  status: STATUS_NAMES.gu,
   side: { seller: 'વેચનાર', buyer: 'ખરીદનાર', broker: 'દલાલ' },
   parties: {
     broker: '{{seller}} → {{buyer}}',

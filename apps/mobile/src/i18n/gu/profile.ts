@@ -10,7 +10,7 @@ export const profile = {
   signature: 'સંદેશની છેલ્લી લાઇન',
   preview: 'તમારા સંદેશમાં આવું દેખાશે',
   messageLanguage: 'સંદેશની ભાષા',
-  messageLanguageHint: 'તમે સુધારેલા નમૂનામાં તમારા જ શબ્દો રહેશે',
+  messageLanguageHint: 'બિલ અને ઉતારા પણ આમાં જ બનશે. સુધારેલા નમૂનામાં તમારા જ શબ્દો રહેશે.',
   saved: 'પેઢીની વિગત સેવ થઈ',
   bills: {
     add: 'બિલ માટે GST અને બેંક ઉમેરો',

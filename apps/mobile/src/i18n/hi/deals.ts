@@ -1,10 +1,12 @@
+import { STATUS_NAMES } from '@dealbook/domain/deals/status-names';
+
 export const deals = {
   title: 'सौदे',
   newDeal: 'नया सौदा',
   export: 'एक्सपोर्ट',
   search: 'पार्टी, माल या नंबर खोजें',
   pendingNumber: 'नंबर बाकी',
-  status: { open: 'खुला', confirmed: 'पक्का', delivered: 'डिलीवर', cancelled: 'रद्द' },
+  status: STATUS_NAMES.hi,
   side: { seller: 'विक्रेता', buyer: 'खरीदार', broker: 'दलाल' },
   parties: {
     broker: '{{seller}} → {{buyer}}',

@@ -10,7 +10,7 @@ export const profile = {
   signature: 'संदेश की आखिरी लाइन',
   preview: 'आपके संदेशों में ऐसा दिखेगा',
   messageLanguage: 'संदेशों की भाषा',
-  messageLanguageHint: 'आपके बदले हुए नमूने में आपके ही शब्द रहेंगे',
+  messageLanguageHint: 'बिल और स्टेटमेंट भी इसी में बनेंगे। बदले हुए नमूने में आपके ही शब्द रहेंगे।',
   saved: 'फ़र्म की जानकारी सेव हो गई',
   bills: {
     add: 'बिल के लिए GST और बैंक जोड़ें',
