@@ -91,6 +91,7 @@ export function strikeBargain(day: TradingDay, chance: Chance): Bargain {
       status,
       imported: false,
       reference: null,
+      billedElsewhere: false,
     },
   };
 }

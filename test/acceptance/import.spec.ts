@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
-import { button, picker, shown } from './support/entry';
+import { setUsualBrokerage } from './support/deliveries';
+import { button, field, picker, shown } from './support/entry';
 import { chooseFile, download } from './support/files';
 import { expect, newEmail, test } from './support/fixtures';
 import { onboard, signIn, tab } from './support/sign-in';
@@ -19,6 +20,7 @@ async function importRegister(page: Page) {
   await chooseFile(page, 'sauda.csv', REGISTER);
   await choose(page, 'Rates are', 'per quintal');
   await radio(page, 'Confirmed').click();
+  await radio(page, 'Not billed yet').click();
   await button(page, 'Import 4 deals').click();
   await expect(shown(page, '4 deals imported')).toBeVisible();
 }
@@ -38,6 +40,7 @@ test('import: the preview shows what will happen, and going back writes nothing'
 
   await choose(page, 'Rates are', 'per quintal');
   await radio(page, 'Delivered').click();
+  await radio(page, 'Already billed').click();
   await expect(shown(page, '₹5,28,000')).toBeVisible();
   await button(page, "Can't read 1").click();
   await expect(shown(page, 'Line 7').locator('..')).toContainText(
@@ -74,6 +77,40 @@ test('import: a register comes in offline, once only, with its old numbers and n
   await expect(shown(page, 'A-101')).toBeVisible();
 });
 
+test('import: deals billed up to a date stay out of To bill until the owner says otherwise', async ({
+  page,
+}) => {
+  await setUsualBrokerage(page);
+  await page.goto('/import');
+  await chooseFile(
+    page,
+    'sauda.csv',
+    [
+      'Date,Seller,Buyer,Item,Bags,Rate/Bag,Status',
+      '3/5/25,Kisan Agro,Om Mill,Wheat,10,1300,Delivered',
+      '4/5/25,Kisan Agro,Jai Mill,Wheat,20,1300,Delivered',
+    ].join('\n'),
+  );
+  await radio(page, 'Billed up to a date').click();
+  await expect(button(page, 'Import 2 deals')).toBeDisabled();
+  await field(page, 'Billed for deals up to').fill('3/5/25');
+  await button(page, 'Import 2 deals').click();
+  await expect(shown(page, '2 deals imported')).toBeVisible();
+
+  const toBillUrl = '/bills?from=2025-04-01&to=2026-03-31';
+  await page.goto(toBillUrl);
+  await expect(button(page, /^Jai Mill/)).toBeVisible();
+  await expect(button(page, /^Om Mill/)).toBeHidden();
+
+  await page.goto('/');
+  await shown(page, '#1 · 10 bags').click();
+  const billedSwitch = page.getByRole('switch', { name: 'Already billed before it was imported' });
+  await billedSwitch.click();
+  await expect(billedSwitch).not.toBeChecked();
+  await page.goto(toBillUrl);
+  await expect(button(page, /^Om Mill/)).toBeVisible();
+});
+
 test('import: a Hindi party list is asked for the category that it leaves out', async ({
   page,
 }) => {
@@ -106,10 +143,11 @@ test('import: a refused file says why, and unknown columns are assigned by hand'
   await choose(page, 'Taker', 'Buyer');
   await button(page, 'Done').click();
   await expect(shown(page, 'Kisan Agro → Om Mill')).toBeVisible();
+  await radio(page, 'Not billed yet').click();
   await expect(button(page, 'Import 1 deal')).toBeEnabled();
 });
 
-test('import: our own workbook fills another workspace with no question asked', async ({
+test('import: our own workbook fills another workspace and only billing is asked about', async ({
   page,
   backend,
   openDevice,
@@ -125,6 +163,7 @@ test('import: our own workbook fills another workspace with no question asked', 
   await onboard(other);
   await button(other, 'Import from a file').click();
   await chooseFile(other, name, bytes);
+  await radio(other, 'Already billed').click();
   await button(other, 'Import 4 deals').click();
   await button(other, 'See deals').click();
   await expect(shown(other, '#4 · 12.5 tonnes')).toBeVisible();

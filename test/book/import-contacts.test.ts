@@ -8,7 +8,7 @@ import { testBook } from '../support/test-book';
 
 const PARTIES = readFileSync('test/fixtures/party-list.csv');
 const REGISTER = readFileSync('test/fixtures/sauda-register.csv');
-const ANSWERS = { categories: ['buyer'], rateUnit: 'per_quintal', status: 'open' };
+const ANSWERS = { categories: ['buyer'], rateUnit: 'per_quintal', status: 'open', billed: 'none' };
 
 const contactsOf = (book) => standingRows(book.db, contactsTable);
 
@@ -67,8 +67,7 @@ it('fills in the parties that a register made, which still knows its deals after
   await importFile(book, 'contacts', PARTIES);
   const contacts = await contactsOf(book);
   expect(contacts).toHaveLength(4);
-  expect(contacts[0]).toMatchObject({
-    name: 'Hari Patidar',
+  expect(contacts.find(({ name }) => name === 'Hari Patidar')).toMatchObject({
     firm: 'Kisan Krupa Agro',
     phone: '+919826011223',
   });
@@ -91,10 +90,12 @@ it("overwrites nothing, and keeps apart one man's two firms and namesakes in two
     ['Name,Firm,Mobile,City', ...rows, 'Total: 5,,,'].join('\n'),
     ANSWERS,
   );
-  expect((await contactsOf(book)).map(({ name, firm, city }) => [name, firm, city])).toEqual([
-    ['Hari', 'Kisan Agro', 'Dhar'],
-    ['Hari', 'Hari Oils', 'Dhar'],
-    ['Om', null, 'Katni'],
-    ['Om', null, 'Akola'],
-  ]);
+  expect((await contactsOf(book)).map(({ name, firm, city }) => [name, firm, city]).sort()).toEqual(
+    [
+      ['Hari', 'Hari Oils', 'Dhar'],
+      ['Hari', 'Kisan Agro', 'Dhar'],
+      ['Om', null, 'Akola'],
+      ['Om', null, 'Katni'],
+    ],
+  );
 });

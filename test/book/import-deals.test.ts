@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { unbilledParties } from '@dealbook/book/bills/unbilled';
 import { setDefaultRates } from '@dealbook/book/brokerage/present-rates';
 import { listDeals } from '@dealbook/book/deals/list-deals';
 import { editDeal } from '@dealbook/book/entry/save-deal';
@@ -7,13 +8,14 @@ import { countQueue } from '@dealbook/book/queue/pending-changes';
 import { readProfile } from '@dealbook/book/workspace/profile';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
+import { TERMS } from '../support/billing';
 import { addContact } from '../support/entries';
 import { importFile, previewFile, unwatched } from '../support/imports';
 import { testBook } from '../support/test-book';
 import { USUAL_BROKERAGE } from '../support/trucks';
 
 const REGISTER = readFileSync('test/fixtures/sauda-register.csv');
-const ANSWERS = { rateUnit: 'per_quintal', status: 'confirmed' };
+const ANSWERS = { rateUnit: 'per_quintal', status: 'confirmed', billed: 'none' };
 
 const register = (...rows) => ['Date,Seller,Buyer,Item,Bags,Rate/Bag,Status', ...rows].join('\n');
 const row = (seller = 'Kisan Agro', buyer = 'Om Mill') =>
@@ -53,7 +55,12 @@ it('adds a register with its parties and old numbers, and nothing waits to be se
 it('takes identical rows for as many deals, and adds only those that the book lacks', async () => {
   const book = await testBook();
   const counts = async (...rows) => {
-    const { added, known, newParties } = await importFile(book, 'deals', register(...rows));
+    const { added, known, newParties } = await importFile(
+      book,
+      'deals',
+      register(...rows),
+      ANSWERS,
+    );
     return [added.length, known.length, newParties.length];
   };
   expect(await counts(row(), row())).toEqual([2, 0, 2]);
@@ -74,7 +81,7 @@ it('writes nothing while a question is open, or when the import stops halfway', 
   await expect(
     commitImport(book, await previewFile(book, 'deals', REGISTER), unwatched),
   ).rejects.toThrow('not answered');
-  const plan = await previewFile(book, 'deals', register(...Array(600).fill(row())));
+  const plan = await previewFile(book, 'deals', register(...Array(600).fill(row())), ANSWERS);
   const stopping = async (done) => {
     if (done > 0.6) throw new Error('stopped');
   };
@@ -88,8 +95,40 @@ it("gives each side its party's present brokerage, or else the usual one", async
   const own = { basis: 'percent', rateMilli: 500 };
   await setDefaultRates(book, await readProfile(book), USUAL_BROKERAGE);
   await addContact(book, 'Hari', { firm: 'Kisan Agro', brokerage: { seller: own, buyer: null } });
-  await importFile(book, 'deals', register(row()));
+  await importFile(book, 'deals', register(row()), ANSWERS);
   expect((await dealsOf(book))[0].brokerage).toEqual({ seller: own, buyer: USUAL_BROKERAGE.buyer });
+});
+
+it('asks whether the brokerage was billed, even before any rate is set', async () => {
+  const plan = await previewFile(await testBook(), 'deals', register(row()));
+  expect(plan.questions).toEqual(['billed']);
+});
+
+it("does not ask about the brokerage of a seller's direct deals", async () => {
+  const plan = await previewFile(await testBook({ ownerRole: 'seller' }), 'deals', register(row()));
+  expect(plan).toMatchObject({ added: [{ line: 2 }], questions: [] });
+});
+
+it.each([
+  { billed: 'none', expectedCounts: [2, 2] },
+  { billed: { through: '2027-01-06' }, expectedCounts: [1, 1] },
+  { billed: 'all', expectedCounts: [] },
+])(
+  'lists only unbilled deals in To bill when billed is $billed',
+  async ({ billed, expectedCounts }) => {
+    const book = await testBook();
+    await setDefaultRates(book, await readProfile(book), USUAL_BROKERAGE);
+    await importFile(book, 'deals', register(row(), row().replace('6/1', '7/1')), { billed });
+    const parties = await unbilledParties(book, TERMS);
+    expect(parties.map(({ deals, unpriced }) => deals + unpriced)).toEqual(expectedCounts);
+  },
+);
+
+it("does not give today's rates to a deal that was already billed", async () => {
+  const book = await testBook();
+  await setDefaultRates(book, await readProfile(book), USUAL_BROKERAGE);
+  await importFile(book, 'deals', register(row()), { billed: 'all' });
+  expect((await dealsOf(book))[0].brokerage).toEqual({ seller: null, buyer: null });
 });
 
 it('does not choose between namesakes in two cities unless the file names the city', async () => {

@@ -60,9 +60,9 @@ it.each(['CSV', 'Excel'])(
     await book.write((writer) =>
       writer.update(profilesTable, profile, { firmName: sample.firmName }),
     );
-    const plan = await importFile(book, 'deals', sample[format]);
+    const plan = await importFile(book, 'deals', sample[format], { billed: 'all' });
     await book.sync();
-    expect(plan).toMatchObject({ problems: [], questions: [], doubted: [] });
+    expect(plan).toMatchObject({ problems: [], questions: ['billed'], doubted: [] });
     expect(plan.added.length).toBe(SIZE);
     expect(await countQueue(book.db)).toEqual({ pending: 0, refused: 0 });
     const again = (await dealsCsv(book, {}, unwatched)).content;

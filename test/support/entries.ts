@@ -23,6 +23,7 @@ export function chanaDeal(fields = {}) {
     status: 'open',
     imported: false,
     reference: null,
+    billedElsewhere: false,
     ...fields,
   };
 }

@@ -26,13 +26,17 @@ interface UnbilledSide {
   paise: number | null;
 }
 
-/** Not among them: a side that does not pay, and a deal that the server refused to take. */
-function sidesQuery({ period, withUndelivered }: BillScope, partyId?: string): RawBuilder<unknown> {
+/** Excludes sides with a rate of zero, deals billed elsewhere, and deals that the server refused. */
+function buildSidesQuery(
+  { period, withUndelivered }: BillScope,
+  partyId?: string,
+): RawBuilder<unknown> {
   const select = (side: PayingSide): RawBuilder<unknown> => sql`
     select id as dealId, dealDate,
       ${sql.id(`${side}Id`)} as payerId, ${sql.id(`${side}BrokeragePaise`)} as paise
     from deals
-    where dealDate between ${period.from} and ${period.to} and deleted = 0 and paise is not 0
+    where dealDate between ${period.from} and ${period.to} and deleted = 0
+      and paise is not 0 and billedElsewhere = 0
       and ${withUndelivered ? sql`status != 'cancelled'` : sql`status = 'delivered'`}
       and ${partyId === undefined ? sql`true` : sql`payerId = ${partyId}`}
       and (version != 0 or id not in (select rowId from pendingChanges where refusal is not null))
@@ -48,7 +52,9 @@ export async function unbilledParties(book: Book, scope: BillScope): Promise<Unb
   const { rows } = await sql<Omit<UnbilledParty, 'name' | 'paise'> & { total: string }>`
     select payerId as partyId, count(paise) as deals, count(*) - count(paise) as unpriced,
       ${exactSum(sql.ref('paise'))} as total
-    from ${sidesQuery(scope)} group by payerId order by sum(paise) desc, payerId`.execute(book.db);
+    from ${buildSidesQuery(scope)} group by payerId order by sum(paise) desc, payerId`.execute(
+    book.db,
+  );
   const names = await partyNames(
     book,
     rows.map(({ partyId }) => partyId),
@@ -67,7 +73,9 @@ export async function unbilledSides(
   scope: BillScope,
 ): Promise<UnbilledSide[]> {
   const { rows } = await sql<UnbilledSide>`
-    select dealId, paise from ${sidesQuery(scope, partyId)} order by dealDate, dealId`.execute(db);
+    select dealId, paise from ${buildSidesQuery(scope, partyId)} order by dealDate, dealId`.execute(
+    db,
+  );
   return rows;
 }
 

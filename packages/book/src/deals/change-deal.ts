@@ -12,6 +12,14 @@ export function setDealStatus(book: Book, deal: Deal, status: DealStatus): Promi
   });
 }
 
+export function setBilledElsewhere(
+  book: Book,
+  deal: Deal,
+  billedElsewhere: boolean,
+): Promise<void> {
+  return book.write((writer) => writer.update(dealsTable, deal, { billedElsewhere }));
+}
+
 export function deleteDeal(book: Book, deal: Deal): Promise<void> {
   return book.write((writer) => writer.delete(dealsTable, deal));
 }

@@ -19,7 +19,13 @@ export function recordDeal(book: Book, entry: DealEntry, draftKey?: string): Pro
   return book.write(async (writer) => {
     if (draftKey !== undefined) await removeDraft(writer, draftKey);
     const deal = await withPresentRates(writer, await inBookSpelling(writer, entry));
-    return writer.create(dealsTable, { ...deal, status: 'open', imported: false, reference: null });
+    return writer.create(dealsTable, {
+      ...deal,
+      status: 'open',
+      imported: false,
+      reference: null,
+      billedElsewhere: false,
+    });
   });
 }
 

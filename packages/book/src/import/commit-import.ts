@@ -3,14 +3,15 @@ import { NO_BROKERAGE, ratesFor } from '@dealbook/domain/brokerage/brokerage-rat
 import { contactsTable } from '@dealbook/domain/contacts/contact';
 import type { NewDeal } from '@dealbook/domain/deals/deal';
 import { dealsTable } from '@dealbook/domain/deals/deals-table';
+import { getContactIdSeed } from '@dealbook/domain/import/id-seed';
 import type { Party } from '@dealbook/domain/import/party-finder';
 import {
   openQuestions,
+  type AddedDeal,
   type ContactsPlan,
   type DealsPlan,
   type Plan,
   type PlannedContact,
-  type PlannedDeal,
 } from '@dealbook/domain/import/plan';
 import { inDateOrder } from '@dealbook/domain/import/plan-deals';
 import { inSlices, stage, type Progress } from '@dealbook/domain/sheets/progress';
@@ -18,6 +19,7 @@ import type { Book } from '../book';
 import type { Writer } from '../queue/writer';
 import { standingRows } from '../store/standing-rows';
 import { readProfile } from '../workspace/profile';
+import { createImportedRows } from './create-imported-rows';
 
 async function createContacts(
   writer: Writer,
@@ -26,9 +28,9 @@ async function createContacts(
 ): Promise<Map<Party, string | undefined>> {
   const ids = new Map<Party, string | undefined>();
   await inSlices(planned, progress, async (slice) => {
-    const contacts = slice.map(({ contact }) => contact);
-    const created = await writer.createAll(contactsTable, contacts);
-    contacts.forEach((contact, at) => ids.set(contact, created[at]));
+    const rows = slice.map((row) => ({ idSeed: getContactIdSeed(row), entry: row.contact }));
+    const createdIds = await createImportedRows(writer, contactsTable, rows);
+    slice.forEach(({ contact }, index) => ids.set(contact, createdIds[index]));
   });
   return ids;
 }
@@ -53,28 +55,30 @@ async function writeDeals(writer: Writer, plan: DealsPlan, progress: Progress): 
   );
   const newIds = await createContacts(writer, plan.newParties, stage(progress, 0, 0.05));
 
-  function idOf(party: Party | undefined): string | null {
+  function getPartyId(party: Party | undefined): string | null {
     return (party && ('id' in party ? party.id : newIds.get(party))) ?? null;
   }
 
-  function dealOf({ terms, parties }: PlannedDeal): NewDeal {
+  function buildDeal({ terms, parties, billedElsewhere }: AddedDeal): NewDeal {
     const ids = {
-      sellerId: idOf(parties.seller),
-      buyerId: idOf(parties.buyer),
-      brokerId: idOf(parties.broker),
+      sellerId: getPartyId(parties.seller),
+      buyerId: getPartyId(parties.buyer),
+      brokerId: getPartyId(parties.broker),
     };
     const brokerage = { ...NO_BROKERAGE };
-    for (const { side, field } of slots) {
+    // The rates of a deal that was billed elsewhere are unknown, and today's would be a guess.
+    for (const { side, field } of billedElsewhere ? [] : slots) {
       const id = ids[field];
       if (id !== null) brokerage[side] = ratesFor(contacts.get(id) ?? null, profile)[side];
     }
-    return { ...terms, ...ids, brokerage };
+    return { ...terms, ...ids, brokerage, billedElsewhere };
   }
 
   // The server numbers deals as they arrive, so the oldest go first.
-  await inSlices(inDateOrder(plan.added), stage(progress, 0.05, 1), (deals) =>
-    writer.createAll(dealsTable, deals.map(dealOf)),
-  );
+  await inSlices(inDateOrder(plan.added), stage(progress, 0.05, 1), (deals) => {
+    const rows = deals.map((deal) => ({ idSeed: deal.idSeed, entry: buildDeal(deal) }));
+    return createImportedRows(writer, dealsTable, rows);
+  });
 }
 
 /** Writes all of the plan, or none of it. */

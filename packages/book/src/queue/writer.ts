@@ -21,6 +21,11 @@ export interface Writer extends BookTransaction {
     table: SyncedTable<Row, Entry>,
     entries: readonly NoInfer<Entry>[],
   ) => Promise<string[]>;
+  /** As `createAll`, with ids that the caller supplies. No row of `table` may have one of them. */
+  createWithIds: <Row extends SyncedRow, Entry extends object>(
+    table: SyncedTable<Row, Entry>,
+    entries: readonly { rowId: string; entry: NoInfer<Entry> }[],
+  ) => Promise<void>;
   /** `shown` is the row as the form first showed it: only the groups that differ from it are sent. */
   update: <Row extends SyncedRow, Entry extends object>(
     table: SyncedTable<Row, Entry>,
@@ -59,7 +64,7 @@ export function createWriter(
 ): Writer {
   const { db, membership } = transaction;
 
-  async function add(
+  async function createWithIds(
     table: SyncedTable,
     entries: readonly { rowId: string; entry: object }[],
   ): Promise<void> {
@@ -96,14 +101,15 @@ export function createWriter(
     ...transaction,
     async create(table, entry) {
       const rowId = newId();
-      await add(table, [{ rowId, entry }]);
+      await createWithIds(table, [{ rowId, entry }]);
       return rowId;
     },
     async createAll(table, entries) {
       const identified = entries.map((entry) => ({ rowId: newId(), entry }));
-      await add(table, identified);
+      await createWithIds(table, identified);
       return identified.map(({ rowId }) => rowId);
     },
+    createWithIds,
     async update(table, shown, edits) {
       const edited = soundValues(table, Object.keys(table.groups), { ...shown, ...edits });
       const groups = differingGroups(table, shown, edited);

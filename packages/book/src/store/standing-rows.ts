@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { BookDb } from './schema';
 import { fromStored, type Stored } from './stored-row';
 
-/** The whole table but for its deleted rows, in the order in which they were made. */
+/** The whole table but for its deleted rows, ordered by id. */
 export async function standingRows<Row extends SyncedRow>(
   db: BookDb,
   table: SyncedTable<Row, object>,

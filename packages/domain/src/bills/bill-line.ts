@@ -53,7 +53,8 @@ export interface Trade {
   names: ReadonlyMap<string, string>;
 }
 
-function lineOf(deal: Deal, partyId: string, { deliveries, names }: Trade): Line | null {
+function buildLine(deal: Deal, partyId: string, { deliveries, names }: Trade): Line | null {
+  if (deal.billedElsewhere) return null;
   const loads = deliveries.get(deal.id) ?? [];
   const own = dealBrokerage(deal, loads, 'broker').find((side) => side.partyId === partyId);
   if (!own?.rate || typeof own.amount !== 'number' || own.amount === 0) return null;
@@ -75,7 +76,7 @@ export function inBillOrder(one: Line, other: Line): number {
 
 /** A line for each of these deals on which the party owes an amount. */
 export function linesFor(partyId: string, trade: Trade): Line[] {
-  return trade.deals.flatMap((deal) => lineOf(deal, partyId, trade) ?? []).sort(inBillOrder);
+  return trade.deals.flatMap((deal) => buildLine(deal, partyId, trade) ?? []).sort(inBillOrder);
 }
 
 /** What makes a line another line. A deal's number or a firm's spelling does not. */

@@ -26,7 +26,7 @@ const typedDealSchema = dealSchema
 export type TypedDeal = z.input<typeof typedDealSchema>;
 
 /** The part of a deal that the form sets. */
-export type DealEntry = Omit<NewDeal, 'status' | 'imported' | 'reference'>;
+export type DealEntry = Omit<NewDeal, 'status' | 'imported' | 'reference' | 'billedElsewhere'>;
 
 export function dealFormSchema(
   ownerRole: TradeRole,

@@ -29,6 +29,8 @@ export const dealSchema = z.object({
   imported: z.boolean(),
   /** Its number in that book. */
   reference: optionalText(40),
+  /** Its brokerage was billed from that book, so no bill here includes it. */
+  billedElsewhere: z.boolean(),
 });
 
 export type Deal = SyncedRow & z.infer<typeof dealSchema>;

@@ -53,7 +53,7 @@ export const dealsTable: SyncedTable<Deal, NewDeal> = {
     payment: ['paymentTerms'],
     notes: ['notes'],
     status: ['status'],
-    origin: ['imported', 'reference'],
+    origin: ['imported', 'reference', 'billedElsewhere'],
   },
   access: { read: memberRoles, create: memberRoles, update: memberRoles, delete: ['owner'] },
   references: { buyerId: 'contacts', sellerId: 'contacts', brokerId: 'contacts' },

@@ -1,3 +1,4 @@
+import type { CalendarDate } from '../dates/calendar-date';
 import type { DealStatus } from '../deals/status';
 import type { QuantityUnit, RateUnit } from '../deals/units';
 import type { TradeRole } from '../workspaces/workspace';
@@ -12,6 +13,8 @@ export interface Answers {
   candy: RateUnit;
   maund: RateUnit;
   status: DealStatus;
+  /** The deals whose brokerage was billed before the import. `through` is inclusive. */
+  billed: 'none' | 'all' | { through: CalendarDate };
   categories: TradeRole[];
 }
 
@@ -25,6 +28,7 @@ const MEANWHILE: Answers = {
   candy: 'per_candy_355',
   maund: 'per_20kg',
   status: 'open',
+  billed: 'none',
   categories: ['buyer'],
 };
 

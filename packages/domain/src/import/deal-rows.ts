@@ -23,7 +23,9 @@ export interface WrittenParty {
 /** A deal as a file has it, before its parties are looked up. */
 export interface WrittenDeal {
   line: number;
-  terms: Omit<NewDeal, PartyField | 'brokerage'>;
+  /** The deal's index among the file's deals of the same date. */
+  indexInDay: number;
+  terms: Omit<NewDeal, PartyField | 'brokerage' | 'billedElsewhere'>;
   parties: WrittenParty[];
   /** The file's own total in paise, which is only compared with ours. */
   total: number | null;
@@ -79,6 +81,7 @@ export function dealReader(
   const { shape } = dealSchema;
   const dateOf = dateReader(layout, today, ask);
   const goodsOf = goodsReader(layout, ask);
+  const countsByDate = new Map<CalendarDate, number>();
 
   function statusOf(row: FieldRow): DealStatus {
     const cell = row.value('status');
@@ -103,7 +106,15 @@ export function dealReader(
       status: statusOf(row),
       imported: true,
     };
-    return { line: row.line, terms, parties, total: typeof total === 'number' ? total : null };
+    const indexInDay = countsByDate.get(dealDate) ?? 0;
+    countsByDate.set(dealDate, indexInDay + 1);
+    return {
+      line: row.line,
+      indexInDay,
+      terms,
+      parties,
+      total: typeof total === 'number' ? total : null,
+    };
   }
 
   return { isFiller, read };

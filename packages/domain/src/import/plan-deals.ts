@@ -4,12 +4,13 @@ import type { Parties } from '../deals/parties';
 import { dealValue } from '../deals/value';
 import { inSlices, stage, type Progress } from '../sheets/progress';
 import { tradeRoles, type TradeRole } from '../workspaces/workspace';
-import { questioner, type Answers } from './answers';
+import { questioner, type Answers, type Ask } from './answers';
 import { dealReader, type WrittenDeal } from './deal-rows';
+import { getDealIdSeed } from './id-seed';
 import { knownDeals, type ComparedDeal } from './known-deals';
 import type { Layout } from './layout';
 import { mayBeOneCity, partyFinder, partyKey, type Party, type PartyFinder } from './party-finder';
-import type { DealsPlan, PlannedDeal } from './plan';
+import type { AddedDeal, DealsPlan, PlannedDeal } from './plan';
 import { readRows, type Problem } from './read-rows';
 
 export type BookedDeal = ComparedDeal['terms'] & Parties;
@@ -94,16 +95,28 @@ function isTotalInDoubt({ terms, total }: PlannedDeal): boolean {
   return value !== null && Math.abs(value - (total ?? 0)) > 100;
 }
 
-function addDeal(plan: DealsPlan, deal: WrittenDeal, finder: PartyFinder): void {
+function isBilledElsewhere({ terms, parties }: WrittenDeal, ask: Ask): boolean {
+  // A deal with one party is a seller's or buyer's direct deal, which has no brokerage.
+  if (parties.length === 1) return false;
+  const billed = ask('billed');
+  return typeof billed === 'object' ? terms.dealDate <= billed.through : billed === 'all';
+}
+
+function addDeal(plan: DealsPlan, deal: WrittenDeal, finder: PartyFinder, ask: Ask): void {
   const found = deal.parties.map(finder.find);
   const problem = partyProblem(deal, found);
   if (problem) {
     plan.problems.push(problem);
     return;
   }
-  const planned: PlannedDeal = { ...deal, parties: {} };
-  deal.parties.forEach((written, at) => {
-    const known = found[at]?.[0];
+  const planned: AddedDeal = {
+    ...deal,
+    parties: {},
+    idSeed: getDealIdSeed(deal),
+    billedElsewhere: isBilledElsewhere(deal, ask),
+  };
+  deal.parties.forEach((written, index) => {
+    const known = found[index]?.[0];
     const party = known ?? finder.create(written);
     if (!known) plan.newParties.push({ line: deal.line, contact: party });
     if (!('id' in party) && !party.categories.includes(written.side))
@@ -148,7 +161,7 @@ export async function planDeals(
     for (const deal of deals) {
       const booked = known.get(deal);
       if (booked) plan.known.push(booked);
-      else addDeal(plan, deal, finder);
+      else addDeal(plan, deal, finder, ask);
     }
   });
   problems.sort((one, other) => one.line - other.line);

@@ -2,11 +2,17 @@ import type { Contact, NewContact } from '../contacts/contact';
 import type { TradeRole } from '../workspaces/workspace';
 import type { Answers, Question } from './answers';
 import type { WrittenDeal } from './deal-rows';
+import type { IdSeed } from './id-seed';
 import type { Party } from './party-finder';
 import type { Problem } from './read-rows';
 
 export interface PlannedDeal extends Omit<WrittenDeal, 'parties'> {
   parties: Partial<Record<TradeRole, Party>>;
+}
+
+export interface AddedDeal extends PlannedDeal {
+  idSeed: IdSeed;
+  billedElsewhere: boolean;
 }
 
 export interface PlannedContact {
@@ -33,6 +39,7 @@ interface Outcome<Entry> {
 
 export interface DealsPlan extends Outcome<PlannedDeal> {
   kind: 'deals';
+  added: AddedDeal[];
   newParties: PlannedContact[];
   /** Added deals whose total in the file is not what their quantity and rate come to. */
   doubted: PlannedDeal[];

@@ -40,7 +40,14 @@ test.each(termFields)('changing %s voids a confirmation', (field) => {
 
 test('every field of a deal is a term but for those that a party is not told', () => {
   const others = Object.keys(deal).filter((field) => !termFields.includes(field));
-  expect(others).toEqual(['notes', 'brokerage', 'status', 'imported', 'reference']);
+  expect(others).toEqual([
+    'notes',
+    'brokerage',
+    'status',
+    'imported',
+    'reference',
+    'billedElsewhere',
+  ]);
 });
 
 test('a lapsed send takes its confirmation with it', () => {

@@ -23,6 +23,8 @@ export interface CheckedChange extends Omit<Change, 'table'> {
   logOnly: Values;
   /** For an offer: the fields that the server had set before it lost them. */
   offered: Omit<SyncedRow, 'id' | 'version'> | null;
+  /** The device's `op`. It differs from `op` for an offer without proof. */
+  sentOp: Change['op'];
 }
 
 const offeredSchema = z.object({
@@ -94,6 +96,7 @@ export function checkChange(
   // Without proof that the server lost it, an offered row is taken as any other new row is.
   const op = change.op === 'offer' && !offered ? 'create' : change.op;
   const at = offered?.updatedAt ?? correctedTime(change.at, request.now, context.now);
-  const { id, rowId, bases } = change;
-  return { id, rowId, bases, table, op, deviceId: request.deviceId, at, values, logOnly, offered };
+  const { id, rowId, bases, op: sentOp } = change;
+  const { deviceId } = request;
+  return { id, rowId, bases, table, op, sentOp, deviceId, at, values, logOnly, offered };
 }

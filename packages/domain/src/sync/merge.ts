@@ -121,14 +121,18 @@ function settle(
   };
 }
 
-function edit(change: CheckedChange, current: KeptRow, context: Context): Merge | Refusal {
+function mergeEdit(change: CheckedChange, current: KeptRow, context: Context): Merge | Refusal {
   const { table, values, offered } = change;
   const { row } = current;
   if (!may(context.membership.role, 'update', table)) return 'not_allowed';
   if (row.deleted)
     return { ...NOTHING_TO_DO, verdict: 'superseded', lost: values, losers: [change.deviceId] };
   const next = { ...row, ...values };
-  const ruling = rulingOn(change, row, next, context);
+  // Two devices that import one file create the same row ids. The stored values take precedence.
+  const ruling: Ruling =
+    change.sentOp === 'create'
+      ? { loses: Object.keys(table.groups) }
+      : rulingOn(change, row, next, context);
   if (ruling.refusal) return ruling.refusal;
   const differing = differingGroups(table, row, next);
   const savedAt = offered?.savedAt ?? nextSavedAt(row, context.now);
@@ -161,5 +165,5 @@ export function mergeChange(
     offered !== null &&
     offered.savedAt <= current.row.savedAt &&
     differingGroups(table, current.row, change.values).length === 0;
-  return isSameCopy ? NOTHING_TO_DO : edit(change, current, context);
+  return isSameCopy ? NOTHING_TO_DO : mergeEdit(change, current, context);
 }

@@ -1,4 +1,6 @@
 import { applyPresentRate } from '@dealbook/book/brokerage/present-rates';
+import { setBilledElsewhere } from '@dealbook/book/deals/change-deal';
+import { mayBill } from '@dealbook/domain/bills/draft';
 import { dealBrokerage, type SideBrokerage } from '@dealbook/domain/brokerage/brokerage';
 import { formatBrokerageRate } from '@dealbook/domain/brokerage/rate-words';
 import type { Deal } from '@dealbook/domain/deals/deal';
@@ -8,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n/use-language';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
+import { Toggle } from '../../ui/fields/toggle';
 import { useAction } from '../../ui/form/use-action';
 import { Row, Stack } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -18,7 +21,8 @@ import { usePresentRate } from './use-present-rate';
 /** Out of sight until the deal has a rate, or there is one that it could take. */
 export function BrokerageCard({ deal }: { deal: Deal }): ReactNode {
   const { t } = useTranslation('brokerage');
-  const { ownerRole } = useBook().membership.workspace;
+  const { membership } = useBook();
+  const { ownerRole } = membership.workspace;
   const deliveries = useDeliveries(deal.id);
   const sides = deliveries ? dealBrokerage(deal, deliveries, ownerRole) : [];
   const usual = {
@@ -34,8 +38,16 @@ export function BrokerageCard({ deal }: { deal: Deal }): ReactNode {
       {sides.map((each) => (
         <SideRow key={each.side} deal={deal} usual={usual[each.side]} {...each} />
       ))}
+      {deal.imported && mayBill(membership) && <BilledElsewhereToggle deal={deal} />}
     </Card>
   );
+}
+
+function BilledElsewhereToggle({ deal }: { deal: Deal }): ReactNode {
+  const { t } = useTranslation('brokerage');
+  const book = useBook();
+  const save = useAction((value: boolean) => setBilledElsewhere(book, deal, value));
+  return <Toggle label={t('billedElsewhere')} value={deal.billedElsewhere} onChange={save.run} />;
 }
 
 interface SideRowProps extends SideBrokerage {

@@ -1,3 +1,4 @@
+import type { Question } from '@dealbook/domain/import/answers';
 import { openQuestions, type Plan } from '@dealbook/domain/import/plan';
 import Table from 'lucide-react-native/icons/table';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -8,6 +9,8 @@ import { Chip } from '../../ui/chip';
 import { Row, Stack } from '../../ui/layout';
 import { List } from '../../ui/list';
 import { CompletionLine, ContactLine, DealLine, ProblemLine } from './preview-lines';
+
+const UNIT_QUESTIONS: readonly Question[] = ['quantityUnit', 'rateUnit', 'candy', 'maund'];
 
 interface Group {
   name: 'added' | 'problems' | 'doubted' | 'completed' | 'known' | 'newParties';
@@ -22,7 +25,7 @@ function group<Entry>(
   return { name, lines: entries.map((entry) => () => draw(entry)) };
 }
 
-function groupsOf(plan: Plan): Group[] {
+function buildGroups(plan: Plan): Group[] {
   const problems = group('problems', plan.problems, (problem) => <ProblemLine problem={problem} />);
   if (plan.kind === 'contacts') {
     return [
@@ -32,7 +35,7 @@ function groupsOf(plan: Plan): Group[] {
       group('known', plan.known, (planned) => <ContactLine {...planned} />),
     ];
   }
-  const hasUnits = openQuestions(plan).every((open) => open === 'status' || open === 'dateOrder');
+  const hasUnits = !openQuestions(plan).some((question) => UNIT_QUESTIONS.includes(question));
   return [
     group('added', plan.added, (deal) => <DealLine deal={deal} hasUnits={hasUnits} />),
     problems,
@@ -55,7 +58,7 @@ export function Preview({
   const { t } = useTranslation('import');
   const [chosen, setChosen] = useState<Group['name']>('added');
   const groups = useMemo(
-    () => plan && groupsOf(plan).filter(({ lines }) => lines.length > 0),
+    () => plan && buildGroups(plan).filter(({ lines }) => lines.length > 0),
     [plan],
   );
   const shown = groups?.find(({ name }) => name === chosen) ?? groups?.[0];

@@ -11,6 +11,7 @@ import { ChoiceChips, MultiChoiceChips } from '../../ui/fields/choice-chips';
 import { SelectField } from '../../ui/fields/select-field';
 import { Text } from '../../ui/text';
 import { useCategoryOptions } from '../contacts/use-category-options';
+import { BilledQuestion } from './billed-question';
 
 const RATE_UNITS = {
   rateUnit: rateUnits,
@@ -47,6 +48,14 @@ function QuestionField({
   const { t } = useTranslation(['import', 'deals']);
   const language = useLanguage();
   const categories = useCategoryOptions();
+  if (question === 'billed') {
+    return (
+      <BilledQuestion
+        answer={answers.billed}
+        onChange={(billed) => onChange({ ...answers, billed })}
+      />
+    );
+  }
   const field = {
     label: t(`questions.${question}`),
     onChange: (answer: Answers[Question] | undefined) =>

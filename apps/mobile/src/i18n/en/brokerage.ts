@@ -21,6 +21,7 @@ export const brokerage = {
     flat: 'too large',
   },
   apply: 'Apply {{rate}}',
+  billedElsewhere: 'Already billed before it was imported',
   defaults: {
     intro: 'These rates go on each new deal by themselves. Deals already in your book keep theirs.',
     exceptions: 'A rate on a contact comes before these, and any one deal can have its own.',

@@ -100,6 +100,14 @@ export const importing = {
     candy: 'A rate per candy is',
     maund: 'A rate per maund is',
     status: 'Deals with no status are',
+    billed: {
+      label: 'Brokerage on these deals is',
+      none: 'Not billed yet',
+      all: 'Already billed',
+      through: 'Billed up to a date',
+      date: 'Billed for deals up to',
+      hint: "Deals that are not billed yet take today's brokerage rates. The others are never billed again.",
+    },
     categories: 'Contacts with no category are',
   },
   groups: {

@@ -47,6 +47,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     brokerage jsonb not null,
     status text not null,
     imported boolean not null,
+    "billedElsewhere" boolean not null,
     reference text,
     unique ("workspaceId", "dealNo")`,
   );

@@ -22,6 +22,7 @@ export const dealsMigration = [
     status text not null,
     imported integer not null,
     reference text,
+    billedElsewhere integer not null,
     itemKey text not null,
     weightGrams integer,
     valuePaise integer,
