@@ -42,8 +42,8 @@ export function createMemoryServer(): MemoryServer {
     const found = hosted.get(workspaceId);
     const member = found && memberOf(found, userId);
     if (member?.status === 'removed') throw new ServiceError('member_removed');
-    if (!found || !member || (needs && member.role !== needs))
-      throw new ServiceError('not_allowed');
+    if (!found || !member) throw new ServiceError('not_member');
+    if (needs && member.role !== needs) throw new ServiceError('not_allowed');
     return {
       book: found.book,
       membership: { workspace: found.workspace, userId, role: member.role },

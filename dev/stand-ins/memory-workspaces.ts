@@ -1,13 +1,12 @@
 import type { Clock } from '@dealbook/book/ports/clock';
 import type { WorkspaceClient } from '@dealbook/book/ports/sync-client';
 import { ServiceError } from '@dealbook/domain/wire/errors';
-import { addStaff, foundBook, removeMember } from '@dealbook/domain/workspaces/founding';
+import { INVITE_LIFETIME_MS } from '@dealbook/domain/wire/workspaces';
+import { addStaff, insertInitialRows, removeMember } from '@dealbook/domain/workspaces/founding';
 import { membersTable } from '@dealbook/domain/workspaces/member';
 import type { Membership } from '@dealbook/domain/workspaces/workspace';
 import { createMemoryBook } from './memory-book';
 import { memberOf, type Hosted, type MemoryServer } from './memory-server';
-
-const INVITE_LIFE_MS = 48 * 3_600_000;
 
 export function memoryWorkspaces(
   server: MemoryServer,
@@ -40,7 +39,7 @@ export function memoryWorkspaces(
         };
         const home = { workspace, book: createMemoryBook() };
         hosted.set(workspace.id, home);
-        await foundBook(home.book, workspace, owner, newId);
+        await insertInitialRows(home.book, workspace, owner, () => newId());
         return membershipIn(home, userId);
       }),
     createInvite: (scope) =>
@@ -48,17 +47,19 @@ export function memoryWorkspaces(
         access(scope, 'owner');
         const invite = {
           code: newId().slice(-6).toUpperCase(),
-          expiresAt: clock.now() + INVITE_LIFE_MS,
+          expiresAt: clock.now() + INVITE_LIFETIME_MS,
         };
         invites.set(invite.code, { ...invite, workspaceId: scope.workspaceId });
         return invite;
       }),
-    redeemInvite: (userId, { code, ...person }) =>
+    redeemInvite: (userId, { code, workspaceId, ...person }) =>
       handle(async () => {
         if (homeOf(userId)) throw new ServiceError('already_in_workspace');
         const invite = invites.get(code.toUpperCase());
         const home = invite && invite.expiresAt > clock.now() && hosted.get(invite.workspaceId);
-        if (!home) throw new ServiceError('invite_not_valid');
+        if (!home || (workspaceId && workspaceId !== home.workspace.id)) {
+          throw new ServiceError('invite_not_valid');
+        }
         invites.delete(code.toUpperCase());
         const id = memberOf(home, userId)?.id ?? newId();
         await addStaff(home.book, { id, userId, ...person }, clock.now());
@@ -85,6 +86,9 @@ export function memoryWorkspaces(
           if (member) await removeMember(found.book, { ...member, phone: null }, clock.now());
         }
       }),
+    // This server is never restored from a backup, so it has nothing to recover.
+    recoverAccount: () => Promise.reject(new ServiceError('not_allowed')),
+    recoverWorkspace: () => Promise.reject(new ServiceError('not_allowed')),
     isErased: ({ userId, workspaceId }) =>
       handle(() => {
         const home = hosted.get(workspaceId);

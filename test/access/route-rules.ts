@@ -49,6 +49,14 @@ export const routeRules = {
     who: 'account',
     body: () => ({ ...PERSON, code: 'ABCDEF' }),
   },
+  'POST /v1/account/recover': {
+    who: 'account',
+    body: ({ owner }) => ({ lostUserId: owner.userId }),
+  },
+  'POST /v1/workspaces/recover': {
+    who: 'account',
+    body: ({ membership }) => ({ ...PERSON, workspace: membership.workspace }),
+  },
 
   'POST /v1/workspaces/:workspaceId/push': {
     who: 'member',

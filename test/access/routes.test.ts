@@ -25,7 +25,7 @@ const callers = {
 const signedOut = { nobody: 'unauthenticated', 'an expired token': 'unauthenticated' };
 const outsiders = {
   ...signedOut,
-  "another workspace's owner": 'not_allowed',
+  "another workspace's owner": 'not_member',
   'a removed member': 'member_removed',
 };
 const refusals = {

@@ -45,6 +45,16 @@ describeContract(({ clock, signIn, ownerBook, staffBook }) => {
     await expectRefusal(redeem(unused.code), 'invite_not_valid');
   });
 
+  test('an invite to another workspace than the expected one is not valid', async () => {
+    const [owner, other] = [await ownerBook(), await ownerBook()];
+    const { code } = await owner.client.createInvite(owner.scope);
+    const { client, userId } = await signIn();
+    const redeemFor = ({ scope: { workspaceId } }) =>
+      client.redeemInvite(userId, { ...PERSON, code, workspaceId });
+    await expectRefusal(redeemFor(other), 'invite_not_valid');
+    expect(await redeemFor(owner)).toMatchObject({ role: 'staff' });
+  });
+
   test('staff may not invite, remove or delete, and a stranger may not read', async () => {
     const owner = await ownerBook();
     const { client, scope } = await staffBook(owner);
@@ -56,7 +66,7 @@ describeContract(({ clock, signIn, ownerBook, staffBook }) => {
     const page = { head: null, after: null, limit: 10 };
     await expectRefusal(
       stranger.client.restore({ ...scope, userId: stranger.userId }, page),
-      'not_allowed',
+      'not_member',
     );
   });
 

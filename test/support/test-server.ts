@@ -68,8 +68,7 @@ export async function startTestServer({
     codes,
     logs,
     advanceClock: (ms) => void (clockOffset += ms),
-    signIn: async (email) =>
-      startSignIn(server, await findOrCreateUser(server.db, email, clock.now())),
+    signIn: async (email) => startSignIn(server, await findOrCreateUser(server, { email })),
     request: (method, path, sending = {}) => request(method, server.url + path, sending),
     stop: async () => {
       await server.stop();

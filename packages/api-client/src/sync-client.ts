@@ -49,6 +49,14 @@ export function createHttpSyncClient(connection: Connection & EventConnection): 
     async deleteAccount(userId) {
       await asUser(userId)({ method: 'DELETE', path: '/v1/account', reply: doneSchema });
     },
+    async recoverAccount(userId, lostUserId) {
+      const path = '/v1/account/recover';
+      await asUser(userId)({ method: 'POST', path, body: { lostUserId }, reply: doneSchema });
+    },
+    async recoverWorkspace(userId, body) {
+      const path = '/v1/workspaces/recover';
+      await asUser(userId)({ method: 'POST', path, body, reply: doneSchema });
+    },
     async isErased({ userId, workspaceId }) {
       const path = `/v1/workspaces/${workspaceId}/deleted?userId=${userId}`;
       return (await http({ method: 'GET', path, reply: tombstoneReplySchema })).deleted;

@@ -58,7 +58,7 @@ export const authRoutes: FastifyPluginCallbackZod<{
   app.post('/v1/auth/verify', { schema: schemas.verify }, async ({ body, ip }) => {
     await spendAttempt(context, signInLimits.guessesByIp, ip);
     await redeemCode(context, body.email, body.code);
-    const userId = await findOrCreateUser(context.db, body.email, context.clock.now());
+    const userId = await findOrCreateUser(context, { email: body.email });
     return startSignIn(context, userId);
   });
 

@@ -34,7 +34,7 @@ export async function signSessionToken(
     .sign(await keys.signing);
 }
 
-/** Fails with `unauthenticated` unless the token is ours, fresh, and its sign-in still stands. */
+/** Fails with `unauthenticated` unless `token` is valid, unexpired and its user's sign-in exists. */
 export async function verifySessionToken(
   { db, clock, keys }: ServerContext,
   token: string,
@@ -47,6 +47,7 @@ export async function verifySessionToken(
     .selectFrom('signIns')
     .select('id')
     .where('id', '=', payload.sid)
+    .where('userId', '=', payload.sub)
     .executeTakeFirst();
   if (!signIn) throw unauthenticated();
   return { userId: payload.sub, expiresAt: payload.exp * 1000 };

@@ -3,7 +3,7 @@ import type { Generated } from 'kysely';
 
 export interface AuthTables {
   /** `email` is set only once the user has proved that the address is theirs. */
-  users: { id: Generated<string>; email: string | null; createdAt: number };
+  users: { id: string; email: string | null; createdAt: number };
   signInCodes: { emailHash: string; codeHash: string; tries: number; expiresAt: number };
   /** One for each signed-in device. */
   signIns: { id: Generated<string>; userId: string; expiresAt: number };

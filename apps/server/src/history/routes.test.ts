@@ -25,5 +25,5 @@ test("a deal's history is for the members of its workspace alone", async () => {
   expect(await stranger.client.history(stranger, sale.rowId)).toEqual([]);
   await expect(
     stranger.client.history({ ...stranger, workspaceId: owner.workspaceId }, sale.rowId),
-  ).rejects.toMatchObject({ code: 'not_allowed' });
+  ).rejects.toMatchObject({ code: 'not_member' });
 });

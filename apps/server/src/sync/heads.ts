@@ -2,19 +2,32 @@ import { randomBytes } from 'node:crypto';
 import { ServiceError } from '@dealbook/domain/wire/errors';
 import type { Head } from '@dealbook/domain/wire/sync';
 import type { Keys } from '../auth/keys';
+import type { ServerContext } from '../context';
 import type { Db } from '../db/database';
 
-const NONCE_LENGTH = 12;
+// A token is its issue time in base 36, a nonce and a signature.
+const TIME_LENGTH = 9;
+const NONCE_BYTES = 6;
 const SIGNATURE_LENGTH = 16;
 
-/** Signed, so that a server that has lost a head can still tell that it once gave it out. */
-function signedToken(keys: Keys, workspaceId: string, version: number, nonce: string): string {
-  return nonce + keys.hash('head', `${workspaceId} ${version} ${nonce}`).slice(0, SIGNATURE_LENGTH);
+/** The signature lets a server that has lost a head verify that it issued it. */
+function signToken(keys: Keys, workspaceId: string, version: number, payload: string): string {
+  const signature = keys.hash('head', `${workspaceId} ${version} ${payload}`);
+  return payload + signature.slice(0, SIGNATURE_LENGTH);
 }
 
-export function newHead(keys: Keys, workspaceId: string, version: number): Head {
-  const nonce = randomBytes(NONCE_LENGTH).toString('base64url').slice(0, NONCE_LENGTH);
-  return { version, token: signedToken(keys, workspaceId, version, nonce) };
+export function createHead(
+  { clock, keys }: ServerContext,
+  workspaceId: string,
+  version: number,
+): Head {
+  const time = Math.floor(clock.now()).toString(36).padStart(TIME_LENGTH, '0');
+  const nonce = randomBytes(NONCE_BYTES).toString('base64url');
+  return { version, token: signToken(keys, workspaceId, version, time + nonce) };
+}
+
+export function getIssueTime({ token }: Head): number {
+  return parseInt(token.slice(0, TIME_LENGTH), 36);
 }
 
 /** Fails with `rewound` if the device has seen a history that this server does not have. */
@@ -28,8 +41,8 @@ export async function requireKnownHead(
   }
 }
 
-/** The version of `head`, if this server really gave it out and has since lost it. */
-export async function provenLostVersion(
+/** The version of `head`, if this server issued it and has since lost it. */
+export async function findLostVersion(
   db: Db,
   keys: Keys,
   workspaceId: string,
@@ -37,8 +50,9 @@ export async function provenLostVersion(
 ): Promise<number | null> {
   if (!head) return null;
   const { version, token } = head;
-  const isOurs = token === signedToken(keys, workspaceId, version, token.slice(0, NONCE_LENGTH));
-  return isOurs && !(await isKnown(db, workspaceId, head)) ? version : null;
+  const payload = token.slice(0, -SIGNATURE_LENGTH);
+  const isSigned = token === signToken(keys, workspaceId, version, payload);
+  return isSigned && !(await isKnown(db, workspaceId, head)) ? version : null;
 }
 
 async function isKnown(db: Db, workspaceId: string, { version, token }: Head): Promise<boolean> {

@@ -3,10 +3,10 @@ import type { Head } from '@dealbook/domain/wire/sync';
 import { sql } from 'kysely';
 import type { ServerContext } from '../context';
 import type { Db } from '../db/database';
-import { refusalOfStranger } from '../workspaces/membership';
+import { createNonMemberError } from '../workspaces/membership';
 import { announcement } from './change-feed';
 import { appendToLog, readVerdicts } from './change-log';
-import { newHead } from './heads';
+import { createHead } from './heads';
 import { isReferenced, readRows, writeRows } from './stored-rows';
 
 interface Written {
@@ -24,7 +24,7 @@ export async function withLockedBook<Result>(
   workspaceId: string,
   work: (book: LockedBook, trx: Db) => Promise<Result>,
 ): Promise<{ result: Result; head: Head }> {
-  const { db, keys } = context;
+  const { db } = context;
   if (!db.isTransaction) {
     return db
       .transaction()
@@ -36,13 +36,13 @@ export async function withLockedBook<Result>(
     .where('workspaceId', '=', workspaceId)
     .forUpdate()
     .executeTakeFirst();
-  if (!before) throw await refusalOfStranger(db, workspaceId);
+  if (!before) throw await createNonMemberError(db, workspaceId);
 
   const written: Written = { version: before.version, tables: new Set() };
   const result = await work(bookOn(db, workspaceId, written), db);
   if (written.tables.size === 0) return { result, head: before };
 
-  const head = newHead(keys, workspaceId, written.version);
+  const head = createHead(context, workspaceId, written.version);
   await recordCommit(db, workspaceId, head, [...written.tables]);
   return { result, head };
 }

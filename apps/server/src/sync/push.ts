@@ -3,7 +3,7 @@ import { applyPush } from '@dealbook/domain/sync/apply-push';
 import type { PushReply, PushRequest } from '@dealbook/domain/wire/sync';
 import type { ServerContext } from '../context';
 import { requireMembership, type Scope } from '../workspaces/membership';
-import { provenLostVersion, requireKnownHead } from './heads';
+import { findLostVersion, requireKnownHead } from './heads';
 import { withLockedBook } from './locked-book';
 
 export async function push(
@@ -16,7 +16,7 @@ export async function push(
   const { result, head } = await withLockedBook(context, workspaceId, async (book, trx) => {
     const membership = await requireMembership(trx, scope);
     await requireKnownHead(trx, workspaceId, request.head);
-    const rewoundFrom = await provenLostVersion(trx, keys, workspaceId, request.lostHead);
+    const rewoundFrom = await findLostVersion(trx, keys, workspaceId, request.lostHead);
     return applyPush(book, request, {
       membership,
       rewoundFrom,

@@ -11,7 +11,7 @@ import {
 } from '../../../../test/support/api-user';
 import { startTestServer, type TestServer } from '../../../../test/support/test-server';
 import { MINUTE } from '../clock';
-import { newHead } from './heads';
+import { createHead } from './heads';
 
 let server: TestServer;
 beforeAll(async () => {
@@ -65,7 +65,7 @@ describe('a push', () => {
     ]);
     expect(results).toMatchObject([{ refusal: 'missing' }, { refusal: 'missing', row: null }]);
     const intruder = { ...ours.owner, workspaceId: theirs.owner.workspaceId };
-    await expect(pushAs(intruder, [])).rejects.toMatchObject({ code: 'not_allowed' });
+    await expect(pushAs(intruder, [])).rejects.toMatchObject({ code: 'not_member' });
     expect(await listenAs(intruder)).toEqual(['closed']);
   });
 
@@ -73,7 +73,7 @@ describe('a push', () => {
     const { owner, buyer } = await mill();
     const [{ row }] = (await pushAs(owner, [newSale(buyer)])).results;
     const offer = (dealNo) => again(newSale(buyer), 'offer', { ...row, dealNo });
-    const lostHead = newHead(server.keys, owner.workspaceId, 50);
+    const lostHead = createHead(server, owner.workspaceId, 50);
 
     await expect(pushAs(owner, [newSale(buyer)], { head: lostHead })).rejects.toMatchObject({
       code: 'rewound',

@@ -6,17 +6,22 @@ import {
   pushRequestSchema,
   restoreReplySchema,
   restoreRequestSchema,
+  type Head,
 } from '@dealbook/domain/wire/sync';
+import type { FastifyRequest } from 'fastify';
 import type { FastifyPluginAsyncZod, FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
 import { requireSession } from '../auth/session';
 import type { ServerContext } from '../context';
 import { notFound } from '../http/errors';
-import { scopeOf, workspaceParams as params } from '../workspaces/membership';
+import { scopeOf, workspaceParams as params, type Scope } from '../workspaces/membership';
 import { startChangeFeed } from './change-feed';
 import { pull } from './pull';
 import { push } from './push';
 import { restore } from './restore';
 import { serveEvents } from './socket';
+import { replaceStaleRemovalError } from './stale-removal';
+
+type SyncRequest = FastifyRequest<{ Params: { workspaceId: string }; Body: { head: Head | null } }>;
 
 const schemas = {
   push: {
@@ -47,18 +52,30 @@ export const syncRoutes: FastifyPluginCallbackZod<{ context: ServerContext }> = 
 ) => {
   requireSession(app, context);
 
+  async function handleRequest<Reply>(
+    request: SyncRequest,
+    handler: (scope: Scope) => Promise<Reply>,
+  ): Promise<Reply> {
+    const scope = scopeOf(request);
+    try {
+      return await handler(scope);
+    } catch (error) {
+      throw await replaceStaleRemovalError(context, scope, request.body.head, error);
+    }
+  }
+
   app.post(
     '/v1/workspaces/:workspaceId/push',
     { schema: schemas.push, bodyLimit: MAX_PUSH_BYTES },
-    (request) => push(context, scopeOf(request), request.body),
+    (request) => handleRequest(request, (scope) => push(context, scope, request.body)),
   );
 
   app.post('/v1/workspaces/:workspaceId/pull', { schema: schemas.pull }, (request) =>
-    pull(context.db, scopeOf(request), request.body),
+    handleRequest(request, (scope) => pull(context.db, scope, request.body)),
   );
 
   app.post('/v1/workspaces/:workspaceId/restore', { schema: schemas.restore }, (request) =>
-    restore(context.db, scopeOf(request), request.body),
+    handleRequest(request, (scope) => restore(context.db, scope, request.body)),
   );
 
   done();

@@ -1,9 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import type { NewWorkspace } from '@dealbook/domain/wire/workspaces';
-import { foundBook } from '@dealbook/domain/workspaces/founding';
-import type { Membership } from '@dealbook/domain/workspaces/workspace';
+import { insertInitialRows, type OwnerDetails } from '@dealbook/domain/workspaces/founding';
+import type { Membership, Workspace } from '@dealbook/domain/workspaces/workspace';
+import type { Keys } from '../auth/keys';
+import { createSignedId, deriveId, isSignedId } from '../auth/signed-ids';
 import type { ServerContext } from '../context';
-import { newHead } from '../sync/heads';
+import { createHead } from '../sync/heads';
 import { withLockedBook } from '../sync/locked-book';
 import { requireNoMembership, withLockedAccount } from './membership';
 
@@ -13,16 +14,39 @@ export function createWorkspace(
   { name, ownerRole, ...owner }: NewWorkspace,
 ): Promise<Membership> {
   return withLockedAccount(context, userId, async (locked) => {
-    const { db, clock, keys } = locked;
-    await requireNoMembership(db, userId);
-    const id = randomUUID();
-    const workspace = { id, name, ownerRole, ownerUserId: userId, createdAt: clock.now() };
-    await db.insertInto('workspaces').values(workspace).execute();
-    await db
-      .insertInto('counters')
-      .values({ workspaceId: id, ...newHead(keys, id, 0) })
-      .execute();
-    await withLockedBook(locked, id, (book) => foundBook(book, workspace, owner, randomUUID));
+    const fields = { name, ownerRole, ownerUserId: userId, createdAt: locked.clock.now() };
+    const workspace = { id: createSignedId(locked.keys, formatClaim(fields)), ...fields };
+    await insertWorkspace(locked, workspace, owner);
     return { workspace, userId, role: 'owner' };
   });
+}
+
+/** Whether `createWorkspace` returned exactly these fields, whatever the database holds now. */
+export function wasWorkspaceIssued(keys: Keys, workspace: Workspace): boolean {
+  return isSignedId(keys, workspace.id, formatClaim(workspace));
+}
+
+function formatClaim({ name, ownerRole, ownerUserId, createdAt }: Omit<Workspace, 'id'>): string {
+  return JSON.stringify(['workspace', name, ownerRole, ownerUserId, createdAt]);
+}
+
+/** `locked` must hold the lock on the owner's account. */
+export async function insertWorkspace(
+  locked: ServerContext,
+  workspace: Workspace,
+  owner: OwnerDetails,
+): Promise<void> {
+  const { db, keys } = locked;
+  const workspaceId = workspace.id;
+  await requireNoMembership(db, workspace.ownerUserId);
+  await db.insertInto('workspaces').values(workspace).execute();
+  await db
+    .insertInto('counters')
+    .values({ workspaceId, ...createHead(locked, workspaceId, 0) })
+    .execute();
+  // Derived, so that the initial rows of a recovered workspace match the copies on its devices.
+  const getRowId = (key: string): string => deriveId(keys, `row ${workspaceId} ${key}`);
+  await withLockedBook(locked, workspaceId, (book) =>
+    insertInitialRows(book, workspace, owner, getRowId),
+  );
 }

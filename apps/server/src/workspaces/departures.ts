@@ -46,11 +46,16 @@ export function deleteAccount(context: ServerContext, userId: string): Promise<v
   });
 }
 
-/** Erases the workspace that the user owns, and their phone from each one that they worked in. */
 async function eraseAccount(locked: ServerContext, userId: string): Promise<void> {
+  await leaveWorkspaces(locked, userId);
+  await deleteUser(locked.db, userId);
+}
+
+/** Deletes the workspace that `userId` owns, and clears the phone in each of its staff rows. */
+export async function leaveWorkspaces(locked: ServerContext, userId: string): Promise<void> {
   const { db, clock } = locked;
-  // Locked in one order, so that two people who leave the same workspaces cannot deadlock.
-  const places = await db
+  // Locked in one order, so that two users who leave the same workspaces cannot deadlock.
+  const memberships = await db
     .selectFrom('counters')
     .innerJoin('members', 'members.workspaceId', 'counters.workspaceId')
     .select(['counters.workspaceId', 'counters.version', 'members.id as memberId', 'role'])
@@ -59,7 +64,7 @@ async function eraseAccount(locked: ServerContext, userId: string): Promise<void
     .forUpdate('counters')
     .execute();
 
-  for (const { workspaceId, version, memberId, role } of places) {
+  for (const { workspaceId, version, memberId, role } of memberships) {
     if (role === 'owner') {
       await eraseWorkspace(db, workspaceId, version);
       continue;
@@ -70,7 +75,6 @@ async function eraseAccount(locked: ServerContext, userId: string): Promise<void
       }
     });
   }
-  await deleteUser(db, userId);
 }
 
 async function eraseWorkspace(trx: Db, id: string, version: number): Promise<void> {

@@ -1,7 +1,11 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { westernDigits } from '@dealbook/domain/text/digits';
 import { errorCode, ServiceError } from '@dealbook/domain/wire/errors';
-import type { Invite, InviteRedemption } from '@dealbook/domain/wire/workspaces';
+import {
+  INVITE_LIFETIME_MS,
+  type Invite,
+  type InviteRedemption,
+} from '@dealbook/domain/wire/workspaces';
 import { addStaff } from '@dealbook/domain/workspaces/founding';
 import type { Membership } from '@dealbook/domain/workspaces/workspace';
 import type { RateLimit } from '../auth/rate-limiter';
@@ -19,7 +23,6 @@ import {
 /** Without 0, O, 1, I and L, which are mistaken for one another. */
 const ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
 const CODE_LENGTH = 6;
-const INVITE_MS = 48 * HOUR;
 
 export const inviteLimits = {
   madeByUser: { name: 'invites by user', attempts: 100, windowMs: HOUR },
@@ -37,7 +40,7 @@ function randomCode(): string {
 
 export async function createInvite(context: ServerContext, scope: Scope): Promise<Invite> {
   const { workspaceId, userId: createdBy } = scope;
-  const expiresAt = context.clock.now() + INVITE_MS;
+  const expiresAt = context.clock.now() + INVITE_LIFETIME_MS;
   const { result } = await withLockedBook(context, workspaceId, async (_book, trx) => {
     requireOwner(await requireMembership(trx, scope));
     let invite: Invite | undefined;
@@ -57,7 +60,7 @@ export async function createInvite(context: ServerContext, scope: Scope): Promis
 export function redeemInvite(
   context: ServerContext,
   userId: string,
-  redemption: InviteRedemption,
+  { workspaceId: expectedWorkspaceId, ...redemption }: InviteRedemption,
 ): Promise<Membership> {
   const code = westernDigits(redemption.code).replace(/[\s-]/g, '').toUpperCase();
   return withLockedAccount(context, userId, async (locked) => {
@@ -67,15 +70,16 @@ export function redeemInvite(
       .select('workspaceId')
       .where('code', '=', code)
       .executeTakeFirstOrThrow(() => inviteNotValid());
+    if (expectedWorkspaceId && expectedWorkspaceId !== workspaceId) throw inviteNotValid();
     const scope = { userId, workspaceId };
-    await join(locked, scope, { ...redemption, code }).catch((error: unknown) => {
+    await joinWorkspace(locked, scope, { ...redemption, code }).catch((error: unknown) => {
       throw errorCode(error) === 'workspace_deleted' ? inviteNotValid() : error;
     });
     return requireMembership(locked.db, scope);
   });
 }
 
-async function join(
+async function joinWorkspace(
   context: ServerContext,
   { userId, workspaceId }: Scope,
   { code, ...person }: InviteRedemption,

@@ -40,25 +40,34 @@ export async function requireMembership(
 ): Promise<Membership> {
   const membership = await findMembership(db, userId);
   if (membership?.workspace.id === workspaceId) return membership;
-  const removed = await db
+  if ((await findRemovalTime(db, { userId, workspaceId })) !== null) {
+    throw new ServiceError('member_removed', 'Access removed.');
+  }
+  throw await createNonMemberError(db, workspaceId);
+}
+
+export async function findRemovalTime(
+  db: Db,
+  { userId, workspaceId }: Scope,
+): Promise<number | null> {
+  const member = await db
     .selectFrom('members')
-    .select('id')
+    .select('savedAt')
     .where('workspaceId', '=', workspaceId)
     .where('userId', '=', userId)
     .where('status', '=', 'removed')
     .executeTakeFirst();
-  if (removed) throw new ServiceError('member_removed', 'Access removed.');
-  throw await refusalOfStranger(db, workspaceId);
+  return member?.savedAt ?? null;
 }
 
 export function requireOwner({ role }: Membership): void {
   if (role !== 'owner') throw new ServiceError('not_allowed', 'Only the owner may do this.');
 }
 
-export async function refusalOfStranger(db: Db, workspaceId: string): Promise<ServiceError> {
+export async function createNonMemberError(db: Db, workspaceId: string): Promise<ServiceError> {
   return (await isWorkspaceDeleted(db, workspaceId))
     ? new ServiceError('workspace_deleted', 'This workspace was deleted.')
-    : new ServiceError('not_allowed', 'Not allowed.');
+    : new ServiceError('not_member', 'This account is not a member of this workspace.');
 }
 
 export async function isWorkspaceDeleted(db: Db, id: string): Promise<boolean> {

@@ -1,11 +1,13 @@
 import { idSchema } from '@dealbook/domain/text/fields';
 import { DONE, doneSchema } from '@dealbook/domain/wire/auth';
 import {
+  accountRecoverySchema,
   inviteRedemptionSchema,
   inviteSchema,
   membershipReplySchema,
   newWorkspaceSchema,
   tombstoneReplySchema,
+  workspaceRecoverySchema,
 } from '@dealbook/domain/wire/workspaces';
 import { membershipSchema } from '@dealbook/domain/workspaces/workspace';
 import type { FastifyPluginAsyncZod, FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
@@ -23,6 +25,7 @@ import {
   scopeOf,
   workspaceParams as params,
 } from './membership';
+import { recoverAccount, recoverWorkspace } from './recovery';
 
 const schemas = {
   membership: {
@@ -51,6 +54,16 @@ const schemas = {
     response: { 200: doneSchema },
   },
   leave: { summary: 'Delete an account that owns no workspace', response: { 200: doneSchema } },
+  recoverAccount: {
+    summary: 'Take back the user id that a restore from backup lost',
+    body: accountRecoverySchema,
+    response: { 200: doneSchema },
+  },
+  recoverWorkspace: {
+    summary: 'Recreate a workspace that a restore from backup lost (owner)',
+    body: workspaceRecoverySchema,
+    response: { 200: doneSchema },
+  },
   tombstone: {
     summary: 'Ask whether a workspace was deleted, or one member’s account',
     params,
@@ -110,12 +123,27 @@ const signedInRoutes: FastifyPluginCallbackZod<{ context: ServerContext }> = (
     (request) => removeStaff(context, scopeOf(request), request.params.memberId).then(() => DONE),
   );
 
-  app.post('/v1/workspaces/:workspaceId/delete_workspace', { schema: schemas.delete }, (request) =>
-    deleteWorkspace(context, scopeOf(request)).then(() => DONE),
+  app.post(
+    '/v1/workspaces/:workspaceId/delete_workspace',
+    { schema: schemas.delete },
+    async (request) => {
+      await deleteWorkspace(context, scopeOf(request));
+      // A restore from backup loses the tombstone. The operator reinserts it from this line.
+      request.log.info({ workspaceId: request.params.workspaceId }, 'workspace deleted');
+      return DONE;
+    },
   );
 
   app.delete('/v1/account', { schema: schemas.leave }, (request) =>
     deleteAccount(context, sessionOf(request).userId).then(() => DONE),
+  );
+
+  app.post('/v1/account/recover', { schema: schemas.recoverAccount }, (request) =>
+    recoverAccount(context, sessionOf(request).userId, request.body.lostUserId).then(() => DONE),
+  );
+
+  app.post('/v1/workspaces/recover', { schema: schemas.recoverWorkspace }, (request) =>
+    recoverWorkspace(context, sessionOf(request).userId, request.body).then(() => DONE),
   );
 
   done();

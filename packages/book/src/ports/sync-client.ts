@@ -9,7 +9,12 @@ import type {
   RestoreRequest,
   SyncEvent,
 } from '@dealbook/domain/wire/sync';
-import type { Invite, InviteRedemption, NewWorkspace } from '@dealbook/domain/wire/workspaces';
+import type {
+  Invite,
+  InviteRedemption,
+  NewWorkspace,
+  WorkspaceRecovery,
+} from '@dealbook/domain/wire/workspaces';
 import type { Membership } from '@dealbook/domain/workspaces/workspace';
 
 /** Whose book a call is about. */
@@ -35,6 +40,10 @@ export interface WorkspaceClient {
   deleteWorkspace: (scope: Scope) => Promise<void>;
   /** Deletes the account of someone who owns no workspace. Staff leave theirs by it. */
   deleteAccount: (userId: string) => Promise<void>;
+  /** Replaces `userId` with `lostUserId`. Fails with `not_allowed` unless that id was its own. */
+  recoverAccount: (userId: string, lostUserId: string) => Promise<void>;
+  /** Recreates a workspace of `userId` that the server lost in a restore from backup. */
+  recoverWorkspace: (userId: string, recovery: WorkspaceRecovery) => Promise<void>;
   /** Whether the workspace or this member's account was deleted. It needs no sign-in. */
   isErased: (scope: Scope) => Promise<boolean>;
 }

@@ -10,6 +10,7 @@ import type { SqlDatabases } from '../ports/sql-database';
 import type { SyncClient } from '../ports/sync-client';
 import { startSync, type SyncEnding } from '../sync/sync';
 import { watched, type Watched } from '../watched';
+import { recoverAccount } from './recovery';
 import type { OpenState, SessionState } from './session-state';
 import { openShelf, type Removal, type Shelf } from './shelf';
 
@@ -116,7 +117,13 @@ export function createSessionKeeper(options: SessionOptions): SessionKeeper {
     if (!account) return { name: 'signed_out' };
     if (own?.removal) return { name: 'removed', account, ...own, removal: own.removal };
     const membership = own?.membership ?? (await syncClient.membership(account.userId));
-    return membership ? open(account, membership) : { name: 'onboarding', account };
+    if (membership) return open(account, membership);
+
+    const storedUserIds = entries.map((entry) => entry.membership.userId);
+    const isRecovered = await recoverAccount(syncClient, account.userId, storedUserIds);
+    if (!isRecovered) return { name: 'onboarding', account };
+    await auth.refresh();
+    return presentState();
   }
 
   function fail(error: unknown): void {

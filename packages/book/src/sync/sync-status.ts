@@ -9,7 +9,8 @@ interface StoredStatus extends QueueCounts {
 }
 
 export interface SyncStatus extends StoredStatus {
-  trouble: 'offline' | 'update_required' | 'storage' | null;
+  /** `not_member`: the server was restored from a backup that predates this membership. */
+  trouble: 'offline' | 'update_required' | 'not_member' | 'storage' | null;
   /** When this run of the app was last level with the server. */
   syncedAt: number | null;
 }
@@ -20,10 +21,10 @@ export async function readStoredStatus(db: BookDb): Promise<StoredStatus> {
   return { ...(await countQueue(db)), restore: cursor === null ? { done, total } : null };
 }
 
-export function troubleFrom(error: unknown): SyncStatus['trouble'] {
+export function classifySyncError(error: unknown): SyncStatus['trouble'] {
   const code = errorCode(error);
   if (code === undefined) return 'storage';
-  return code === 'update_required' ? code : 'offline';
+  return code === 'update_required' || code === 'not_member' ? code : 'offline';
 }
 
 /** The changes that only this device holds, refused ones included. */

@@ -6,7 +6,7 @@ import { createBackoff } from './backoff';
 import { createLink } from './link';
 import { startRealtime } from './realtime';
 import { syncOnce } from './sync-once';
-import { readStoredStatus, troubleFrom, type SyncStatus } from './sync-status';
+import { classifySyncError, readStoredStatus, type SyncStatus } from './sync-status';
 
 const ENDINGS = ['unauthenticated', 'member_removed', 'workspace_deleted'] as const;
 
@@ -51,7 +51,7 @@ export async function startSync(
       stop();
       onEnding(ending);
     } else {
-      report({ trouble: troubleFrom(error) });
+      report({ trouble: classifySyncError(error) });
       backoff.schedule();
     }
   }

@@ -7,6 +7,7 @@ export const errorStatus = {
   invite_not_valid: 400,
   unauthenticated: 401,
   not_allowed: 403,
+  not_member: 403,
   member_removed: 403,
   not_found: 404,
   already_in_workspace: 409,

@@ -9,6 +9,8 @@ import type { MemberRole, Workspace } from './workspace';
 
 type Person = Pick<Member, 'id' | 'userId' | 'displayName' | 'phone'>;
 
+export type OwnerDetails = Omit<NewWorkspace, 'name' | 'ownerRole'>;
+
 function unstamped<Row extends SyncedRow>(row: Row): KeptRow<Row> {
   return { row, stamps: {} };
 }
@@ -33,11 +35,11 @@ async function addMember(
 }
 
 /** Writes the rows that a new workspace starts with: its owner, its profile and its templates. */
-export async function foundBook(
+export async function insertInitialRows(
   book: LockedBook,
   { id, name, ownerUserId, createdAt }: Workspace,
-  { displayName, phone, messageLanguage = 'en' }: Omit<NewWorkspace, 'name' | 'ownerRole'>,
-  newId: () => string,
+  { displayName, phone, messageLanguage = 'en' }: OwnerDetails,
+  getRowId: (key: string) => string,
 ): Promise<void> {
   const profile: Profile = {
     ...newRow(id, ownerUserId, createdAt),
@@ -53,13 +55,13 @@ export async function foundBook(
     upiId: null,
   };
   const templates = templateKinds.map((kind): Template => ({
-    ...newRow(newId(), ownerUserId, createdAt),
+    ...newRow(getRowId(`template ${kind}`), ownerUserId, createdAt),
     kind,
     body: null,
   }));
   await addMember(
     book,
-    { id: newId(), userId: ownerUserId, displayName, phone },
+    { id: getRowId('owner'), userId: ownerUserId, displayName, phone },
     'owner',
     createdAt,
   );

@@ -10,7 +10,7 @@ export const memberRoles = ['owner', 'staff'] as const;
 
 export type MemberRole = (typeof memberRoles)[number];
 
-const workspaceSchema = z.object({
+export const workspaceSchema = z.object({
   id: idSchema,
   name: z.string(),
   ownerUserId: idSchema,

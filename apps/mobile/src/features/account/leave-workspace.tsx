@@ -11,7 +11,7 @@ import { DeleteAccountButton } from './delete-account-button';
 export function LeaveWorkspace(): ReactNode {
   const { t } = useTranslation('account');
   const { name } = useBook().membership.workspace;
-  const { pending, refused } = useSyncStatus();
+  const { pending, refused, trouble } = useSyncStatus();
   const count = pending + refused;
   return (
     <Screen
@@ -23,6 +23,9 @@ export function LeaveWorkspace(): ReactNode {
         <Text>{t('deletion.staff.effect', { name })}</Text>
         <Text color="muted">{t('deletion.staff.kept')}</Text>
       </Card>
+      {trouble === 'not_member' && (
+        <Banner tone="danger" title={t('signOut.lost.title')} message={t('signOut.lost.message')} />
+      )}
       {count > 0 && (
         <Banner
           tone="warning"

@@ -1,26 +1,36 @@
+import { hasUnofferedRows } from '@dealbook/book/session/recovery';
 import { countUnsent } from '@dealbook/book/sync/sync-status';
 import { useTranslation } from 'react-i18next';
 import { useAction, type Action } from '../../ui/form/use-action';
 import { useConfirm } from '../../ui/overlays/use-confirm';
-import { useBook } from '../session/book-context';
+import { useBook, useSync } from '../session/book-context';
 import { useSession } from '../session/session-context';
 
-/** It always asks, because coming back takes an e-mailed code and a whole restore. */
+/** Always asks for confirmation: signing in again takes an e-mailed code and a full restore. */
 export function useSignOut(): Action<[]> {
   const { t } = useTranslation('account');
   const book = useBook();
+  const sync = useSync();
   const session = useSession();
   const confirm = useConfirm();
-  return useAction(async () => {
+
+  async function getDataLossWarning(): Promise<{ title: string; message: string } | null> {
+    if (await hasUnofferedRows({ book, sync })) {
+      return { title: t('signOut.lost.title'), message: t('signOut.lost.message') };
+    }
     const count = await countUnsent(book.db);
-    const kind = count > 0 ? 'unsent' : 'sent';
-    const sure = await confirm({
-      title: t(`signOut.${kind}.title`, { count }),
-      message: t(`signOut.${kind}.message`),
-      confirmLabel: t(`signOut.${kind}.confirm`),
+    if (count === 0) return null;
+    return { title: t('signOut.unsent.title', { count }), message: t('signOut.unsent.message') };
+  }
+
+  return useAction(async () => {
+    const warning = await getDataLossWarning();
+    const isConfirmed = await confirm({
+      ...(warning ?? { title: t('signOut.sent.title'), message: t('signOut.sent.message') }),
+      confirmLabel: t(warning ? 'signOut.unsent.confirm' : 'signOut.sent.confirm'),
       cancelLabel: t('signOut.stay'),
-      danger: count > 0,
+      danger: warning !== null,
     });
-    if (sure) await session.signOut();
+    if (isConfirmed) await session.signOut();
   });
 }

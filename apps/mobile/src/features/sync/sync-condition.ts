@@ -14,6 +14,7 @@ import { useSyncStatus } from '../session/book-context';
 const LOOKS = {
   update_required: { icon: CircleArrowUp, tone: 'danger' },
   storage: { icon: HardDrive, tone: 'danger' },
+  not_member: { icon: CircleAlert, tone: 'danger' },
   pending: { icon: CloudOff, tone: 'warning' },
   offline: { icon: CloudOff, tone: 'neutral' },
   restoring: { icon: CloudDownload, tone: 'info' },

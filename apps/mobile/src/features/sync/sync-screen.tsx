@@ -10,6 +10,7 @@ import { Row, Stack } from '../../ui/layout';
 import { Screen } from '../../ui/screen/screen';
 import { Text } from '../../ui/text';
 import { useSync, useSyncStatus } from '../session/book-context';
+import { RecoveryCard } from './recovery-card';
 import { RefusedChanges } from './refused-changes';
 import { NoticesCard } from './server-notices';
 import { useSyncCondition } from './sync-condition';
@@ -17,7 +18,7 @@ import { useSyncCondition } from './sync-condition';
 export function SyncScreen(): ReactNode {
   const { t } = useTranslation('sync');
   const dates = useDates();
-  const { syncedAt } = useSyncStatus();
+  const { syncedAt, trouble } = useSyncStatus();
   const { icon, tone, line, advice } = useSyncCondition();
   const syncNow = useAction(useSync().syncNow);
   return (
@@ -43,6 +44,7 @@ export function SyncScreen(): ReactNode {
           busy={syncNow.busy}
         />
       </Card>
+      {trouble === 'not_member' && <RecoveryCard />}
       <RefusedChanges />
       <NoticesCard />
     </Screen>

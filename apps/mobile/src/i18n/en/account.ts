@@ -12,6 +12,11 @@ export const account = {
       message: 'Your book is backed up, and comes back when you sign in again.',
       confirm: 'Sign out',
     },
+    lost: {
+      title: 'Your book is not backed up',
+      message:
+        'The server has lost some or all of this book. What is only on this device is gone for good if you go on.',
+    },
     unsent: {
       title_one: '{{count}} change is not backed up',
       title_other: '{{count}} changes are not backed up',

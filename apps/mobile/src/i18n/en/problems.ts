@@ -9,6 +9,7 @@ const service = {
   member_removed: 'Access removed',
   not_allowed: 'Not allowed',
   not_found: "That couldn't be found",
+  not_member: 'The server has lost your link to this book. Open Sync to put it back.',
   rate_limited: 'Too many tries. Wait a few minutes, then try again.',
   rewound: 'Your book is catching up with the server. Try again shortly.',
   server_fault: 'The server ran into a problem. Try again shortly.',

@@ -3,6 +3,7 @@ export const sync = {
   syncNow: 'Sync now',
   lastSynced: 'Last synced {{moment}}',
   line: {
+    not_member: 'Your book is not being backed up',
     offline: 'Offline',
     pending_one: 'Offline – {{count}} change pending',
     pending_other: 'Offline – {{count}} changes pending',
@@ -16,6 +17,8 @@ export const sync = {
     level: 'Everything is backed up',
   },
   advice: {
+    not_member:
+      "The server went back to an older backup, from before you started or joined this book. Everything is safe on this device, and you can keep working. Don't sign out.",
     offline:
       'Keep working. Whatever you save stays on this device and is backed up once you are online.',
     pending: 'Your changes are safe on this device, and are backed up once you are online.',
@@ -26,6 +29,19 @@ export const sync = {
     refused: 'Everything else is backed up. Retry or discard each change below.',
     sending: 'You can keep working meanwhile.',
     level: 'Sign in on any device to find the same book.',
+  },
+  recovery: {
+    owner: {
+      title: 'Put your book back',
+      lead: 'This sends the whole book from this device to the server. Then invite your staff again, and their deals come back too.',
+      submit: 'Put my book back',
+    },
+    staff: {
+      title: 'Join again',
+      lead: 'Ask the owner for a new invite code. Once you have joined, every deal on this device is backed up.',
+    },
+    otherWorkspace:
+      'The server has this account in another workspace. Delete that one on another device, or have its owner remove you. Then try again.',
   },
   restore: {
     wait: 'This needs every deal, so it opens as soon as the whole book is on this device.',

@@ -6,7 +6,7 @@ import type { ServerContext } from '../../context';
 import { codeNotValid } from '../codes';
 import { randomSecret } from '../keys';
 import { startSignIn } from '../sign-ins';
-import { userForIdentity } from './identities';
+import { resolveIdentityUser } from './identities';
 import { authorizationUrl, identify, type Handshake } from './oidc';
 import type { SocialProvider, SocialProviders } from './providers';
 
@@ -83,7 +83,7 @@ export async function acceptCallback(
       .values({
         codeHash: keys.hash('social code', code),
         verifierHash: attempt.verifierHash,
-        userId: await userForIdentity(context, name, identity),
+        userId: await resolveIdentityUser(context, name, identity),
         expiresAt: clock.now() + RETURN_CODE_MS,
       })
       .execute();

@@ -4,12 +4,14 @@ import type { ServerContext } from '../../context';
 import { findOrCreateUser } from '../users';
 import type { Identity } from './oidc';
 
-/** The account of this identity. A new identity joins the account of its proven address. */
-export async function userForIdentity(
-  { db, clock, keys }: ServerContext,
+/** Returns the identity's user id. A new identity joins the account of its proven address. */
+export async function resolveIdentityUser(
+  context: ServerContext,
   provider: SocialProviderName,
   { issuer, subject, provenEmail, revocableToken }: Identity,
 ): Promise<string> {
+  const { db, keys } = context;
+  const credential = provenEmail === null ? { issuer, subject } : { email: provenEmail };
   const sealedToken = revocableToken === null ? null : await keys.seal(revocableToken);
   return db.transaction().execute(async (trx) => {
     // Two first sign-ins at once must not make two accounts.
@@ -20,7 +22,7 @@ export async function userForIdentity(
       .where('issuer', '=', issuer)
       .where('subject', '=', subject)
       .executeTakeFirst();
-    const userId = known?.userId ?? (await findOrCreateUser(trx, provenEmail, clock.now()));
+    const userId = known?.userId ?? (await findOrCreateUser({ ...context, db: trx }, credential));
     await trx
       .insertInto('identities')
       .values({ issuer, subject, provider, userId, sealedToken })

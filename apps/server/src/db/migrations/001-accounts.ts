@@ -3,7 +3,7 @@ import { sql, type Kysely } from 'kysely';
 export async function up(db: Kysely<unknown>): Promise<void> {
   await sql`
     create table users (
-      id uuid primary key default gen_random_uuid(),
+      id uuid primary key,
       email text unique,
       "createdAt" bigint not null
     );
@@ -17,7 +17,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
 
     create table "signIns" (
       id uuid primary key default gen_random_uuid(),
-      "userId" uuid not null references users on delete cascade,
+      "userId" uuid not null references users on delete cascade on update cascade,
       "expiresAt" bigint not null
     );
     create index on "signIns" ("userId");
@@ -36,7 +36,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       issuer text not null,
       subject text not null,
       provider text not null,
-      "userId" uuid not null references users on delete cascade,
+      "userId" uuid not null references users on delete cascade on update cascade,
       "sealedToken" text,
       primary key (issuer, subject)
     );
@@ -53,7 +53,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create table "socialCodes" (
       "codeHash" text primary key,
       "verifierHash" text not null,
-      "userId" uuid not null references users on delete cascade,
+      "userId" uuid not null references users on delete cascade on update cascade,
       "expiresAt" bigint not null
     );
 
