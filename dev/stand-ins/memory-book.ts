@@ -44,10 +44,11 @@ export function createMemoryBook(): MemoryBook {
     version: () => version,
     rows(table, ids, field) {
       const kept = rowsOf(table);
+      const idSet = new Set(ids);
       return Promise.resolve(
         field === undefined
           ? ids.flatMap((id) => kept.get(id) ?? [])
-          : [...kept.values()].filter(({ row }) => ids.includes(String(fieldValue(row, field)))),
+          : [...kept.values()].filter(({ row }) => idSet.has(String(fieldValue(row, field)))),
       );
     },
     isReferenced({ name }, id) {

@@ -1,6 +1,6 @@
 import type { Clock } from '@dealbook/book/ports/clock';
 import type { Scope, SyncClient, SyncListener } from '@dealbook/book/ports/sync-client';
-import { cancelBill, issueBill } from '@dealbook/domain/bills/issue';
+import { cancelBill, issueBills } from '@dealbook/domain/bills/issue';
 import { applyPush } from '@dealbook/domain/sync/apply-push';
 import { may } from '@dealbook/domain/sync/synced-table';
 import { tableNamed } from '@dealbook/domain/sync/tables';
@@ -74,10 +74,10 @@ export function createMemorySyncClient(clock: Clock, newId: () => string = uuidV
           .filter(({ subjectId, verdict }) => subjectId === rowId && verdict !== 'refused')
           .filter(({ tableName }) => may(membership.role, 'read', tableNamed(tableName)));
       }),
-    issueBill: (scope, order) =>
+    issueBills: (scope, { orders }) =>
       handle(() => {
         const { book, membership } = access(scope);
-        return issueBill(book, order, { membership, now: clock.now(), newId });
+        return issueBills(book, orders, { membership, now: clock.now(), newId });
       }),
     cancelBill: (scope, billId) =>
       handle(() => {

@@ -1,5 +1,6 @@
+import { financialYear } from '@dealbook/domain/dates/calendar-date';
 import type { Page } from '@playwright/test';
-import { editProfile, LARGE_LOT, printedText, REGISTERED } from '../support/billing';
+import { editProfile, issueTo, LARGE_LOT, printedText, REGISTERED } from '../support/billing';
 import { addDeal, addParties } from '../support/entries';
 import { amend } from '../support/sending';
 import { USUAL_BROKERAGE } from '../support/trucks';
@@ -27,15 +28,12 @@ async function openBills(page: Page) {
 async function brokerWith(page: Page, backend: Backend, profile: object, deal: object) {
   const book = await ownersBook(backend);
   await editProfile(book, { brokerage: USUAL_BROKERAGE, ...profile });
-  const dealId = await addDeal(book, {
-    ...(await addParties(book)),
-    dealDate: book.today(),
-    ...deal,
-  });
+  const parties = await addParties(book);
+  const dealId = await addDeal(book, { ...parties, dealDate: book.today(), ...deal });
   await book.sync();
   await signIn(page, backend, book.email);
   await openBills(page);
-  return { book, dealId };
+  return { book, dealId, parties };
 }
 
 async function sharedPdf(page: Page) {
@@ -120,6 +118,29 @@ test('bill: all parties are billed at once, and a changed one is cancelled and b
   await button(page, /^Malwa Agro/).click();
   await button(page, 'Issue bill for ₹2,000').click();
   await expect(shownText(page, /^Bill \d\d-\d\d\/0003$/)).toBeVisible();
+});
+
+test('bill: rates that were set later are applied for all parties at once', async ({
+  page,
+  backend,
+}) => {
+  await brokerWith(page, backend, {}, {});
+  await expect(shownText(page, '1 deal was saved without a brokerage rate')).toBeVisible();
+  await button(page, 'Apply present rates').click();
+  await confirmWith(page, 'Apply present rates');
+  await expect(button(page, 'Bill all 2 parties')).toBeVisible();
+  await expect(shownText(page, '₹4,000')).toBeVisible();
+});
+
+test("bill: a date before the year's last bill cannot be chosen", async ({ page, backend }) => {
+  const { book, parties } = await brokerWith(page, backend, {}, { brokerage: USUAL_BROKERAGE });
+  const year = financialYear(book.today()).from.slice(0, 4);
+  const period = financialYear(book.today());
+  await issueTo(book, parties.buyerId, { period, billDate: `${year}-03-31` });
+  await button(page, /^Malwa Agro/).click();
+  await field(page, 'Bill date').fill(`30/3/${year}`);
+  await expect(shownText(page, /^That year's last bill is dated 31 Mar/)).toBeVisible();
+  await expect(button(page, /^Issue bill for/)).toBeDisabled();
 });
 
 test("bill: staff share a party's statement of deals, but see no bills", async ({

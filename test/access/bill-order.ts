@@ -8,7 +8,7 @@ export async function billOrder({ owner, path, membership, rows }) {
   const client = {
     restore: (_, request) => owner.post(`${path}/restore`, request),
     pull: (_, request) => owner.post(`${path}/pull`, request),
-    issueBill: (_, order) => order,
+    issueBills: (_, request) => [request],
   };
   const book = await openTestBook(client, membership, manualClock());
   const preview = await previewFor(book, rows.seller.rowId, { billDate: '2026-04-30' });
@@ -16,5 +16,6 @@ export async function billOrder({ owner, path, membership, rows }) {
 }
 
 export async function issuedBill(workspace) {
-  return (await workspace.owner.post(`${workspace.path}/bills`, await billOrder(workspace))).billId;
+  return (await workspace.owner.post(`${workspace.path}/bills`, await billOrder(workspace)))
+    .billIds[0];
 }

@@ -1,15 +1,15 @@
 import { hasBegunBilling } from '@dealbook/book/bills/has-begun';
 import { issueAll, issuePreviewed } from '@dealbook/book/bills/issue-bills';
 import { readBill } from '@dealbook/book/bills/read-bills';
-import { unbilledParties } from '@dealbook/book/bills/unbilled';
-import { applyPresentRate } from '@dealbook/book/brokerage/present-rates';
+import { listUnbilledSides, unbilledParties } from '@dealbook/book/bills/unbilled';
+import { applyCurrentRates } from '@dealbook/book/brokerage/apply-rates';
 import { addDelivery } from '@dealbook/book/deliveries/change-delivery';
 import { readAccount } from '@dealbook/book/receipts/accounts';
 import { saveOpeningBalance, saveReceipt } from '@dealbook/book/receipts/change-account';
 import { MAX_BILL_LINES } from '@dealbook/domain/bills/draft';
 import { dealsTable } from '@dealbook/domain/deals/deals-table';
 import { ServiceError } from '@dealbook/domain/wire/errors';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import {
   billingOf,
   billNumbers,
@@ -66,7 +66,7 @@ test('a side with no rate or no weight is listed, and one that does not pay is n
     unpriced: [{ deal: { id: unrated } }, { deal: { id: unweighed } }],
   });
   await editProfile(book, { brokerage: USUAL_BROKERAGE });
-  await applyPresentRate(book, sellerId, [{ dealId: unrated, side: 'seller' }]);
+  await applyCurrentRates(book, [{ dealId: unrated, side: 'seller', partyId: sellerId }]);
   expect((await issueTo(book, sellerId)).bill.totalPaise).toBe(250_000);
   expect((await unbilledParties(book, TERMS)).at(-1)).toMatchObject({
     partyId: sellerId,
@@ -136,10 +136,10 @@ test('issuing again after a lost reply finds the same bill', async () => {
   const { book, deal, sellerId } = await brokersBook();
   await deal();
   const preview = await previewFor(book, sellerId);
-  const issueBill = (...call) =>
-    book.client.issueBill(...call).then(() => Promise.reject(new ServiceError('timeout')));
+  const issueBills = (...call) =>
+    book.client.issueBills(...call).then(() => Promise.reject(new ServiceError('timeout')));
   await expect(
-    issuePreviewed({ ...billingOf(book), client: { issueBill } }, preview),
+    issuePreviewed({ ...billingOf(book), client: { issueBills } }, preview),
   ).rejects.toThrow();
   await issuePreviewed(billingOf(book), preview);
   expect(await billNumbers(book)).toEqual(['26-27/0001']);
@@ -156,4 +156,45 @@ test('billing all leaves out a party whose amount changed, and continues a full 
   const outcome = await issueAll(billingOf(book), shown, TERMS, (done) => progress.push(done));
   expect({ ...outcome, progress }).toEqual({ issued: 2, skipped: 1, progress: [1, 2] });
   expect(await unbilledParties(book, TERMS)).toMatchObject([{ partyId: buyerId }]);
+});
+
+test('billing 200 parties takes two requests on a fast link', async () => {
+  const { book, deal } = await brokersBook();
+  for (let index = 1; index < 200; index++)
+    await deal({ buyerId: await addContact(book, `Mill ${index}`) });
+  const issueBills = vi.fn(book.client.issueBills);
+  const billing = { ...billingOf(book), client: { issueBills } };
+  const outcome = await issueAll(billing, await unbilledParties(book, TERMS), TERMS, vi.fn());
+  expect(outcome).toEqual({ issued: 200, skipped: 0 });
+  expect(issueBills).toHaveBeenCalledTimes(2);
+});
+
+test('current rates are applied to the unrated sides of all parties at once', async () => {
+  const { book, deal } = await brokersBook();
+  const flatRate = { basis: 'flat', rateMilli: 700_000 };
+  const buyerId = await addContact(book, 'Om Mill', {
+    brokerage: { seller: null, buyer: flatRate },
+  });
+  await deal({ brokerage: { seller: null, buyer: null } });
+  await deal({ buyerId, brokerage: { seller: flatRate, buyer: null } });
+  await book.sync();
+  await editProfile(book, { brokerage: USUAL_BROKERAGE });
+
+  expect(await applyCurrentRates(book, await listUnbilledSides(book, TERMS))).toBe(2);
+  await book.sync();
+  expect(await unbilledParties(book, TERMS)).toMatchObject([
+    { name: 'Malwa Agro', paise: 320_000n, unpriced: 0 },
+    { name: 'Shree Ganesh Dal Mill', paise: 150_000n, unpriced: 0 },
+    { name: 'Om Mill', paise: 70_000n, unpriced: 0 },
+  ]);
+});
+
+test('a bill is refused if its deal was marked as billed elsewhere after the preview', async () => {
+  const { book, deal, sellerId } = await brokersBook();
+  const dealId = await deal({ imported: true });
+  const preview = await previewFor(book, sellerId);
+  await amend(book, dealId, { billedElsewhere: true });
+  await expect(issuePreviewed(billingOf(book), preview)).rejects.toMatchObject({
+    code: 'bill_outdated',
+  });
 });

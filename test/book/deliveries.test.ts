@@ -1,8 +1,5 @@
-import {
-  applyPresentRate,
-  presentRates,
-  setDefaultRates,
-} from '@dealbook/book/brokerage/present-rates';
+import { applyCurrentRates } from '@dealbook/book/brokerage/apply-rates';
+import { presentRates, setDefaultRates } from '@dealbook/book/brokerage/present-rates';
 import {
   addDelivery,
   deleteDelivery,
@@ -72,11 +69,13 @@ it("applies a party's own rate before the default, to the side asked for alone",
     brokerage: { seller: own, buyer: null },
   });
   const dealId = await addDeal(book, { ...parties, sellerId });
-  expect(await applyPresentRate(book, parties.buyerId, [{ dealId, side: 'buyer' }])).toBe(0);
+  expect(await applyCurrentRates(book, [{ dealId, side: 'buyer', partyId: parties.buyerId }])).toBe(
+    0,
+  );
 
   await setDefaultRates(book, await readProfile(book), USUAL_BROKERAGE);
   expect(await presentRates(book, sellerId)).toEqual({ ...USUAL_BROKERAGE, seller: own });
-  await applyPresentRate(book, sellerId, [{ dealId, side: 'seller' }]);
+  await applyCurrentRates(book, [{ dealId, side: 'seller', partyId: sellerId }]);
   expect(await storedDeal(book, dealId)).toMatchObject({
     sellerBrokeragePaise: 0,
     buyerBrokeragePaise: null,
@@ -89,8 +88,12 @@ it('applies no rate to a side that has meanwhile been given one, or another part
   const flat = { basis: 'flat', rateMilli: 100_000 };
   await setDefaultRates(book, await readProfile(book), { seller: flat, buyer: null });
 
-  const sides = [rated, others].map((dealId) => ({ dealId, side: 'seller' }));
-  expect(await applyPresentRate(book, parties.sellerId, sides)).toBe(0);
+  const sides = [rated, others].map((dealId) => ({
+    dealId,
+    side: 'seller',
+    partyId: parties.sellerId,
+  }));
+  expect(await applyCurrentRates(book, sides)).toBe(0);
   expect(await storedDeal(book, rated)).toMatchObject({ sellerBrokeragePaise: 250_000 });
   expect(await storedDeal(book, others)).toMatchObject({ sellerBrokeragePaise: null });
 });

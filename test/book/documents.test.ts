@@ -140,7 +140,7 @@ test.each(['hi', 'gu'] as const)(
       'GSTIN 27AAPFU0939F1ZV',
       'Bill no. 26-27/0001',
       'Date 07/01/2027',
-      'SAC 9961',
+      'SAC 996111',
       'Place of supply',
       'Maharashtra (27)',
       'Reverse charge',

@@ -1,11 +1,12 @@
-import { cancelIssued, issuePreviewed } from '@dealbook/book/bills/issue-bills';
+import { cancelIssued, issueAll, issuePreviewed } from '@dealbook/book/bills/issue-bills';
 import { readBill } from '@dealbook/book/bills/read-bills';
+import { unbilledParties } from '@dealbook/book/bills/unbilled';
 import { openAccounts, readAccount } from '@dealbook/book/receipts/accounts';
 import { saveOpeningBalance, saveReceipt } from '@dealbook/book/receipts/change-account';
 import { billsTable } from '@dealbook/domain/bills/bill';
 import { billLinesTable } from '@dealbook/domain/bills/bill-line';
-import { expect, test } from 'vitest';
-import { billingOf, billNumbers, issueTo, previewFor, receiptOf } from '../support/billing';
+import { expect, test, vi } from 'vitest';
+import { billingOf, billNumbers, issueTo, previewFor, receiptOf, TERMS } from '../support/billing';
 import { addDeal, addParties } from '../support/entries';
 import { amend } from '../support/sending';
 import { openTestBook } from '../support/test-book';
@@ -64,6 +65,70 @@ describeContract(({ ownerBook, staffBook, clock }) => {
     await expectRefusal(issuePreviewed(billingOf(book), preview), 'bill_outdated');
     await expectRefusal(issueTo(book, sellerId, { billDate: '2027-01-09' }), 'bad_request');
     expect((await issueTo(book, sellerId)).bill).toMatchObject({ serial: 1, totalPaise: 200_000 });
+  });
+
+  /** Bills every party in `book`, with `issueBills` in place of the client's method. */
+  async function issueAllThrough(book, issueBills) {
+    const billing = { ...billingOf(book), client: { ...book.client, issueBills } };
+    return issueAll(billing, await unbilledParties(book, TERMS), TERMS, () => undefined);
+  }
+
+  test('billing all parties sends their bills in one request', async () => {
+    const { book } = await bookWithDeal();
+    const issueBills = vi.fn(book.client.issueBills);
+    await issueAllThrough(book, issueBills);
+    expect(issueBills).toHaveBeenCalledOnce();
+    expect(await billNumbers(book)).toEqual(['26-27/0001', '26-27/0002']);
+  });
+
+  test('a repeated batch returns the same bills and issues no more', async () => {
+    const { book } = await bookWithDeal();
+    const issueBills = vi.fn(book.client.issueBills);
+    await issueAllThrough(book, issueBills);
+    const repeatedIds = await book.client.issueBills(...issueBills.mock.lastCall);
+    await book.sync();
+    expect(issueBills).toHaveResolvedWith(repeatedIds);
+    expect(await billNumbers(book)).toEqual(['26-27/0001', '26-27/0002']);
+  });
+
+  test('an outdated order in a batch takes no number and stops no other', async () => {
+    const { book, dealId } = await bookWithDeal();
+    const staff = await staffBook(book);
+    const seller = { basis: 'flat', rateMilli: 100_000 };
+    const outcome = await issueAllThrough(book, async (scope, request) => {
+      await amend(staff, dealId, { brokerage: { ...USUAL_BROKERAGE, seller } });
+      await staff.sync();
+      return book.client.issueBills(scope, request);
+    });
+    expect(outcome).toEqual({ issued: 1, skipped: 1 });
+    expect(await billNumbers(book)).toEqual(['26-27/0001']);
+  });
+
+  test('a side that one batch orders twice is billed once', async () => {
+    const { book } = await bookWithDeal();
+    await issueAllThrough(book, (scope, { head, orders: [order] }) =>
+      book.client.issueBills(scope, { head, orders: [order, { ...order, id: book.newId() }] }),
+    );
+    expect(await billNumbers(book)).toEqual(['26-27/0001']);
+  });
+
+  test('a bill cannot be dated before the last bill of its financial year', async () => {
+    const { book, sellerId, buyerId } = await bookWithDeal();
+    await issueTo(book, sellerId);
+    await expectRefusal(issueTo(book, buyerId, { billDate: '2027-01-06' }), 'bill_outdated');
+    expect(await billNumbers(book)).toEqual(['26-27/0001']);
+  });
+
+  test('a cancelled bill can be issued again with an earlier date', async () => {
+    const { book, sellerId } = await bookWithDeal();
+    await cancelIssued(billingOf(book), (await issueTo(book, sellerId)).bill.id);
+    const { bill } = await issueTo(book, sellerId, { billDate: '2027-01-06' });
+    expect(bill).toMatchObject({ serial: 2, billDate: '2027-01-06' });
+  });
+
+  test('a bill cannot be dated before the previous financial year', async () => {
+    const { book, sellerId } = await bookWithDeal();
+    await expectRefusal(issueTo(book, sellerId, { billDate: '2025-03-31' }), 'bad_request');
   });
 
   test('no push makes or changes a bill', async () => {

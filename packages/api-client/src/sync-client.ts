@@ -1,6 +1,6 @@
 import type { Scope, SyncClient } from '@dealbook/book/ports/sync-client';
 import { doneSchema } from '@dealbook/domain/wire/auth';
-import { issuedBillSchema } from '@dealbook/domain/wire/bills';
+import { issueBillsReplySchema } from '@dealbook/domain/wire/bills';
 import { historyReplySchema } from '@dealbook/domain/wire/history';
 import { pullReplySchema, pushReplySchema, restoreReplySchema } from '@dealbook/domain/wire/sync';
 import {
@@ -69,7 +69,8 @@ export function createHttpSyncClient(connection: Connection & EventConnection): 
       const path = `/v1/workspaces/${workspaceId}/history/${encodeURIComponent(rowId)}`;
       return (await asUser(userId)({ method: 'GET', path, reply: historyReplySchema })).changes;
     },
-    issueBill: async (scope, order) => (await post(scope, 'bills', issuedBillSchema, order)).billId,
+    issueBills: async (scope, request) =>
+      (await post(scope, 'bills', issueBillsReplySchema, request)).billIds,
     async cancelBill(scope, billId) {
       await post(scope, `bills/${encodeURIComponent(billId)}/cancel`, doneSchema);
     },

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { cancelBill, issueBill } from '@dealbook/domain/bills/issue';
+import { cancelBill, issueBills } from '@dealbook/domain/bills/issue';
 import { idSchema } from '@dealbook/domain/text/fields';
 import { DONE, doneSchema } from '@dealbook/domain/wire/auth';
-import { billOrderSchema, issuedBillSchema } from '@dealbook/domain/wire/bills';
+import { issueBillsReplySchema, issueBillsRequestSchema } from '@dealbook/domain/wire/bills';
 import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
 import { requireSession } from '../auth/session';
 import type { ServerContext } from '../context';
@@ -12,12 +12,15 @@ import { requireMembership, scopeOf, workspaceParams } from '../workspaces/membe
 
 const BILLS = '/v1/workspaces/:workspaceId/bills';
 
+/** A full batch is about 100 kB. */
+const MAX_BATCH_BYTES = 128 * 1024;
+
 const schemas = {
   issue: {
-    summary: 'Number and freeze a bill, if it comes out as it was previewed',
+    summary: 'Issue a batch of bills, each only if it matches its preview',
     params: workspaceParams,
-    body: billOrderSchema,
-    response: { 200: issuedBillSchema },
+    body: issueBillsRequestSchema,
+    response: { 200: issueBillsReplySchema },
   },
   cancel: {
     summary: 'Cancel a bill, which keeps its number and frees its deals',
@@ -34,14 +37,18 @@ export const billRoutes: FastifyPluginCallbackZod<{ context: ServerContext }> = 
   const { clock } = context;
   requireSession(app, context);
 
-  app.post(BILLS, { schema: schemas.issue }, async (request) => {
+  app.post(BILLS, { schema: schemas.issue, bodyLimit: MAX_BATCH_BYTES }, async (request) => {
     const scope = scopeOf(request);
     const { result } = await withLockedBook(context, scope.workspaceId, async (book, trx) => {
       const membership = await requireMembership(trx, scope);
       await requireKnownHead(trx, scope.workspaceId, request.body.head);
-      return issueBill(book, request.body, { membership, now: clock.now(), newId: randomUUID });
+      return issueBills(book, request.body.orders, {
+        membership,
+        now: clock.now(),
+        newId: randomUUID,
+      });
     });
-    return { billId: result };
+    return { billIds: result };
   });
 
   app.post(`${BILLS}/:billId/cancel`, { schema: schemas.cancel }, async (request) => {

@@ -1,11 +1,16 @@
-import { draftFingerprint } from '@dealbook/domain/bills/draft';
-import { errorCode, ServiceError } from '@dealbook/domain/wire/errors';
+import { getBatchSize, MAX_BILL_BATCH_SIZE, type BillOrder } from '@dealbook/domain/wire/bills';
+import { ServiceError } from '@dealbook/domain/wire/errors';
 import type { Book } from '../book';
 import type { SyncClient } from '../ports/sync-client';
 import { nextToSend } from '../queue/pending-changes';
+import { createPace } from '../sync/pace';
 import { readSyncState } from '../sync/sync-state';
-import { previewBill, type BillTerms, type Preview } from './preview';
+import { createOrder, createOrders, dequeueBatch, planBills } from './bill-orders';
+import { getBillChoices, type BillTerms, type Preview } from './preview';
 import type { UnbilledParty } from './unbilled';
+
+/** About three seconds of upload at 50 kbit/s. */
+const FIRST_BATCH_SIZE = 500;
 
 /** A book with its way to the server, which alone numbers and cancels bills. */
 export interface Billing {
@@ -30,59 +35,63 @@ async function whileLevel<Result>(
   }
 }
 
-async function order({ book, client }: Billing, preview: Preview): Promise<string> {
-  return client.issueBill(book.scope, {
-    ...preview.choices,
-    id: book.newId(),
-    head: (await readSyncState(book.db)).head,
-    partyId: preview.head.partyId,
-    dealIds: preview.lines.map(({ dealId }) => dealId),
-    fingerprint: draftFingerprint(preview),
-  });
+async function sendOrders(
+  { book, client }: Billing,
+  orders: BillOrder[],
+): Promise<(string | null)[]> {
+  if (orders.length === 0) return [];
+  const { head } = await readSyncState(book.db);
+  return client.issueBills(book.scope, { head, orders });
 }
 
 /** Returns the bill's id. Fails with `bill_outdated` unless the bill would be as previewed. */
 export function issuePreviewed(billing: Billing, preview: Preview): Promise<string> {
-  return whileLevel(billing, () => order(billing, preview));
+  return whileLevel(billing, async () => {
+    const order = createOrder(billing.book, preview, preview.choices);
+    const [billId] = await sendOrders(billing, [order]);
+    if (!billId) throw new ServiceError('bill_outdated');
+    return billId;
+  });
 }
 
-/** Returns how many bills it took. None if the party's amount is no longer the one shown. */
-async function billParty(
-  billing: Billing,
-  { partyId, paise }: Pick<UnbilledParty, 'partyId' | 'paise'>,
-  terms: BillTerms,
-): Promise<number> {
-  const preview = await previewBill(billing.book, partyId, terms);
-  if (preview?.unbilledPaise !== paise || paise === 0n) return 0;
-  try {
-    await order(billing, preview);
-  } catch (error) {
-    if (errorCode(error) === 'bill_outdated') return 0;
-    throw error;
-  }
-  if (preview.overflow === 0) return 1;
-  await billing.syncNow();
-  const rest = { partyId, paise: paise - BigInt(preview.head.brokeragePaise) };
-  return 1 + (await billParty(billing, rest, terms));
-}
-
-/** Bills each party in turn. If it is cut off, the bills issued so far stand. */
+/**
+ * Bills `parties` in batches. If a request fails, the earlier batches stay issued. `issued` counts
+ * bills, and `skipped` counts parties that have changed and so were not billed in full.
+ */
 export function issueAll(
   billing: Billing,
-  shown: readonly UnbilledParty[],
+  parties: readonly UnbilledParty[],
   terms: BillTerms,
   onProgress: (partiesDone: number) => void,
 ): Promise<{ issued: number; skipped: number }> {
+  const { book } = billing;
   return whileLevel(billing, async () => {
-    const outcome = { issued: 0, skipped: 0 };
-    for (const [index, party] of shown.entries()) {
-      const bills = await billParty(billing, party, terms);
-      outcome.issued += bills;
-      if (bills === 0) outcome.skipped += 1;
-      onProgress(index + 1);
+    const pace = createPace(book.clock, FIRST_BATCH_SIZE, MAX_BILL_BATCH_SIZE);
+    const queue = await planBills(book, parties, terms);
+    const billedOrders: BillOrder[] = [];
+    while (queue.length > 0) {
+      const batch = dequeueBatch(queue, pace.size());
+      const orders = await createOrders(book, batch, getBillChoices(terms));
+      const billIds = await pace.measure(
+        () => sendOrders(billing, orders),
+        () => getBatchSize(orders),
+      );
+      billedOrders.push(...orders.filter((_, index) => billIds[index]));
+      onProgress(parties.length - new Set(queue.map(({ partyId }) => partyId)).size);
     }
-    return outcome;
+    return { issued: billedOrders.length, skipped: countSkippedParties(parties, billedOrders) };
   });
+}
+
+function countSkippedParties(
+  parties: readonly UnbilledParty[],
+  billedOrders: readonly BillOrder[],
+): number {
+  const dealCounts = new Map<string, number>();
+  for (const { partyId, dealIds } of billedOrders) {
+    dealCounts.set(partyId, (dealCounts.get(partyId) ?? 0) + dealIds.length);
+  }
+  return parties.filter(({ partyId, deals }) => (dealCounts.get(partyId) ?? 0) < deals).length;
 }
 
 export function cancelIssued(billing: Billing, billId: string): Promise<void> {

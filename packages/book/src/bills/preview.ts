@@ -11,8 +11,8 @@ import { dealsTable } from '@dealbook/domain/deals/deals-table';
 import type { Book } from '../book';
 import { findRow, readRows } from '../store/read-rows';
 import { readProfile } from '../workspace/profile';
-import { presentLines } from './present-lines';
-import { unbilledSides, type BillScope } from './unbilled';
+import { readCurrentLines } from './current-lines';
+import { listUnbilledSides, type BillScope } from './unbilled';
 
 export type BillTerms = BillScope & Omit<BillChoices, 'periodFrom' | 'periodTo'>;
 
@@ -26,7 +26,11 @@ export interface Preview extends Draft {
   unbilledPaise: bigint;
 }
 
-/** Null if the party is gone. */
+export function getBillChoices({ period, withUndelivered, ...choices }: BillTerms): BillChoices {
+  return { ...choices, periodFrom: period.from, periodTo: period.to };
+}
+
+/** Null if the book has no contact with `partyId`. */
 export async function previewBill(
   book: Book,
   partyId: string,
@@ -35,12 +39,11 @@ export async function previewBill(
   const profile = await readProfile(book);
   const party = await findRow(book.db, contactsTable, partyId);
   if (!profile || !party) return null;
-  const sides = await unbilledSides(book, partyId, terms);
+  const sides = await listUnbilledSides(book, terms, partyId);
   const priced = sides.filter(({ paise }) => paise !== null);
   const unpricedIds = sides.flatMap(({ dealId, paise }) => (paise === null ? dealId : []));
-  const lines = await presentLines(book, partyId, priced.slice(0, MAX_BILL_LINES));
-  const { period, withUndelivered, ...chosen } = terms;
-  const choices = { ...chosen, periodFrom: period.from, periodTo: period.to };
+  const lines = await readCurrentLines(book, partyId, priced.slice(0, MAX_BILL_LINES));
+  const choices = getBillChoices(terms);
   return {
     ...draftBill(profile, party, lines, choices),
     choices,

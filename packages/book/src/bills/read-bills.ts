@@ -5,12 +5,13 @@ import {
   inBillOrder,
   type Line,
 } from '@dealbook/domain/bills/bill-line';
+import type { CalendarDate } from '@dealbook/domain/dates/calendar-date';
 import { sql } from 'kysely';
 import type { Book } from '../book';
 import { readAccount } from '../receipts/accounts';
 import { findRow, readRows } from '../store/read-rows';
 import { fromStored } from '../store/stored-row';
-import { presentLines } from './present-lines';
+import { readCurrentLines } from './current-lines';
 
 const PAGE = 15;
 
@@ -46,7 +47,7 @@ async function examine(book: Book, bill: Bill): Promise<IssuedBill> {
     bill,
     lines,
     duePaise: dues.find(({ id }) => id === bill.id)?.duePaise ?? 0,
-    changed: changedLines(lines, await presentLines(book, bill.partyId, lines)),
+    changed: changedLines(lines, await readCurrentLines(book, bill.partyId, lines)),
     clashes: await hasClash(book, bill),
   };
 }
@@ -54,6 +55,17 @@ async function examine(book: Book, bill: Bill): Promise<IssuedBill> {
 export async function readBill(book: Book, id: string): Promise<IssuedBill | null> {
   const bill = await findRow(book.db, billsTable, id);
   return bill && examine(book, bill);
+}
+
+/** The date of the latest uncancelled bill in the financial year `series`, if there is one. */
+export async function findLastBillDate({ db }: Book, series: string): Promise<CalendarDate | null> {
+  const { billDate } = await db
+    .selectFrom('bills')
+    .select((eb) => eb.fn.max<CalendarDate | null>('billDate').as('billDate'))
+    .where('series', '=', series)
+    .where('cancelledAt', 'is', null)
+    .executeTakeFirstOrThrow();
+  return billDate;
 }
 
 /** The highest number first. */

@@ -2,6 +2,7 @@ import type { PayingSide } from '@dealbook/domain/brokerage/brokerage';
 import type { DateRange } from '@dealbook/domain/dates/calendar-date';
 import { sql, type RawBuilder } from 'kysely';
 import type { Book } from '../book';
+import type { DealSide } from '../brokerage/apply-rates';
 import { partyNames } from '../reports/group-names';
 import { exactSum } from '../store/exact-sum';
 
@@ -21,9 +22,9 @@ export interface UnbilledParty {
   unpriced: number;
 }
 
-interface UnbilledSide {
-  dealId: string;
+export interface UnbilledSide extends DealSide {
   paise: number | null;
+  hasRate: 0 | 1;
 }
 
 /** Excludes sides with a rate of zero, deals billed elsewhere, and deals that the server refused. */
@@ -32,7 +33,7 @@ function buildSidesQuery(
   partyId?: string,
 ): RawBuilder<unknown> {
   const select = (side: PayingSide): RawBuilder<unknown> => sql`
-    select id as dealId, dealDate,
+    select id as dealId, dealDate, ${side} as side, brokerage ->> ${side} is not null as hasRate,
       ${sql.id(`${side}Id`)} as payerId, ${sql.id(`${side}BrokeragePaise`)} as paise
     from deals
     where dealDate between ${period.from} and ${period.to} and deleted = 0
@@ -42,7 +43,7 @@ function buildSidesQuery(
       and (version != 0 or id not in (select rowId from pendingChanges where refusal is not null))
       and not exists (
         select 1 from billLines join bills on bills.id = billId
-        where billLines.dealId = deals.id and side = ${side} and cancelledAt is null
+        where billLines.dealId = deals.id and billLines.side = ${side} and cancelledAt is null
       )`;
   return sql`(${select('seller')} union all ${select('buyer')})`;
 }
@@ -66,16 +67,15 @@ export async function unbilledParties(book: Book, scope: BillScope): Promise<Unb
   }));
 }
 
-/** Oldest first. */
-export async function unbilledSides(
+/** The sides of `partyId`, or of every party without it. Oldest first. */
+export async function listUnbilledSides(
   { db }: Book,
-  partyId: string,
   scope: BillScope,
+  partyId?: string,
 ): Promise<UnbilledSide[]> {
   const { rows } = await sql<UnbilledSide>`
-    select dealId, paise from ${buildSidesQuery(scope, partyId)} order by dealDate, dealId`.execute(
-    db,
-  );
+    select dealId, side, payerId as partyId, paise, hasRate
+    from ${buildSidesQuery(scope, partyId)} order by dealDate, dealId`.execute(db);
   return rows;
 }
 

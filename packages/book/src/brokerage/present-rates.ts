@@ -1,8 +1,7 @@
-import { brokerageSlots, type PayingSide } from '@dealbook/domain/brokerage/brokerage';
+import { brokerageSlots } from '@dealbook/domain/brokerage/brokerage';
 import { ratesFor, type BrokerageRates } from '@dealbook/domain/brokerage/brokerage-rate';
 import { contactsTable } from '@dealbook/domain/contacts/contact';
 import type { DealEntry } from '@dealbook/domain/deals/deal-form';
-import { dealsTable } from '@dealbook/domain/deals/deals-table';
 import { profilesTable, type Profile } from '@dealbook/domain/workspaces/profile';
 import type { Book } from '../book';
 import type { BookTransaction } from '../store/derivation';
@@ -35,29 +34,6 @@ export async function withPresentRates(
     brokerage[side] ??= (await presentRates(book, partyId))[side];
   }
   return { ...entry, brokerage };
-}
-
-/** Rates those of the sides that are still the party's and still have no rate. Returns how many. */
-export function applyPresentRate(
-  book: Book,
-  partyId: string,
-  sides: readonly { dealId: string; side: PayingSide }[],
-): Promise<number> {
-  return book.write(async (writer) => {
-    const rates = await presentRates(writer, partyId);
-    const slots = brokerageSlots(writer.membership.workspace.ownerRole);
-    let rated = 0;
-    for (const { dealId, side } of sides.filter((each) => rates[each.side] !== null)) {
-      const deal = await findRow(writer.db, dealsTable, dealId);
-      const isOwn = slots.some((slot) => slot.side === side && deal?.[slot.field] === partyId);
-      if (!isOwn || deal?.brokerage[side] !== null) continue;
-      await writer.update(dealsTable, deal, {
-        brokerage: { ...deal.brokerage, [side]: rates[side] },
-      });
-      rated += 1;
-    }
-    return rated;
-  });
 }
 
 export function setDefaultRates(

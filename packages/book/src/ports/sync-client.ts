@@ -1,4 +1,4 @@
-import type { BillOrder } from '@dealbook/domain/wire/bills';
+import type { IssueBillsRequest } from '@dealbook/domain/wire/bills';
 import type { LoggedChange } from '@dealbook/domain/wire/history';
 import type {
   PullReply,
@@ -55,8 +55,8 @@ export interface SyncClient extends WorkspaceClient {
   restore: (scope: Scope, request: RestoreRequest) => Promise<RestoreReply>;
   /** The log of one row and of the rows that hang on it, oldest first. */
   history: (scope: Scope, rowId: string) => Promise<LoggedChange[]>;
-  /** Returns the id of the bill, which arrives with the next pull. */
-  issueBill: (scope: Scope, order: BillOrder) => Promise<string>;
+  /** Returns each order's bill id, or null if it is outdated. The bills arrive with the next pull. */
+  issueBills: (scope: Scope, request: IssueBillsRequest) => Promise<(string | null)[]>;
   cancelBill: (scope: Scope, billId: string) => Promise<void>;
   /** Opens one connection for change events, and returns the function that closes it. */
   listen: (scope: Scope, listener: SyncListener) => () => void;

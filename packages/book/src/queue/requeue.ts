@@ -65,13 +65,13 @@ export async function requeueRefused(
   );
 }
 
-/** Does nothing unless the server has refused to make this row. */
-export async function requeueRefusedRow(
+/** Requeues the creation of each of `rowIds` that the server has refused to create. */
+export async function requeueRefusedRows(
   transaction: BookTransaction,
-  rowId: string,
+  rowIds: readonly string[],
   newId: () => string,
 ): Promise<void> {
-  const queue = await queuedChanges(transaction.db, [rowId]);
-  const refused = queue.find(({ change, refusal }) => refusal !== null && makesRow(change));
-  if (refused) await requeueRefused(transaction, refused.change.id, newId);
+  for (const { change, refusal } of await queuedChanges(transaction.db, rowIds)) {
+    if (refusal !== null && makesRow(change)) await requeueRefused(transaction, change.id, newId);
+  }
 }

@@ -3,11 +3,11 @@ import type { SyncedRow, SyncedTable } from '@dealbook/domain/sync/synced-table'
 import { differingGroups, groupValues, type Values } from '@dealbook/domain/sync/values';
 import type { Change } from '@dealbook/domain/wire/sync';
 import type { BookTransaction } from '../store/derivation';
-import { findRow } from '../store/read-rows';
+import { readRows } from '../store/read-rows';
 import { writeRows } from '../store/write-rows';
 import { withChange } from './overlay';
 import { enqueue } from './pending-changes';
-import { requeueRefusedRow } from './requeue';
+import { requeueRefusedRows } from './requeue';
 import { keepServerCopies, readServerCopies } from './server-copies';
 
 /** Each write shows at once and joins the queue. Read through `db` here, never through the book. */
@@ -32,10 +32,20 @@ export interface Writer extends BookTransaction {
     shown: NoInfer<Row>,
     edits: Partial<NoInfer<Entry>>,
   ) => Promise<void>;
+  /** As `update`, for many rows in a fixed number of statements. A row may appear only once. */
+  updateAll: <Row extends SyncedRow, Entry extends object>(
+    table: SyncedTable<Row, Entry>,
+    updates: readonly { shown: NoInfer<Row>; edits: Partial<NoInfer<Entry>> }[],
+  ) => Promise<void>;
   delete: <Row extends SyncedRow>(
     table: SyncedTable<Row, object>,
     shown: NoInfer<Row>,
   ) => Promise<void>;
+}
+
+interface RowChange extends Pick<Change, 'op' | 'values'> {
+  shown: SyncedRow;
+  groups: string[];
 }
 
 function soundValues(table: SyncedTable, groups: readonly string[], row: object): Values {
@@ -81,20 +91,42 @@ export function createWriter(
     );
   }
 
-  async function alter(
+  async function changeRows(table: SyncedTable, rowChanges: readonly RowChange[]): Promise<void> {
+    const ids = rowChanges.map(({ shown }) => shown.id);
+    const rows = await readRows(db, table, ids);
+    const rowsById = new Map(rows.map((row) => [row.id, row]));
+    const syncedRows = rows.filter(({ version }) => version !== 0);
+    await keepServerCopies(db, table, syncedRows);
+    const copies = await readServerCopies(db, table, ids);
+
+    const changes: Change[] = [];
+    const changedRows: SyncedRow[] = [];
+    for (const { shown, groups, op, values } of rowChanges) {
+      const row = rowsById.get(shown.id);
+      if (!row) throw new Error(`The row is no longer in ${table.name}`);
+      const bases = basesOf(table, groups, shown, copies.get(row.id));
+      const change = { id: newId(), table: table.name, rowId: row.id, at, bases, op, values };
+      changes.push(change);
+      changedRows.push(withChange(table, row, change, membership.userId));
+    }
+    await enqueue(db, changes);
+    await writeRows(transaction, table, changedRows);
+  }
+
+  async function updateAll(
     table: SyncedTable,
-    shown: SyncedRow,
-    groups: string[],
-    what: Pick<Change, 'op' | 'values'>,
+    updates: readonly { shown: SyncedRow; edits: object }[],
   ): Promise<void> {
-    const row = await findRow(db, table, shown.id);
-    if (!row) throw new Error(`The row is no longer in ${table.name}`);
-    if (row.version !== 0) await keepServerCopies(db, table, [row]);
-    const copies = await readServerCopies(db, table, [row.id]);
-    const bases = basesOf(table, groups, shown, copies.get(row.id));
-    const change = { id: newId(), table: table.name, rowId: row.id, at, bases, ...what };
-    await enqueue(db, [change]);
-    await writeRows(transaction, table, [withChange(table, row, change, membership.userId)]);
+    const rowChanges = updates.flatMap(({ shown, edits }): RowChange[] => {
+      const edited = soundValues(table, Object.keys(table.groups), { ...shown, ...edits });
+      const groups = differingGroups(table, shown, edited);
+      if (groups.length === 0) return [];
+      return [{ shown, groups, op: 'update', values: groupValues(table, groups, edited) }];
+    });
+    if (rowChanges.length === 0) return;
+    await changeRows(table, rowChanges);
+    const rowIds = rowChanges.map(({ shown }) => shown.id);
+    await requeueRefusedRows(transaction, rowIds, newId);
   }
 
   return {
@@ -110,17 +142,9 @@ export function createWriter(
       return identified.map(({ rowId }) => rowId);
     },
     createWithIds,
-    async update(table, shown, edits) {
-      const edited = soundValues(table, Object.keys(table.groups), { ...shown, ...edits });
-      const groups = differingGroups(table, shown, edited);
-      if (groups.length === 0) return;
-      await alter(table, shown, groups, {
-        op: 'update',
-        values: groupValues(table, groups, edited),
-      });
-      await requeueRefusedRow(transaction, shown.id, newId);
-    },
+    update: (table, shown, edits) => updateAll(table, [{ shown, edits }]),
+    updateAll,
     delete: (table, shown) =>
-      alter(table, shown, Object.keys(table.groups), { op: 'delete', values: {} }),
+      changeRows(table, [{ shown, groups: Object.keys(table.groups), op: 'delete', values: {} }]),
   };
 }

@@ -4,7 +4,7 @@ import { fingerprint } from '../text/fingerprint';
 import type { Profile } from '../workspaces/profile';
 import type { Membership } from '../workspaces/workspace';
 import { billHeadSchema, type BillHead } from './bill';
-import { lineTerms, type Line } from './bill-line';
+import { linesFor, lineTerms, type Line, type Trade } from './bill-line';
 import { ownFirm, partyFirm } from './firm';
 import { gstinState } from './gstin';
 import { gstOn, gstRates } from './tax';
@@ -59,6 +59,25 @@ export function draftBill(
     totalPaise: taxes.reduce((sum, tax) => sum + tax.paise, brokeragePaise),
   };
   return { head, lines };
+}
+
+/** The rows from which a batch of bills is drafted. */
+export interface DraftSource {
+  profile: Profile | null;
+  parties: readonly Contact[];
+  trade: Trade;
+}
+
+/** Null if `source` lacks the profile or the party, or the profile lacks a required GSTIN. */
+export function draftOrder(
+  { profile, parties, trade }: DraftSource,
+  order: BillChoices & { partyId: string; dealIds: readonly string[] },
+): Draft | null {
+  const party = parties.find(({ id }) => id === order.partyId);
+  if (!profile || !party || lacksGstin(profile)) return null;
+  const dealIds = new Set(order.dealIds);
+  const deals = trade.deals.filter(({ id }) => dealIds.has(id));
+  return draftBill(profile, party, linesFor(party.id, { ...trade, deals }), order);
 }
 
 export function draftFingerprint({ head, lines }: Draft): string {

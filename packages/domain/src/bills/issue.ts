@@ -1,108 +1,88 @@
-import { contactsTable, partyName } from '../contacts/contact';
 import { addDays, utcDate } from '../dates/calendar-date';
-import { dealsTable } from '../deals/deals-table';
-import { deliveriesTable, type Delivery } from '../deliveries/delivery';
 import type { PushContext } from '../sync/check-change';
 import type { LockedBook } from '../sync/locked-book';
 import { nextSavedAt } from '../sync/merge';
-import { newRow, type SyncedRow, type SyncedTable } from '../sync/synced-table';
+import { newRow } from '../sync/synced-table';
 import type { BillOrder } from '../wire/bills';
 import { ServiceError } from '../wire/errors';
-import { profilesTable } from '../workspaces/profile';
 import { billSeries, billsTable, type Bill } from './bill';
-import { billLinesTable, linesFor, type Line, type Trade } from './bill-line';
-import { draftBill, draftFingerprint, lacksGstin, mayBill, type Draft } from './draft';
+import { getEarliestBillDate, getNextSerial } from './bill-date';
+import { billLinesTable, type BillLine } from './bill-line';
+import { getSideKey, readBillingState, type BillingState } from './billing-state';
+import { draftFingerprint, draftOrder, mayBill } from './draft';
 
 type Context = Pick<PushContext, 'membership' | 'now' | 'newId'>;
 
-async function read<Row extends SyncedRow>(
-  book: LockedBook,
-  table: SyncedTable<Row, object>,
-  ids: readonly string[],
-  field?: keyof Row & string,
-): Promise<Row[]> {
-  const kept = await book.rows(table, [...new Set(ids)], field);
-  return kept.map(({ row }) => row).filter(({ deleted }) => !deleted);
-}
-
-async function readTrade(book: LockedBook, dealIds: readonly string[]): Promise<Trade> {
-  const deals = await read(book, dealsTable, dealIds);
-  const partyIds = deals.flatMap(({ sellerId, buyerId }) => [sellerId ?? [], buyerId ?? []].flat());
-  const contacts = await read(book, contactsTable, partyIds);
-  const deliveries = new Map<string, Delivery[]>(dealIds.map((id) => [id, []]));
-  for (const delivery of await read(book, deliveriesTable, dealIds, 'dealId')) {
-    deliveries.get(delivery.dealId)?.push(delivery);
-  }
-  return { deals, deliveries, names: new Map(contacts.map((each) => [each.id, partyName(each)])) };
-}
-
-async function redraft(
-  book: LockedBook,
-  order: BillOrder,
-  workspaceId: string,
-): Promise<Draft | null> {
-  const [profile] = await read(book, profilesTable, [workspaceId]);
-  const [party] = await read(book, contactsTable, [order.partyId]);
-  if (!profile || !party || lacksGstin(profile)) return null;
-  const lines = linesFor(party.id, await readTrade(book, order.dealIds));
-  return draftBill(profile, party, lines, order);
-}
-
-/** The bills, cancelled ones aside, that already hold any of these sides. */
-async function billsHolding(book: LockedBook, lines: readonly Line[]): Promise<Bill[]> {
-  const sides = new Map(lines.map(({ dealId, side }) => [dealId, side]));
-  const billed = await read(book, billLinesTable, [...sides.keys()], 'dealId');
-  const ids = billed.flatMap(({ dealId, side, billId }) =>
-    sides.get(dealId) === side ? billId : [],
-  );
-  return (await read(book, billsTable, ids)).filter(({ cancelledAt }) => cancelledAt === null);
-}
-
-async function save(
-  book: LockedBook,
-  { id, fingerprint }: BillOrder,
-  { head, lines }: Draft,
-  { membership: { userId }, now, newId }: Context,
-): Promise<void> {
-  const series = billSeries(head.billDate);
-  const earlier = await read(book, billsTable, [series], 'series');
-  const serial = earlier.reduce((last, bill) => Math.max(last, bill.serial), 0) + 1;
-  const issued = { ...head, series, serial, fingerprint, cancelledAt: null };
-  if (!billsTable.schema.safeParse(issued).success) {
-    throw new ServiceError('bad_request', 'The bill is empty, or its total is too large.');
-  }
-  await book.save(billsTable, [{ row: { ...newRow(id, userId, now), ...issued }, stamps: {} }]);
-  const rows = lines.map((line) => ({ ...newRow(newId(), userId, now), ...line, billId: id }));
-  await book.save(
-    billLinesTable,
-    rows.map((row) => ({ row, stamps: {} })),
-  );
+/** The state as it is after the orders so far, with the rows that they have added. */
+interface Batch extends BillingState {
+  newBills: Bill[];
+  newLines: BillLine[];
 }
 
 function requireBiller({ membership }: Pick<Context, 'membership'>): void {
   if (!mayBill(membership)) throw new ServiceError('not_allowed', 'Only a broker issues bills.');
 }
 
-/** Returns the bill's id, which is another device's if that one has just issued the same bill. */
-export async function issueBill(
-  book: LockedBook,
-  order: BillOrder,
-  context: Context,
-): Promise<string> {
-  requireBiller(context);
-  if ((await read(book, billsTable, [order.id])).length > 0) return order.id;
-  // The device's today may be a day ahead of ours.
-  if (order.billDate > addDays(utcDate(context.now), 1)) {
-    throw new ServiceError('bad_request', 'A bill cannot be dated in the future.');
+function requireDateInRange({ billDate }: BillOrder, now: number): void {
+  // The device's date may differ from the UTC date by one day.
+  const earliest = getEarliestBillDate(addDays(utcDate(now), -1));
+  const latest = addDays(utcDate(now), 1);
+  if (billDate < earliest || billDate > latest) {
+    throw new ServiceError('bad_request', `billDate must be from ${earliest} to ${latest}.`);
   }
-  const outdated = new ServiceError('bill_outdated', 'The book has changed since the preview.');
-  const draft = await redraft(book, order, context.membership.workspace.id);
-  if (!draft || draftFingerprint(draft) !== order.fingerprint) throw outdated;
-  const [holder] = await billsHolding(book, draft.lines);
-  if (holder?.fingerprint === order.fingerprint) return holder.id;
-  if (holder) throw outdated;
-  await save(book, order, draft, context);
-  return order.id;
+}
+
+/** Adds the order's bill to `batch` unless it exists. Returns its id, or null if it is outdated. */
+function applyOrder(batch: Batch, order: BillOrder, context: Context): string | null {
+  const { id, fingerprint, billDate } = order;
+  const { membership, now, newId } = context;
+  if (batch.bills.has(id)) return id;
+  requireDateInRange(order, now);
+
+  const draft = draftOrder(batch, order);
+  if (!draft || draftFingerprint(draft) !== fingerprint) return null;
+  const existing = draft.lines.map((line) => batch.billsBySide.get(getSideKey(line))).find(Boolean);
+  if (existing) return existing.fingerprint === fingerprint ? existing.id : null;
+  const serial = getNextSerial(billDate, batch.bills.values());
+  if (serial === null) return null;
+
+  const series = billSeries(billDate);
+  const fields = { ...draft.head, series, serial, fingerprint, cancelledAt: null };
+  if (!billsTable.schema.safeParse(fields).success) {
+    throw new ServiceError('bad_request', 'The bill is empty, or its total is too large.');
+  }
+  const bill = { ...newRow(id, membership.userId, now), ...fields };
+  batch.bills.set(id, bill);
+  batch.newBills.push(bill);
+  for (const line of draft.lines) {
+    batch.billsBySide.set(getSideKey(line), bill);
+    batch.newLines.push({ ...newRow(newId(), membership.userId, now), ...line, billId: id });
+  }
+  return id;
+}
+
+/**
+ * Numbers the bills in the order given. Returns each order's bill id, which is another device's if
+ * that one has issued the same bill, or null if the book has changed since the order's preview.
+ */
+export async function issueBills(
+  book: LockedBook,
+  orders: readonly BillOrder[],
+  context: Context,
+): Promise<(string | null)[]> {
+  requireBiller(context);
+  const state = await readBillingState(book, orders, context.membership.workspace.id);
+  const batch: Batch = { ...state, newBills: [], newLines: [] };
+  const billIds = orders.map((order) => applyOrder(batch, order, context));
+  await book.save(
+    billsTable,
+    batch.newBills.map((row) => ({ row, stamps: {} })),
+  );
+  await book.save(
+    billLinesTable,
+    batch.newLines.map((row) => ({ row, stamps: {} })),
+  );
+  return billIds;
 }
 
 /** The bill keeps its number and its lines. Its deals are free because it no longer stands. */

@@ -25,8 +25,8 @@ import {
 import { renderTable } from './table';
 import { buildUpiLink, qrCode } from './upi-code';
 
-/** The GST service accounting code for wholesale trade, which includes commodity brokers. */
-const SERVICE_CODE = '9961';
+/** The GST service accounting code for wholesale trade on commission, such as commodity broking. */
+const SERVICE_CODE = '996111';
 
 function formatHeading({ taxes, cancelledAt }: Bill, language: Language): string {
   const heading = LABELS[taxes.length > 0 ? 'taxInvoice' : 'brokerageBill'][language];

@@ -17,6 +17,7 @@ import { List } from '../../ui/list';
 import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
 import { useTotalsQuery } from '../reports/use-totals-query';
+import { ApplyAllRates } from './apply-all-rates';
 import { IssueAll } from './issue-all';
 import { openPreview } from './preview-address';
 
@@ -32,7 +33,7 @@ export function UnbilledList({ scope, onScope, onAllIssued }: UnbilledListProps)
   const { t } = useTranslation('bills');
   const [search, setSearch] = useState('');
   const [issuing, setIssuing] = useState(false);
-  // Each bill is a commit, and adding up the whole period again for each would hold up the next.
+  // Each batch is a commit, and summing the whole period after each would delay the next.
   const query = useTotalsQuery(['unbilled', scope], (book) => unbilledParties(book, scope), {
     paused: issuing,
   });
@@ -56,6 +57,7 @@ export function UnbilledList({ scope, onScope, onAllIssued }: UnbilledListProps)
         />
         <IssueAll scope={scope} parties={parties} onIssuing={setIssuing} onIssued={onAllIssued} />
       </Card>
+      {!issuing && parties.some(({ unpriced }) => unpriced > 0) && <ApplyAllRates scope={scope} />}
       {(parties.length > FITS_ONE_SCREEN || search !== '') && (
         <SearchField label={t('search')} value={search} onChangeText={setSearch} />
       )}

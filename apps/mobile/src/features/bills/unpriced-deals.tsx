@@ -1,5 +1,6 @@
 import type { Preview } from '@dealbook/book/bills/preview';
-import { applyPresentRate, presentRates } from '@dealbook/book/brokerage/present-rates';
+import { applyCurrentRates } from '@dealbook/book/brokerage/apply-rates';
+import { presentRates } from '@dealbook/book/brokerage/present-rates';
 import { formatBrokerageRate } from '@dealbook/domain/brokerage/rate-words';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -25,9 +26,9 @@ function useRateOffer({ head: { partyId }, unpriced }: Preview): Offer | undefin
   );
   const unrated = unpriced
     .filter(({ deal, side }) => deal.brokerage[side] === null)
-    .map(({ deal, side }) => ({ dealId: deal.id, side }));
+    .map(({ deal, side }) => ({ dealId: deal.id, side, partyId }));
   const apply = useAction(async () => {
-    toast({ message: t('applied', { count: await applyPresentRate(book, partyId, unrated) }) });
+    toast({ message: t('applied', { count: await applyCurrentRates(book, unrated) }) });
   });
   if (!rates || unrated.length === 0) return undefined;
   return unrated.some(({ side }) => rates[side] !== null)

@@ -1,4 +1,4 @@
-import { applyPresentRate } from '@dealbook/book/brokerage/present-rates';
+import { applyCurrentRates } from '@dealbook/book/brokerage/apply-rates';
 import { setBilledElsewhere } from '@dealbook/book/deals/change-deal';
 import { mayBill } from '@dealbook/domain/bills/draft';
 import { dealBrokerage, type SideBrokerage } from '@dealbook/domain/brokerage/brokerage';
@@ -59,7 +59,7 @@ function SideRow({ deal, usual, side, partyId, rate, amount }: SideRowProps): Re
   const { t } = useTranslation('brokerage');
   const language = useLanguage();
   const book = useBook();
-  const apply = useAction(() => applyPresentRate(book, partyId, [{ dealId: deal.id, side }]));
+  const apply = useAction(() => applyCurrentRates(book, [{ dealId: deal.id, side, partyId }]));
   const isKnown = typeof amount === 'number';
   const payer = side === book.membership.workspace.ownerRole ? 'own' : side;
   return (

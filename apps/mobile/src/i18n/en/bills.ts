@@ -37,8 +37,19 @@ export const bills = {
     message: 'Your profile says GST registered, so bills need your GSTIN.',
     action: 'Open Business profile',
   },
+  unrated: {
+    title_one: '{{amount}} deal was saved without a brokerage rate',
+    title_other: '{{amount}} deals were saved without a brokerage rate',
+    apply: 'Apply present rates',
+    confirm_one: 'Apply rates to {{amount}} deal?',
+    confirm_other: 'Apply rates to {{amount}} deals?',
+    message:
+      "Each takes its party's own rate, or else your usual one. A rate that is already on a deal stays.",
+  },
   terms: {
     date: 'Bill date',
+    tooEarly: 'Choose {{date}} or a later day',
+    beforeLastBill: "That year's last bill is dated {{date}}. Choose that day or a later one.",
     gstRate: 'GST',
     placeOfSupply: 'Place of supply',
     noGstin: 'This party has no GSTIN, so choose its state.',
