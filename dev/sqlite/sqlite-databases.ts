@@ -3,15 +3,15 @@ import { join } from 'node:path';
 import type { SqlDatabase, SqlDatabases, SqlRow } from '@dealbook/book/ports/sql-database';
 import Database, { type Statement } from 'better-sqlite3';
 
-const STATEMENTS_KEPT = 50;
+const STATEMENT_CACHE_SIZE = 50;
 
 /** The book's SQLite under Node, for tests, benchmarks and dev scripts. */
 export function openSqlite(file: string): SqlDatabase {
   const database = new Database(file);
   const statements = new Map<string, Statement<unknown[], SqlRow>>();
 
-  function prepared(sql: string): Statement<unknown[], SqlRow> {
-    if (statements.size === STATEMENTS_KEPT) statements.clear();
+  function prepareCached(sql: string): Statement<unknown[], SqlRow> {
+    if (statements.size === STATEMENT_CACHE_SIZE) statements.clear();
     const statement = statements.get(sql) ?? database.prepare(sql);
     statements.set(sql, statement);
     return statement;
@@ -20,9 +20,10 @@ export function openSqlite(file: string): SqlDatabase {
   return {
     execute: (sql, parameters) =>
       new Promise((resolve) => {
-        const statement = prepared(sql);
-        if (!statement.reader) statement.run(parameters);
-        resolve(statement.reader ? statement.all(parameters) : []);
+        const statement = prepareCached(sql);
+        // better-sqlite3 binds positional arguments faster than the elements of an array.
+        if (!statement.reader) statement.run(...parameters);
+        resolve(statement.reader ? statement.all(...parameters) : []);
       }),
     close: () => Promise.resolve(void database.close()),
   };

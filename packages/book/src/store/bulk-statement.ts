@@ -1,69 +1,81 @@
 import type { SyncedRow } from '@dealbook/domain/sync/synced-table';
-import { fieldValue } from '@dealbook/domain/sync/values';
+import type { Values } from '@dealbook/domain/sync/values';
 import { CompiledQuery } from 'kysely';
+import { memoize } from '../memoize';
 import type { SqlValue } from '../ports/sql-database';
 import type { BookTransaction, Derivation } from './derivation';
 import { toStoredValue } from './stored-row';
 
-/** SQLite takes 32,766 parameters, which leaves room for 65 columns. */
-export const ROWS_AT_ONCE = 500;
+/** SQLite accepts 32,766 parameters, which allows 65 columns. */
+export const BATCH_ROW_COUNT = 500;
 
-/** What is written of a row: these fields, and then the derived columns. */
+/** The columns that a statement writes: `fields`, then the columns of each of `derived`. */
 export interface Layout {
   fields: readonly string[];
   derived: readonly Derivation[];
 }
 
-async function cellsOf(
-  transaction: BookTransaction,
-  rows: readonly SyncedRow[],
-  { fields, derived }: Layout,
-): Promise<SqlValue[]> {
-  const sources: [readonly string[], readonly object[]][] = [[fields, rows]];
-  for (const derivation of derived) {
-    sources.push([derivation.columns, await derivation.compute(rows, transaction)]);
-  }
-  const cells: SqlValue[] = [];
-  for (let index = 0; index < rows.length; index++) {
-    for (const [columns, list] of sources) {
-      const values = list[index] ?? {};
-      for (const column of columns) cells.push(toStoredValue(fieldValue(values, column)));
-    }
-  }
-  return cells;
+function listColumns({ fields, derived }: Layout): string[] {
+  return [...fields, ...derived.flatMap(({ columns }) => columns)];
 }
 
-/**
- * Gives the ids that the statement returns, if any. It is plain text, since the query builder would
- * make an object of every cell.
- */
-export async function runOnRows(
+/** Returns the values of `layout` for all `rows`, in row-major order. */
+async function buildParameters(
   transaction: BookTransaction,
   rows: readonly SyncedRow[],
   layout: Layout,
-  statement: (columns: string[], values: string) => string,
-): Promise<Set<string>> {
-  const columns = [...layout.fields, ...layout.derived.flatMap((derivation) => derivation.columns)];
-  const tuple = `(${columns.map(() => '?').join()})`;
-  const returned = new Set<string>();
-  for (let start = 0; start < rows.length; start += ROWS_AT_ONCE) {
-    const some = rows.slice(start, start + ROWS_AT_ONCE);
-    const text = statement(columns, `values ${some.map(() => tuple).join()}`);
-    const cells = await cellsOf(transaction, some, layout);
-    const query = { ...CompiledQuery.raw(text), parameters: cells };
-    const result = await transaction.db.executeQuery<{ id: string }>(query);
-    for (const { id } of result.rows) returned.add(id);
+): Promise<SqlValue[]> {
+  const sources = [{ columns: layout.fields, records: rows as readonly object[] }];
+  for (const derivation of layout.derived) {
+    const records = await derivation.compute(rows, transaction);
+    sources.push({ columns: derivation.columns, records });
   }
-  return returned;
+  // Rows decoded from a dictionary column share their objects.
+  const stringify = memoize((value: unknown) => JSON.stringify(value));
+  const parameters = new Array<SqlValue>(rows.length * listColumns(layout).length);
+  let parameterIndex = 0;
+  for (let rowIndex = 0; rowIndex < rows.length; rowIndex++) {
+    for (const { columns, records } of sources) {
+      const record = records[rowIndex] as Values;
+      for (const column of columns) {
+        parameters[parameterIndex++] = toStoredValue(record[column], stringify);
+      }
+    }
+  }
+  return parameters;
 }
 
-export function listed(columns: readonly string[], prefix = ''): string {
+/**
+ * Executes the statement from `buildSql` on `rows` in batches, and returns the ids from its
+ * `returning` clause. It uses raw SQL because the query builder allocates a node for each value.
+ */
+export async function executeInBatches(
+  transaction: BookTransaction,
+  rows: readonly SyncedRow[],
+  layout: Layout,
+  buildSql: (columns: string[], valuesClause: string) => string,
+): Promise<Set<string>> {
+  const columns = listColumns(layout);
+  const tuple = `(${columns.map(() => '?').join()})`;
+  const returnedIds = new Set<string>();
+  for (let start = 0; start < rows.length; start += BATCH_ROW_COUNT) {
+    const batch = rows.slice(start, start + BATCH_ROW_COUNT);
+    const statement = buildSql(columns, `values ${batch.map(() => tuple).join()}`);
+    const parameters = await buildParameters(transaction, batch, layout);
+    const query = { ...CompiledQuery.raw(statement), parameters };
+    const result = await transaction.db.executeQuery<{ id: string }>(query);
+    for (const { id } of result.rows) returnedIds.add(id);
+  }
+  return returnedIds;
+}
+
+export function formatColumnList(columns: readonly string[], prefix = ''): string {
   return columns.map((column) => `${prefix}"${column}"`).join();
 }
 
-export function assignments(columns: readonly string[], source: string): string {
+export function formatAssignments(columns: readonly string[], sourceTable: string): string {
   return columns
     .filter((column) => column !== 'id')
-    .map((column) => `"${column}" = ${source}."${column}"`)
+    .map((column) => `"${column}" = ${sourceTable}."${column}"`)
     .join();
 }

@@ -1,5 +1,6 @@
 import { fieldsOf, type SyncedRow, type SyncedTable } from '@dealbook/domain/sync/synced-table';
-import { fieldValue, type Values } from '@dealbook/domain/sync/values';
+import type { Values } from '@dealbook/domain/sync/values';
+import { memoize } from '../memoize';
 import type { SqlValue } from '../ports/sql-database';
 
 type StoredValue<Value> = Value extends boolean ? 0 | 1 : Value extends object ? string : Value;
@@ -11,29 +12,41 @@ interface FieldSchema {
   def: { type: string; innerType?: FieldSchema };
 }
 
-export function toStoredValue(value: unknown): SqlValue {
+export function toStoredValue(value: unknown, stringify: (value: unknown) => string): SqlValue {
   if (typeof value === 'string' || typeof value === 'number') return value;
   if (typeof value === 'boolean') return value ? 1 : 0;
-  return value == null ? null : JSON.stringify(value);
+  return value == null ? null : stringify(value);
 }
 
-function fromStoredValue(schema: FieldSchema | undefined, value: unknown): unknown {
-  const type = (schema?.def.innerType ?? schema)?.def.type;
+function fromStoredValue(type: string | undefined, value: unknown): unknown {
   if (type === 'boolean') return value === 1;
   const isJson = (type === 'object' || type === 'array') && typeof value === 'string';
   return isJson ? JSON.parse(value) : value;
 }
 
-/** The table's own fields out of a selected row. Other columns are left behind. */
+/** Copies of one template share a hidden class, which is faster than adding fields one by one. */
+export function createRowTemplate(fields: readonly string[]): Values {
+  return Object.fromEntries(fields.map((field) => [field, null]));
+}
+
+const getRowDecoder = memoize((table: SyncedTable) => {
+  const schemas: Partial<Record<string, FieldSchema>> = table.schema.shape;
+  const template = createRowTemplate(fieldsOf(table));
+  const typedFields = fieldsOf(table).map((field) => {
+    const schema = schemas[field]?.def.innerType ?? schemas[field];
+    return { field, type: field === 'deleted' ? 'boolean' : schema?.def.type };
+  });
+  return (stored: Values): Values => {
+    const row = { ...template };
+    for (const { field, type } of typedFields) row[field] = fromStoredValue(type, stored[field]);
+    return row;
+  };
+});
+
+/** Decodes the fields of `table` from a selected row, and omits any other column. */
 export function fromStored<Row extends SyncedRow>(
   table: SyncedTable<Row, object>,
   stored: Stored<Row>,
 ): Row {
-  const schemas: Partial<Record<string, FieldSchema>> = table.schema.shape;
-  const row: Values = {};
-  for (const field of fieldsOf(table)) {
-    row[field] = fromStoredValue(schemas[field], fieldValue(stored, field));
-  }
-  row.deleted = row.deleted === 1;
-  return row as Row;
+  return getRowDecoder(table)(stored) as Row;
 }

@@ -1,13 +1,18 @@
 import { fieldsOf, type SyncedRow, type SyncedTable } from '@dealbook/domain/sync/synced-table';
 import { fieldValue } from '@dealbook/domain/sync/values';
 import { sql } from 'kysely';
-import { assignments, listed, runOnRows, type Layout } from './bulk-statement';
+import {
+  executeInBatches,
+  formatAssignments,
+  formatColumnList,
+  type Layout,
+} from './bulk-statement';
 import type { BookTransaction } from './derivation';
 import { derivations } from './derivations';
 import { jsonList } from './json-list';
 import { readRows } from './read-rows';
 
-function wholeRow(table: SyncedTable): Layout {
+function getFullLayout(table: SyncedTable): Layout {
   const derived = derivations.filter((derivation) => derivation.table === table);
   return { fields: fieldsOf(table), derived };
 }
@@ -22,14 +27,15 @@ async function refreshParents(
   const parent = stale[0]?.table;
   if (!parent || parentField === undefined || rows.length === 0) return;
   const ids = rows.map((row) => String(fieldValue(row, parentField)));
-  await runOnRows(
+  await executeInBatches(
     transaction,
     await readRows(transaction.db, parent, ids),
     { fields: ['id'], derived: stale },
     (columns, values) => `
-      with fresh (${listed(columns)}) as (${values})
-      update "${parent.name}" as parent set ${assignments(columns, 'fresh')}
-      from fresh where parent.id = fresh.id`,
+      with computed (${formatColumnList(columns)}) as (${values})
+      update "${parent.name}" as parent set ${formatAssignments(columns, 'computed')}
+      from computed where parent.id = computed.id
+        and (${formatColumnList(columns, 'parent.')}) is not (${formatColumnList(columns, 'computed.')})`,
   );
 }
 
@@ -39,13 +45,13 @@ export async function writeRows(
   table: SyncedTable,
   rows: readonly SyncedRow[],
 ): Promise<void> {
-  await runOnRows(
+  await executeInBatches(
     transaction,
     rows,
-    wholeRow(table),
+    getFullLayout(table),
     (columns, values) => `
-      insert into "${table.name}" (${listed(columns)}) ${values}
-      on conflict (id) do update set ${assignments(columns, 'excluded')}
+      insert into "${table.name}" (${formatColumnList(columns)}) ${values}
+      on conflict (id) do update set ${formatAssignments(columns, 'excluded')}
       where excluded.version >= version`,
   );
   await refreshParents(transaction, table, rows);
@@ -61,14 +67,19 @@ export async function rewriteRows(
   rows: readonly SyncedRow[],
 ): Promise<void> {
   const stamps = ['version', 'updatedAt', 'savedAt'].concat(table.numberField ?? []);
-  const stamped = await runOnRows(transaction, rows, wholeRow(table), (columns, values) => {
-    const rest = columns.filter((column) => !stamps.includes(column));
-    return `
-      insert into "${table.name}" (${listed(columns)}) ${values}
-      on conflict (id) do update set ${assignments(stamps, 'excluded')}
-      where excluded.version >= version and (${listed(rest)}) is (${listed(rest, 'excluded.')})
+  const stamped = await executeInBatches(
+    transaction,
+    rows,
+    getFullLayout(table),
+    (columns, values) => {
+      const rest = columns.filter((column) => !stamps.includes(column));
+      return `
+      insert into "${table.name}" (${formatColumnList(columns)}) ${values}
+      on conflict (id) do update set ${formatAssignments(stamps, 'excluded')}
+      where excluded.version >= version and (${formatColumnList(rest)}) is (${formatColumnList(rest, 'excluded.')})
       returning id`;
-  });
+    },
+  );
   await refreshParents(
     transaction,
     table,

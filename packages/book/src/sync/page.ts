@@ -1,18 +1,17 @@
 import type { SyncedRow } from '@dealbook/domain/sync/synced-table';
 import { findTable } from '@dealbook/domain/sync/tables';
-import type { Values } from '@dealbook/domain/sync/values';
 import type { Columns, Page } from '@dealbook/domain/wire/sync';
 import { showPulled } from '../queue/overlay';
-import { ROWS_AT_ONCE } from '../store/bulk-statement';
+import { BATCH_ROW_COUNT } from '../store/bulk-statement';
 import type { BookTransaction } from '../store/derivation';
+import { createRowTemplate } from '../store/stored-row';
 
-function rowsOf(columns: Columns, start: number): SyncedRow[] {
-  const lists = Object.entries(columns);
-  // Copies of one object share its layout, which is much faster than growing each field by field.
-  const blank: Values = Object.fromEntries(lists.map(([field]) => [field, null]));
-  return (columns.id ?? []).slice(start, start + ROWS_AT_ONCE).map((_, index) => {
-    const row = { ...blank };
-    for (const [field, list] of lists) row[field] = list[start + index];
+function decodeBatch(columns: Columns, startIndex: number): SyncedRow[] {
+  const lists = Object.entries(columns).map(([field, values]) => ({ field, values }));
+  const template = createRowTemplate(Object.keys(columns));
+  return (columns.id ?? []).slice(startIndex, startIndex + BATCH_ROW_COUNT).map((_, index) => {
+    const row = { ...template };
+    for (const { field, values } of lists) row[field] = values[startIndex + index];
     return row as unknown as SyncedRow;
   });
 }
@@ -26,9 +25,9 @@ export async function storePage(transaction: BookTransaction, page: Page): Promi
     // A newer server may have more tables. The app that knows them will pull afresh.
     const table = findTable(name);
     if (!table) continue;
-    // A few at a time, so that memory stays low and the screen is never held up for long.
-    for (let start = 0; start < (columns.id?.length ?? 0); start += ROWS_AT_ONCE) {
-      await showPulled(transaction, table, rowsOf(columns, start));
+    // Batches bound both memory and the time for which the UI thread is blocked.
+    for (let start = 0; start < (columns.id?.length ?? 0); start += BATCH_ROW_COUNT) {
+      await showPulled(transaction, table, decodeBatch(columns, start));
     }
   }
 }

@@ -77,10 +77,12 @@ export function dealBrokerage(
   goods = tradedGoods(deal, loads),
 ): SideBrokerage[] {
   if (deal.deleted || deal.status === 'cancelled') return [];
-  return brokerageSlots(ownerRole).flatMap(({ side, field }) => {
+  const sides: SideBrokerage[] = [];
+  for (const { side, field } of brokerageSlots(ownerRole)) {
     const partyId = deal[field];
-    if (partyId === null) return [];
+    if (partyId === null) continue;
     const rate = deal.brokerage[side];
-    return [{ side, partyId, rate, amount: brokerageAmount(rate, goods, deal.quantityUnit) }];
-  });
+    sides.push({ side, partyId, rate, amount: brokerageAmount(rate, goods, deal.quantityUnit) });
+  }
+  return sides;
 }

@@ -1,47 +1,50 @@
 import { z } from 'zod';
 
+// Unlike `z.array`, these neither visit nor copy the elements, of which a page has over 100,000.
 const listSchema = z.custom<unknown[]>(Array.isArray);
+const indexesSchema = z.custom<number[]>(Array.isArray);
 
-/** Each value once, and for each row the place of its value. */
-const dictionarySchema = z.object({ values: z.array(z.unknown()), places: z.array(z.number()) });
+/** Dictionary encoding: each distinct value once, and for each row the index of its value. */
+const dictionarySchema = z.object({ values: listSchema, indexes: indexesSchema });
 
 type Dictionary = z.infer<typeof dictionarySchema>;
 
-const SHORTEST_PACKED = 20;
-/** A list that starts with this many different values is of ids or times, and is left as it is. */
-const NO_REPEATS_IN = 200;
+const MIN_DICTIONARY_ROWS = 20;
+/** A list that starts with this many distinct values holds ids or times, and is not encoded. */
+const MAX_DISTINCT_PREFIX = 200;
 
-function pack(list: unknown[]): unknown[] | Dictionary {
-  if (list.length < SHORTEST_PACKED) return list;
+function encodeColumn(list: unknown[]): unknown[] | Dictionary {
+  if (list.length < MIN_DICTIONARY_ROWS) return list;
   const values: unknown[] = [];
-  const places: number[] = [];
-  // Objects go by their JSON, in a map of their own so that no text is taken for one.
-  const [plain, objects] = [new Map<unknown, number>(), new Map<unknown, number>()];
+  const indexes: number[] = [];
+  const indexByPrimitive = new Map<unknown, number>();
+  // A separate map, so that a string cannot collide with an object's JSON.
+  const indexByJson = new Map<unknown, number>();
   for (const value of list) {
     const isObject = typeof value === 'object' && value !== null;
-    const known = isObject ? objects : plain;
+    const indexByKey = isObject ? indexByJson : indexByPrimitive;
     const key = isObject ? JSON.stringify(value) : value;
-    let place = known.get(key);
-    if (place === undefined) {
-      place = values.push(value) - 1;
-      if (place === NO_REPEATS_IN && place === places.length) return list;
-      known.set(key, place);
+    let index = indexByKey.get(key);
+    if (index === undefined) {
+      index = values.push(value) - 1;
+      if (index === MAX_DISTINCT_PREFIX && index === indexes.length) return list;
+      indexByKey.set(key, index);
     }
-    places.push(place);
+    indexes.push(index);
   }
-  return values.length > list.length / 2 ? list : { values, places };
+  return values.length > list.length / 2 ? list : { values, indexes };
 }
 
-function unpack(column: unknown[] | Dictionary): unknown[] {
-  return Array.isArray(column) ? column : column.places.map((place) => column.values[place]);
+function decodeColumn(column: unknown[] | Dictionary): unknown[] {
+  return Array.isArray(column) ? column : column.indexes.map((index) => column.values[index]);
 }
 
-/** One field of a page's rows. If its values mostly repeat, it travels as a dictionary. */
+/** One field of a page's rows. It is dictionary-encoded if at most half its values are distinct. */
 export const columnSchema = z
   .codec(z.union([listSchema, dictionarySchema]), listSchema, {
-    encode: pack,
-    decode: unpack,
+    encode: encodeColumn,
+    decode: decodeColumn,
   })
   .describe(
-    'A list with one value for each row, or `{ values, places }` for `values[places[row]]`',
+    'A list with one value for each row, or `{ values, indexes }` for `values[indexes[row]]`',
   );

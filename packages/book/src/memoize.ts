@@ -1,0 +1,13 @@
+/** Caches the results of `compute` by argument identity, for as long as the result is referenced. */
+export function memoize<Argument, Result extends string | object>(
+  compute: (argument: Argument) => Result,
+): (argument: Argument) => Result {
+  const cache = new Map<Argument, Result>();
+  return (argument) => {
+    const cachedResult = cache.get(argument);
+    if (cachedResult !== undefined) return cachedResult;
+    const result = compute(argument);
+    cache.set(argument, result);
+    return result;
+  };
+}
