@@ -1,3 +1,4 @@
+import { constants as zlib } from 'node:zlib';
 import {
   MAX_PUSH_BYTES,
   pullReplySchema,
@@ -45,6 +46,9 @@ const schemas = {
   events: { summary: 'A WebSocket of change events, which takes its token in its first message' },
 };
 
+/** On column-wise pages, quality 2 takes half the time of quality 4 for 1% more bytes. */
+const pageCompression = { brotliOptions: { params: { [zlib.BROTLI_PARAM_QUALITY]: 2 } } };
+
 export const syncRoutes: FastifyPluginCallbackZod<{ context: ServerContext }> = (
   app,
   { context },
@@ -70,12 +74,16 @@ export const syncRoutes: FastifyPluginCallbackZod<{ context: ServerContext }> = 
     (request) => handleRequest(request, (scope) => push(context, scope, request.body)),
   );
 
-  app.post('/v1/workspaces/:workspaceId/pull', { schema: schemas.pull }, (request) =>
-    handleRequest(request, (scope) => pull(context.db, scope, request.body)),
+  app.post(
+    '/v1/workspaces/:workspaceId/pull',
+    { schema: schemas.pull, compress: pageCompression },
+    (request) => handleRequest(request, (scope) => pull(context.db, scope, request.body)),
   );
 
-  app.post('/v1/workspaces/:workspaceId/restore', { schema: schemas.restore }, (request) =>
-    handleRequest(request, (scope) => restore(context.db, scope, request.body)),
+  app.post(
+    '/v1/workspaces/:workspaceId/restore',
+    { schema: schemas.restore, compress: pageCompression },
+    (request) => handleRequest(request, (scope) => restore(context.db, scope, request.body)),
   );
 
   done();

@@ -1,7 +1,7 @@
+import { memoize } from '@dealbook/domain/memoize';
 import type { SyncedRow } from '@dealbook/domain/sync/synced-table';
 import type { Values } from '@dealbook/domain/sync/values';
 import { CompiledQuery } from 'kysely';
-import { memoize } from '../memoize';
 import type { SqlValue } from '../ports/sql-database';
 import type { BookTransaction, Derivation } from './derivation';
 import { toStoredValue } from './stored-row';

@@ -1,6 +1,6 @@
+import { memoize } from '@dealbook/domain/memoize';
 import { fieldsOf, type SyncedRow, type SyncedTable } from '@dealbook/domain/sync/synced-table';
-import type { Values } from '@dealbook/domain/sync/values';
-import { memoize } from '../memoize';
+import { createRowTemplate, type Values } from '@dealbook/domain/sync/values';
 import type { SqlValue } from '../ports/sql-database';
 
 type StoredValue<Value> = Value extends boolean ? 0 | 1 : Value extends object ? string : Value;
@@ -22,11 +22,6 @@ function fromStoredValue(type: string | undefined, value: unknown): unknown {
   if (type === 'boolean') return value === 1;
   const isJson = (type === 'object' || type === 'array') && typeof value === 'string';
   return isJson ? JSON.parse(value) : value;
-}
-
-/** Copies of one template share a hidden class, which is faster than adding fields one by one. */
-export function createRowTemplate(fields: readonly string[]): Values {
-  return Object.fromEntries(fields.map((field) => [field, null]));
 }
 
 const getRowDecoder = memoize((table: SyncedTable) => {

@@ -1,10 +1,10 @@
 import type { SyncedRow } from '@dealbook/domain/sync/synced-table';
 import { findTable } from '@dealbook/domain/sync/tables';
+import { createRowTemplate } from '@dealbook/domain/sync/values';
 import type { Columns, Page } from '@dealbook/domain/wire/sync';
 import { showPulled } from '../queue/overlay';
 import { BATCH_ROW_COUNT } from '../store/bulk-statement';
 import type { BookTransaction } from '../store/derivation';
-import { createRowTemplate } from '../store/stored-row';
 
 function decodeBatch(columns: Columns, startIndex: number): SyncedRow[] {
   const lists = Object.entries(columns).map(([field, values]) => ({ field, values }));

@@ -1,6 +1,7 @@
 import { dequal } from 'dequal/lite';
+import { memoize } from '../memoize';
 import type { Change } from '../wire/sync';
-import { newRow, type SyncedRow, type SyncedTable } from './synced-table';
+import { fieldsOf, newRow, type SyncedRow, type SyncedTable } from './synced-table';
 
 /** Some fields of a row whose table is not known. */
 export type Values = Record<string, unknown>;
@@ -32,14 +33,20 @@ export function differingGroups(table: SyncedTable, one: object, other: object):
     .map(([group]) => group);
 }
 
+/** Copies of one template share a hidden class, which is faster than adding fields one by one. */
+export function createRowTemplate(fields: readonly string[]): Values {
+  return Object.fromEntries(fields.map((field) => [field, null]));
+}
+
+const getTableTemplate = memoize((table: SyncedTable) => createRowTemplate(fieldsOf(table)));
+
 /** The row that a create starts from: the fields that only the server sets are empty. */
 export function blankRow(
   table: SyncedTable,
   change: Pick<Change, 'rowId' | 'at'>,
   userId: string,
 ): SyncedRow {
-  const empty = Object.keys(table.schema.shape).map((field) => [field, null] as const);
-  return Object.assign(newRow(change.rowId, userId, change.at), Object.fromEntries(empty));
+  return { ...getTableTemplate(table), ...newRow(change.rowId, userId, change.at) };
 }
 
 export function referencesIn(table: SyncedTable, values: object): { table: string; id: string }[] {

@@ -26,6 +26,7 @@ const numbering = sql`
 `;
 
 export async function up(db: Kysely<unknown>): Promise<void> {
+  // `brokerage` is json, not jsonb, so that a restore copies its text instead of serializing it.
   await createSyncedTable(
     db,
     'deals',
@@ -44,7 +45,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     "buyerId" uuid,
     "sellerId" uuid,
     "brokerId" uuid,
-    brokerage jsonb not null,
+    brokerage json not null,
     status text not null,
     imported boolean not null,
     "billedElsewhere" boolean not null,

@@ -1,4 +1,4 @@
-/** Caches the results of `compute` by argument identity, for as long as the result is referenced. */
+/** Caches the results of `compute` by argument identity. The cache is never evicted. */
 export function memoize<Argument, Result extends string | object>(
   compute: (argument: Argument) => Result,
 ): (argument: Argument) => Result {
