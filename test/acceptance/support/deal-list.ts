@@ -14,13 +14,18 @@ export function dealRow(page: Page, dealNo: number) {
   return button(page, new RegExp(`#${dealNo} · `));
 }
 
-/** Compares by vertical position, since the list recycles rows and the DOM order may differ. */
+/** Asserts both the drawn order and the DOM order, which Tab and screen readers follow. */
 export function expectListed(page: Page, expectedDealNos: number[]) {
   const readDealNos = () =>
-    button(page, /#\d+ · /).evaluateAll((rows) =>
-      rows
-        .sort((left, right) => left.getBoundingClientRect().y - right.getBoundingClientRect().y)
-        .map((row) => Number(/#(\d+)\s·/.exec(row.textContent)?.[1])),
-    );
-  return expect.poll(readDealNos).toEqual(expectedDealNos);
+    button(page, /#\d+ · /).evaluateAll((rows) => {
+      const parseDealNo = (row: Element) => Number(/#(\d+)\s·/.exec(row.textContent)?.[1]);
+      const getTop = (row: Element) => row.getBoundingClientRect().top;
+      return {
+        domOrder: rows.map(parseDealNo),
+        drawnOrder: rows.toSorted((left, right) => getTop(left) - getTop(right)).map(parseDealNo),
+      };
+    });
+  return expect
+    .poll(readDealNos)
+    .toEqual({ domOrder: expectedDealNos, drawnOrder: expectedDealNos });
 }

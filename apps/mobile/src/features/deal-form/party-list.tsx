@@ -1,7 +1,6 @@
 import { partyChoices, partyFinder, type PartyFinder } from '@dealbook/book/entry/party-choices';
 import type { Contact } from '@dealbook/domain/contacts/contact';
 import type { PartySlot } from '@dealbook/domain/deals/parties';
-import type { FlashListRef } from '@shopify/flash-list';
 import BookUser from 'lucide-react-native/icons/book-user';
 import Check from 'lucide-react-native/icons/check';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -18,6 +17,7 @@ import { useAction } from '../../ui/form/use-action';
 import { Icon } from '../../ui/icon';
 import { List } from '../../ui/list';
 import { useIsWide } from '../../ui/use-is-wide';
+import type { ListHandle } from '../../ui/virtual-list-props';
 import { ContactRow } from '../contacts/contact-row';
 import { useBook } from '../session/book-context';
 import { usePagedBookQuery } from '../session/use-book-query';
@@ -45,7 +45,7 @@ export function PartyList(props: PartyListProps): ReactNode {
   const { phonebook } = useServices();
   const book = useBook();
   const atDesk = useIsWide();
-  const list = useRef<FlashListRef<Contact>>(null);
+  const list = useRef<ListHandle<Contact>>(null);
   const [cursor, setCursor] = useState(0);
   const wanted = { side: slot.side, search };
   const query = usePagedBookQuery(['partyChoices', wanted], (_, offset: number | null) =>
@@ -70,7 +70,7 @@ export function PartyList(props: PartyListProps): ReactNode {
     const count = props.finder ? freeIds(props.finder).length : free.length;
     if (next === cursor || next < 0 || next >= count) return next !== cursor;
     setCursor(next);
-    if (item) list.current?.scrollToItem({ item, viewPosition: 0.5 });
+    if (item) list.current?.scrollToItem({ item, viewPosition: 0.5, animated: false });
     return true;
   }
 

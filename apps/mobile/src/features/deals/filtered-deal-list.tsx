@@ -1,11 +1,11 @@
 import { isFiltered, type DealFilter } from '@dealbook/book/deals/deal-filter';
 import { listDeals, type DealCursor } from '@dealbook/book/deals/list-deals';
-import type { FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ListHandle } from '../../ui/virtual-list-props';
 import { useImportOffer } from '../import/use-import-offer';
 import { useSyncStatus } from '../session/book-context';
 import { usePagedBookQuery } from '../session/use-book-query';
@@ -31,9 +31,9 @@ export function FilteredDealList({
     const { deals, next } = await listDeals(book, filter, { after });
     return { rows: deals, next };
   });
-  const list = useRef<FlashListRef<DealListLine>>(null);
+  const list = useRef<ListHandle<DealListLine>>(null);
   useEffect(() => {
-    list.current?.scrollToTop();
+    list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [filterKey]);
 
   const arriving = { icon: CloudDownload, title: t('sync:restore.arriving') };
