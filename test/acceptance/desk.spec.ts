@@ -1,13 +1,14 @@
 import type { Page } from '@playwright/test';
 import { SAMPLE_EMAILS } from '../../dev/sample-book/emails';
-import { dealRow, expectListed, shownText } from './support/deal-list';
+import { addDeal, addParties } from '../support/entries';
+import { confirmWith, dealRow, expectListed, shownText } from './support/deal-list';
 import { card } from './support/deliveries';
 import { button, field, picker } from './support/entry';
 import { download } from './support/files';
 import { expect, newEmail } from './support/fixtures';
-import { listedBook } from './support/listed-book';
+import { listedBook, ownersBook } from './support/listed-book';
 import { routes, sampleAddresses, settled, test, title, visit } from './support/screens';
-import { onboard, signIn, tab } from './support/sign-in';
+import { onboard, revokeTokens, signIn, tab } from './support/sign-in';
 
 test.use({ viewport: { width: 1280, height: 800 }, locale: 'en-US' });
 
@@ -38,8 +39,6 @@ test('desk: every screen opens from a link, and holds through Back and a reload'
       }
       await expectScreen();
 
-      // The side bar closes an open screen, so it is given an entry in the history to replace.
-      await page.evaluate(() => history.pushState(null, ''));
       await page.getByRole('tab', { selected: false }).last().click();
       await expect(page).not.toHaveURL(address);
       await page.goBack();
@@ -53,6 +52,104 @@ test('desk: every screen opens from a link, and holds through Back and a reload'
       await expect(title(page)).toBeVisible();
     });
   }
+});
+
+test('desk: Back and Forward retrace the screens that the side bar left', async ({
+  page,
+  backend,
+}) => {
+  const { owner } = await listedBook(backend);
+  await signIn(page, backend, owner.email);
+  const steps = [
+    { control: dealRow(page, 2), heading: 'Deal #2' },
+    { control: tab(page, 'Contacts'), heading: 'Contacts' },
+    { control: button(page, /^Malwa Agro/).first(), heading: 'Malwa Agro' },
+    { control: tab(page, 'Reports'), heading: 'Reports' },
+    { control: tab(page, 'Settings'), heading: 'Settings' },
+    { control: tab(page, 'Deals'), heading: 'Deals' },
+  ];
+  for (const { control, heading } of steps) {
+    await control.click();
+    await expect(title(page)).toHaveText(heading);
+  }
+  for (const { heading } of steps.toReversed().slice(1)) {
+    await page.goBack();
+    await expect(title(page)).toHaveText(heading);
+  }
+  for (const { heading } of steps.slice(1)) {
+    await page.goForward();
+    await expect(title(page)).toHaveText(heading);
+  }
+});
+
+test('desk: a screen that the side bar left is unmounted', async ({ page, backend }) => {
+  await signIn(page, backend, (await listedBook(backend)).owner.email);
+  await dealRow(page, 2).click();
+  await expect(page.getByText('Deal #2')).toHaveCount(1);
+  await tab(page, 'Contacts').click();
+  await expect(page.getByText('Deal #2')).toHaveCount(0);
+});
+
+test('desk: signing in after a refused token returns to the open screen', async ({
+  page,
+  device,
+  backend,
+}) => {
+  device.allowConsoleError(/401/);
+  const { owner } = await listedBook(backend);
+  await signIn(page, backend, owner.email);
+  await page.getByRole('searchbox').fill('ramesh');
+  await expectListed(page, [3, 2]);
+  await dealRow(page, 2).click();
+  await expect(title(page)).toHaveText('Deal #2');
+
+  await device.goOffline();
+  await revokeTokens(backend, owner.email);
+  await device.goOnline();
+  await signIn(page, backend, owner.email);
+  await expect(title(page)).toHaveText('Deal #2');
+  await expectListed(page, [3, 2]);
+});
+
+test('desk: signing in after a sign-out opens Deals', async ({ page, backend }) => {
+  const { owner } = await listedBook(backend);
+  await signIn(page, backend, owner.email);
+  await visit(page, '/settings/account');
+  await button(page, 'Sign out').click();
+  await confirmWith(page, 'Sign out');
+  await signIn(page, backend, owner.email);
+  await expectListed(page, [4, 3, 2, 1]);
+  await expect(page).toHaveURL('/');
+});
+
+test('desk: Tab visits the rows in drawn order after a search and while scrolling', async ({
+  page,
+  backend,
+}) => {
+  const owner = await ownersBook(backend);
+  const parties = await addParties(owner);
+  const dealNos = Array.from({ length: 120 }, (_, index) => 120 - index);
+  const isWheat = (dealNo: number) => dealNo % 40 === 38;
+  for (const dealNo of dealNos.toReversed()) {
+    await addDeal(owner, { ...parties, item: isWheat(dealNo) ? 'Wheat' : 'Chana' });
+  }
+  await owner.sync();
+  await signIn(page, backend, owner.email);
+  await settled(page);
+  await page.getByRole('searchbox').fill('wheat');
+  await expectListed(page, dealNos.filter(isWheat));
+  await page.getByRole('searchbox').clear();
+
+  async function expectFocusOrder(key: string, expectedDealNos: number[]) {
+    for (const dealNo of expectedDealNos) {
+      await expect(dealRow(page, dealNo)).toBeAttached();
+      await page.keyboard.press(key);
+      await expect(dealRow(page, dealNo)).toBeFocused();
+    }
+  }
+  await dealRow(page, 120).focus();
+  await expectFocusOrder('Tab', dealNos.slice(1));
+  await expectFocusOrder('Shift+Tab', dealNos.toReversed().slice(1));
 });
 
 test('desk: a link opened while signed out is reached after signing in', async ({

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { addContact, button, MALWA } from './support/entry';
 import { expect, newEmail, test } from './support/fixtures';
-import { askForCode, onboard, signIn, tab, tryInvite } from './support/sign-in';
+import { askForCode, onboard, revokeTokens, signIn, tab, tryInvite } from './support/sign-in';
 
 const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
 
@@ -147,9 +147,7 @@ test('a refused token leads to Sign-in, and keeps the book with its unsent chang
   await device.goOffline();
   await addContact(page, MALWA);
 
-  const { db } = backend.server;
-  const user = db.selectFrom('users').select('id').where('email', '=', email);
-  await db.deleteFrom('signIns').where('userId', 'in', user).execute();
+  await revokeTokens(backend, email);
   await device.goOnline();
   await expect(heading(page, 'Sign in')).toBeVisible();
 

@@ -58,3 +58,9 @@ async function enterPerson(page: Page, name: string, phone: string) {
   await page.getByRole('textbox', { name: 'Your name' }).fill(name);
   await page.getByRole('textbox', { name: 'Phone number' }).fill(phone);
 }
+
+/** Makes the server refuse every token of the account. */
+export async function revokeTokens({ server: { db } }: Backend, email: string) {
+  const userIds = db.selectFrom('users').select('id').where('email', '=', email);
+  await db.deleteFrom('signIns').where('userId', 'in', userIds).execute();
+}

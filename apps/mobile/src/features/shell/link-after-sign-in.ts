@@ -1,7 +1,8 @@
 import { router, useGlobalSearchParams, usePathname, useSegments } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { useSessionState } from '../session/session-context';
-import { keptLink } from './kept-link';
+import { createLinkStore } from './link-store';
+import type { PendingLink } from './pending-link';
 
 /** The present address if it is in the book, and otherwise the book's first screen. */
 function useBookAddress(): string {
@@ -15,19 +16,31 @@ function useBookAddress(): string {
   return query ? `${pathname}?${query}` : pathname;
 }
 
-/** A link that opened the app while signed out is followed once the book is open. */
+/**
+ * After sign-in, opens the link that started the app, or the screen that was open when the token
+ * was refused. A sign-out wipes the book with its `deviceId`, so that screen is not reopened.
+ */
 export function LinkAfterSignIn(): null {
-  const { name } = useSessionState();
-  const opening = useRef(useBookAddress());
-  const [link] = useState(keptLink);
+  const state = useSessionState();
+  const isSignedOut = state.name === 'signed_out';
+  const deviceId = state.name === 'open' ? state.book.deviceId : undefined;
+  const href = useBookAddress();
+  const lastLink = useRef<PendingLink>({ href });
+  const [store] = useState(createLinkStore);
 
   useEffect(() => {
-    if (name === 'starting') return;
-    if (name === 'signed_out' && opening.current !== '/') link.keep(opening.current);
-    opening.current = '/';
-    const href = name === 'open' && link.take();
-    if (href) router.navigate(href);
-  }, [name, link]);
+    if (deviceId) lastLink.current = { href, deviceId };
+  }, [href, deviceId]);
+
+  useEffect(() => {
+    if (isSignedOut && lastLink.current.href !== '/') store.save(lastLink.current);
+  }, [isSignedOut, store]);
+
+  useEffect(() => {
+    if (!deviceId) return;
+    const link = store.take();
+    if (link && (!link.deviceId || link.deviceId === deviceId)) router.navigate(link.href);
+  }, [deviceId, store]);
 
   return null;
 }

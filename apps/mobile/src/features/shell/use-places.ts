@@ -3,8 +3,9 @@ import ChartColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
 import Settings from 'lucide-react-native/icons/settings-2';
 import Users from 'lucide-react-native/icons/users-round';
-import { useState } from 'react';
+import { useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LeaveGuardContext } from '../../ui/form/leave-guard-context';
 import type { Place } from '../../ui/screen/navigation-bars';
 import { useIsWide } from '../../ui/use-is-wide';
 
@@ -30,16 +31,25 @@ const TAB_OF_SECTION: Partial<Record<string, string>> = {
 export function usePlaces(): Place[] {
   const { t } = useTranslation();
   const pathname = usePathname();
-  const [beneath, setBeneath] = useState('/');
-  const onTab = TABS.some(({ path }) => path === pathname);
-  if (onTab && beneath !== pathname) setBeneath(pathname);
+  const guardRef = useContext(LeaveGuardContext);
+  const [lastTabPath, setLastTabPath] = useState('/');
+  const isOnTab = TABS.some(({ path }) => path === pathname);
+  if (isOnTab && lastTabPath !== pathname) setLastTabPath(pathname);
   const [, section = ''] = pathname.split('/');
-  const current = useIsWide() ? (TAB_OF_SECTION[section] ?? '/') : beneath;
+  const currentPath = useIsWide() ? (TAB_OF_SECTION[section] ?? '/') : lastTabPath;
+
+  async function openTab(path: string): Promise<void> {
+    const confirmDiscard = guardRef?.current;
+    if (confirmDiscard && !(await confirmDiscard())) return;
+    // Dismissing the open screen would remove it from the browser's history.
+    if (isOnTab) router.navigate(path);
+    else router.push(path);
+  }
 
   return TABS.map(({ name, path, icon }) => ({
     label: t(`tabs.${name}`),
     icon,
-    current: path === current,
-    onPress: () => (onTab ? router.navigate(path) : router.dismissTo(path)),
+    current: path === currentPath,
+    onPress: () => void openTab(path),
   }));
 }

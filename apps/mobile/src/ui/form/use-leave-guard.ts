@@ -1,8 +1,9 @@
-import { useNavigation } from 'expo-router';
+import { useIsFocused, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useRef } from 'react';
+import { useContext, useImperativeHandle, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../overlays/use-confirm';
+import { LeaveGuardContext } from './leave-guard-context';
 import { useBrowserLeaveGuard } from './use-browser-leave-guard';
 
 /** Asks whether what was typed may be thrown away. */
@@ -31,7 +32,7 @@ export function useLeaveGuard(
   const askToDiscard = useDiscardQuestion();
   const saved = useRef(false);
 
-  async function mayDiscard(): Promise<boolean> {
+  async function confirmDiscard(): Promise<boolean> {
     const discard = await askToDiscard();
     if (discard) onDiscard?.();
     return discard;
@@ -39,10 +40,15 @@ export function useLeaveGuard(
 
   usePreventRemove(changed, ({ data }) => {
     if (saved.current) navigation.dispatch(data.action);
-    else void mayDiscard().then((discard) => discard && navigation.dispatch(data.action));
+    else void confirmDiscard().then((discard) => discard && navigation.dispatch(data.action));
   });
 
-  useBrowserLeaveGuard(changed, mayDiscard);
+  useBrowserLeaveGuard(changed, confirmDiscard);
+
+  // The side bar unmounts a screen without removing its route, which `usePreventRemove` misses.
+  const guardRef = useContext(LeaveGuardContext);
+  const isFocused = useIsFocused();
+  useImperativeHandle(changed && isFocused ? guardRef : null, () => confirmDiscard);
 
   return (navigate) => {
     saved.current = true;
