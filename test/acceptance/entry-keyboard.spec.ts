@@ -1,6 +1,17 @@
-import { addContact, button, field, picker, recordDeal, shown } from './support/entry';
+import {
+  addContact,
+  button,
+  chooseParty,
+  field,
+  MALWA,
+  newDeal,
+  picker,
+  recordDeal,
+  shown,
+} from './support/entry';
 import { expect, newEmail, test } from './support/fixtures';
 import { onboard, signIn, tab } from './support/sign-in';
+import { blockStatements, failStatements } from './support/storage';
 
 test.beforeEach(async ({ page, backend }) => {
   await signIn(page, backend, newEmail());
@@ -67,4 +78,40 @@ test('desk: Escape returns to the picker, and Ctrl+Enter saves from any field', 
   await page.keyboard.press('Control+Enter');
   await expect(page.getByRole('heading', { name: 'Deal #3' })).toBeVisible();
   await expect(shown(page, '₹17,76,000')).toBeVisible();
+});
+
+test.describe('a new party that is entered by keyboard', () => {
+  test.beforeEach(async ({ page }) => {
+    await page.setViewportSize({ width: 1280, height: 800 });
+    await newDeal(page).click();
+    await chooseParty(page, 'Seller', MALWA);
+    await expect(picker(page, 'Buyer')).toBeFocused();
+    await page.keyboard.type('Kaveri Mills\n');
+    await expect(field(page, 'Name')).toBeFocused();
+  });
+
+  test('desk: keys typed while the party is being saved reach the next fields', async ({
+    page,
+  }) => {
+    const unblock = await blockStatements(page, /insert into \W*contacts\b/);
+    await page.keyboard.type('\n9443011212\n\nSalem\nChana\nDesi');
+    await unblock();
+
+    await expect(button(page, 'Buyer: Kaveri Mills')).toBeVisible();
+    await expect(field(page, 'Item')).toHaveValue('Chana');
+    await expect(field(page, 'Quality')).toHaveValue('Desi');
+    await expect(field(page, 'Quality')).toBeFocused();
+  });
+
+  test('desk: a party that fails to save is shown again with its values', async ({ page }) => {
+    const restoreStorage = await failStatements(page, /insert into \W*contacts\b/);
+    await page.keyboard.type('\n9443011212\n\nSalem\n');
+    await expect(page.getByRole('alert')).toBeVisible();
+    await expect(field(page, 'City')).toHaveValue('Salem');
+
+    await restoreStorage();
+    await button(page, 'Save contact').click();
+    await expect(button(page, 'Buyer: Kaveri Mills')).toBeVisible();
+    await expect(field(page, 'Item')).toBeFocused();
+  });
 });

@@ -12,3 +12,21 @@ export async function failStatements(page: Page, failing: RegExp) {
   }, failing);
   return () => mend.evaluate((run) => run());
 }
+
+/** Blocks the device database at the first statement that matches `pattern`, until the returned function is called. */
+export async function blockStatements(page: Page, pattern: RegExp) {
+  const unblock = await page.evaluateHandle((blockedPattern) => {
+    const { postMessage } = Worker.prototype;
+    const blockedPosts: (() => void)[] = [];
+    Worker.prototype.postMessage = function (request) {
+      if (blockedPattern.test(JSON.stringify(request)))
+        blockedPosts.push(() => postMessage.call(this, request));
+      else postMessage.call(this, request);
+    };
+    return () => {
+      Worker.prototype.postMessage = postMessage;
+      for (const post of blockedPosts) post();
+    };
+  }, pattern);
+  return () => unblock.evaluate((run) => run());
+}

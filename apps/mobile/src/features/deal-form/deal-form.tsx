@@ -43,16 +43,20 @@ export function DealForm({
   const slots = partySlots(useBook().membership.workspace.ownerRole);
   const atDesk = useIsWide();
 
-  /** A phone's keyboard would only cover the suggestions, so focus runs ahead at a desk alone. */
-  function focusNextGap(): void {
-    const gap = slots.find(({ field, required }) => required && form.getValues(field) === null);
-    const next: keyof TypedDeal = gap?.field ?? 'item';
-    if (atDesk) focusField(form.control, next);
+  /**
+   * Focuses the first empty required party other than `chosenField`, or else the item. It does so
+   * only in the wide layout, because a phone's keyboard would cover the suggestions.
+   */
+  function focusNextField(chosenField?: keyof TypedDeal): void {
+    const emptySlot = slots.find(
+      ({ field, required }) => required && field !== chosenField && form.getValues(field) === null,
+    );
+    if (atDesk) focusField(form.control, emptySlot?.field ?? 'item');
   }
 
   const focusFirst = useEffectEvent(() => {
     if (isRepeat) form.setFocus('rate');
-    else if (!editedId) focusNextGap();
+    else if (!editedId) focusNextField();
   });
   useEffect(() => focusFirst(), []);
 
@@ -73,7 +77,12 @@ export function DealForm({
         {children}
         <DeskPair>
           {slots.map((slot) => (
-            <PartyField key={slot.side} form={form} slot={slot} onChosen={focusNextGap} />
+            <PartyField
+              key={slot.side}
+              form={form}
+              slot={slot}
+              onChosen={() => focusNextField(slot.field)}
+            />
           ))}
         </DeskPair>
         <ItemSection form={form} editedId={editedId} />

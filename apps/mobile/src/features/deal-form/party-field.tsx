@@ -5,6 +5,7 @@ import type { PartySlot } from '@dealbook/domain/deals/parties';
 import { useEffect, useEffectEvent, useState, type KeyboardEvent, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { useProblems } from '../../i18n/use-problems';
 import { PickerField } from '../../ui/fields/picker-field';
 import { fieldRef, focusField } from '../../ui/form/field-focus';
@@ -15,8 +16,11 @@ import { useBookQuery } from '../session/use-book-query';
 import { PartySheet } from './party-sheet';
 import { AS_IF_TYPED, type SectionProps } from './use-deal-form';
 
+type FocusTarget = 'picker' | 'nextField';
+
 interface PartyFieldProps extends SectionProps {
   slot: PartySlot;
+  /** Moves the focus on, once a party has been chosen. */
   onChosen: () => void;
 }
 
@@ -36,7 +40,8 @@ export function PartyField({ form, slot, onChosen }: PartyFieldProps): ReactNode
   });
   /** Null while the sheet is closed. */
   const [search, setSearch] = useState<string | null>(null);
-  const [closed, setClosed] = useState<{ chosen: boolean }>();
+  const [isSaving, setIsSaving] = useState(false);
+  const [focusRequest, setFocusRequest] = useState<{ target: FocusTarget }>();
 
   function openByTyping(event: KeyboardEvent): boolean {
     const letter = typedLetter(event);
@@ -45,26 +50,45 @@ export function PartyField({ form, slot, onChosen }: PartyFieldProps): ReactNode
     return true;
   }
 
-  function choose(chosen: string | null): void {
+  function setParty(contactId: string | null): void {
     // The rate was the former party's. Left empty, the side takes the new party's when it is saved.
-    if (paying && id !== null && chosen !== id)
+    if (paying && id !== null && contactId !== id)
       form.setValue(`brokerage.${paying.side}.rate`, '', AS_IF_TYPED);
-    onChange(chosen);
-    close({ chosen: true });
+    onChange(contactId);
   }
 
-  function close(how: { chosen: boolean }): void {
+  function closeSheet(target: FocusTarget): void {
     setSearch(null);
-    setClosed(how);
+    setFocusRequest({ target });
   }
 
-  // A sheet holds on to the focus for as long as it is there.
-  const moveOn = useEffectEvent((chosen: boolean) =>
-    chosen ? onChosen() : focusField(control, slot.field),
+  function chooseParty(contactId: string | null): void {
+    setParty(contactId);
+    closeSheet('nextField');
+  }
+
+  async function createParty(saveContact: () => Promise<string | null>): Promise<void> {
+    // iOS could not reopen the closing sheet after a failure.
+    if (Platform.OS !== 'web') return chooseParty(await saveContact());
+
+    // The focus moves before the commit, so that keys typed during it reach the next field.
+    setIsSaving(true);
+    setFocusRequest({ target: 'nextField' });
+    try {
+      setParty(await saveContact());
+      setSearch(null);
+    } finally {
+      setIsSaving(false);
+    }
+  }
+
+  // A sheet traps the focus, so the focus moves in an effect, after the sheet has closed.
+  const moveFocus = useEffectEvent((target: FocusTarget) =>
+    target === 'nextField' ? onChosen() : focusField(control, slot.field),
   );
   useEffect(() => {
-    if (closed) moveOn(closed.chosen);
-  }, [closed]);
+    if (focusRequest) moveFocus(focusRequest.target);
+  }, [focusRequest]);
 
   return (
     <>
@@ -81,14 +105,16 @@ export function PartyField({ form, slot, onChosen }: PartyFieldProps): ReactNode
       </KeyScope>
       {search !== null && (
         <PartySheet
+          open={!isSaving}
           slot={slot}
           chosenId={id}
           takenIds={parties.filter((other) => other !== id)}
           finder={finder.data}
           search={search}
           onSearch={setSearch}
-          onChoose={choose}
-          onClose={() => close({ chosen: false })}
+          onChoose={chooseParty}
+          onCreate={createParty}
+          onClose={() => closeSheet('picker')}
         />
       )}
     </>

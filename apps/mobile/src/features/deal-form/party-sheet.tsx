@@ -1,4 +1,4 @@
-import { addPeople } from '@dealbook/book/contacts/change-contact';
+import { addContact, addPeople } from '@dealbook/book/contacts/change-contact';
 import { contactFromSearch } from '@dealbook/domain/contacts/contact-form';
 import type { Person } from '@dealbook/domain/contacts/phonebook';
 import { useState, type ReactNode } from 'react';
@@ -12,23 +12,30 @@ import { useBook } from '../session/book-context';
 import { NewParty } from './new-party';
 import { PartyList, type PartyChoiceProps } from './party-list';
 
+interface PartySheetProps extends PartyChoiceProps {
+  /** False while a new party is being saved. The sheet stays mounted, in case the save fails. */
+  open: boolean;
+  /** Chooses the contact whose id `saveContact` resolves to. Rejects if `saveContact` does. */
+  onCreate: (saveContact: () => Promise<string | null>) => Promise<void>;
+  onClose: () => void;
+}
+
 /** One sheet with three steps, because iOS cannot open a sheet while another is closing. */
-export function PartySheet({
-  onClose,
-  ...choice
-}: PartyChoiceProps & { onClose: () => void }): ReactNode {
+export function PartySheet({ open, onCreate, onClose, ...choice }: PartySheetProps): ReactNode {
   const { t } = useTranslation(['dealForm', 'contacts']);
   const { slot, search, onChoose } = choice;
   const book = useBook();
-  const mayDiscard = useDiscardQuestion();
+  const confirmDiscard = useDiscardQuestion();
   const [step, setStep] = useState<'list' | 'new' | 'phonebook'>('list');
   const form = useContactForm(contactFromSearch('', [slot.side]));
   const { isDirty } = form.formState;
 
-  const take = useAction(async (person: Person) => {
-    const [id = null] = await addPeople(book, [person], [slot.side]);
-    onChoose(id);
-  });
+  const saveContact = useAction(() =>
+    form.handleSubmit((entry) => onCreate(() => addContact(book, entry)))(),
+  );
+  const importPerson = useAction((person: Person) =>
+    onCreate(async () => (await addPeople(book, [person], [slot.side]))[0] ?? null),
+  );
 
   function beginContact(): void {
     form.reset(contactFromSearch(search, [slot.side]));
@@ -37,7 +44,7 @@ export function PartySheet({
 
   async function stepBack(): Promise<void> {
     if (step === 'list') onClose();
-    else if (step === 'phonebook' || !isDirty || (await mayDiscard())) setStep('list');
+    else if (step === 'phonebook' || !isDirty || (await confirmDiscard())) setStep('list');
   }
 
   const titles = {
@@ -46,13 +53,13 @@ export function PartySheet({
     phonebook: t('contacts:phonebook.title'),
   };
   return (
-    <Sheet open body="fixed" title={titles[step]} onClose={() => void stepBack()}>
+    <Sheet open={open} body="fixed" title={titles[step]} onClose={() => void stepBack()}>
       {step === 'list' && (
         <PartyList {...choice} onNew={beginContact} onPhonebook={() => setStep('phonebook')} />
       )}
-      {step === 'new' && <NewParty form={form} onChoose={onChoose} />}
+      {step === 'new' && <NewParty form={form} save={saveContact} onChoose={onChoose} />}
       {step === 'phonebook' && (
-        <PhonebookList firstSearch={search} onPick={take.run} onNewContact={beginContact} />
+        <PhonebookList firstSearch={search} onPick={importPerson.run} onNewContact={beginContact} />
       )}
     </Sheet>
   );
