@@ -69,6 +69,25 @@ test('entry: a half-typed deal survives the app being killed, and is gone once s
   await expect(field(page, 'Item')).toHaveValue('');
 });
 
+test('entry: a half-typed edit survives the app being killed, and is gone once saved', async ({
+  page,
+}) => {
+  await recordDeal(page);
+  await button(page, 'Edit').click();
+  await fillDeal(page, { rate: '59' });
+  // Saving a contact commits after the draft, so the draft is on disk before the reload.
+  await fillDeal(page, { buyer: { name: 'Kaveri Mills' } });
+  await page.goto('/');
+
+  await button(page, 'Finish it').click();
+  await expect(page.getByRole('heading', { name: 'Edit deal' })).toBeVisible();
+  await expect(field(page, 'Rate')).toHaveValue('59');
+  await fillDeal(page, { rate: '5900' });
+  await button(page, 'Save').click();
+  await expect(dealRow(page, 1)).toContainText(/₹5,900.*Kaveri Mills/);
+  await expect(button(page, 'Finish it')).toBeHidden();
+});
+
 test('entry: leaving a changed form asks, and a discarded deal does not come back', async ({
   page,
 }) => {

@@ -1,9 +1,9 @@
 import { deleteContact } from '@dealbook/book/contacts/change-contact';
 import { findContact } from '@dealbook/book/contacts/find-contacts';
 import { deleteDeal } from '@dealbook/book/deals/change-deal';
-import { beginDeal } from '@dealbook/book/entry/begin-deal';
-import { draftKeeper } from '@dealbook/book/entry/draft-keeper';
-import { findDraft } from '@dealbook/book/entry/drafts';
+import { beginDeal, beginEdit } from '@dealbook/book/entry/begin-deal';
+import { createDraftWriter } from '@dealbook/book/entry/draft-writer';
+import { listDrafts } from '@dealbook/book/entry/drafts';
 import { doubtRate, itemHistory } from '@dealbook/book/entry/item-history';
 import { partyChoices, partyFinder } from '@dealbook/book/entry/party-choices';
 import { editDeal, recordDeal } from '@dealbook/book/entry/save-deal';
@@ -110,52 +110,86 @@ describe('saving', () => {
   });
 });
 
-describe('a half-typed deal', () => {
-  async function type(origin, fields) {
-    const { draftKey, fresh } = await beginDeal(book, origin);
-    const keeper = draftKeeper(book, draftKey, fresh);
-    await keeper.keep({ ...fresh, ...fields });
-    return { keeper, draftKey, fresh };
-  }
+async function writeDraft(begun, fields) {
+  const draftWriter = createDraftWriter(book, begun);
+  await draftWriter.write({ ...begun.fresh, ...fields });
+  return { ...begun, draftWriter };
+}
 
+const draftDeal = async (origin, fields) => writeDraft(await beginDeal(book, origin), fields);
+const draftEdit = async ({ id }, fields) => writeDraft(await beginEdit(book, id), fields);
+
+describe('a half-typed deal', () => {
   it('keeps the last of a burst of keystrokes', async () => {
-    const { keeper, fresh } = await type({}, {});
-    await Promise.all(['5', '58', '585'].map((rate) => keeper.keep({ ...fresh, rate })));
+    const { draftWriter, fresh } = await draftDeal({}, {});
+    await Promise.all(['5', '58', '585'].map((rate) => draftWriter.write({ ...fresh, rate })));
     expect((await beginDeal(book, {})).unfinished).toMatchObject({ rate: '585' });
   });
 
   it('outlives a repeat that is typed and saved meanwhile', async () => {
-    await type({}, { item: 'Moo' });
-    const { draftKey } = await type({ repeat: (await add()).id }, { rate: '5900' });
+    await draftDeal({}, { item: 'Moo' });
+    const { draftKey } = await draftDeal({ repeat: (await add()).id }, { rate: '5900' });
     await recordDeal(book, entry(), draftKey);
     expect((await beginDeal(book, {})).unfinished).toMatchObject({ item: 'Moo' });
   });
 
   it('is taken up by New Deal even if it began as a repeat', async () => {
-    await type({ repeat: (await add()).id }, { rate: '59' });
+    await draftDeal({ repeat: (await add()).id }, { rate: '59' });
     expect((await beginDeal(book, {})).unfinished).toMatchObject({ item: 'Chana', rate: '59' });
   });
 
   it('stays when the save fails', async () => {
-    const { draftKey } = await type({}, { item: 'Moo' });
+    const { draftKey } = await draftDeal({}, { item: 'Moo' });
     await expect(recordDeal(book, entry({ ratePaise: 0 }), draftKey)).rejects.toThrow();
-    expect(await findDraft(book)).not.toBeNull();
+    expect(await listDrafts(book)).toHaveLength(1);
   });
 
   it('goes when the form is emptied, and for good when it is discarded', async () => {
-    const { keeper, fresh } = await type({}, { item: 'M' });
-    await keeper.keep(fresh);
-    expect(await findDraft(book)).toBeNull();
+    const { draftWriter, fresh } = await draftDeal({}, { item: 'M' });
+    await draftWriter.write(fresh);
+    expect(await listDrafts(book)).toEqual([]);
 
-    const lastKeystroke = keeper.keep({ ...fresh, item: 'Mo' });
-    keeper.end();
+    const lastKeystroke = draftWriter.write({ ...fresh, item: 'Mo' });
+    draftWriter.discard();
     await lastKeystroke;
-    expect(await findDraft(book)).toBeNull();
+    expect(await listDrafts(book)).toEqual([]);
   });
 
   it('loses a party that was deleted meanwhile', async () => {
-    await type({}, parties);
+    await draftDeal({}, parties);
     await deleteContact(book, await findContact(book, parties.buyerId));
     expect((await beginDeal(book, {})).unfinished).toMatchObject({ ...parties, buyerId: null });
+  });
+});
+
+describe('the draft of an edit', () => {
+  it('is resumed over the changes that the deal received meanwhile', async () => {
+    const deal = await add();
+    await draftEdit(deal, { rate: '59' });
+    await editDeal(book, deal, entry({ quantityMilli: 400_000 }));
+    const begun = await beginEdit(book, deal.id);
+    expect(begun?.unfinished).toMatchObject({ rate: '59', quantity: '400' });
+  });
+
+  it('is not resumed by New Deal, a repeat or the edit of another deal', async () => {
+    const deal = await add();
+    await draftEdit(deal, { rate: '59' });
+    expect((await beginDeal(book, {})).unfinished).toBeNull();
+    expect((await beginDeal(book, { repeat: deal.id })).unfinished).toBeNull();
+    expect((await beginEdit(book, (await add()).id))?.unfinished).toBeNull();
+  });
+
+  it('is deleted by the save', async () => {
+    const deal = await add();
+    const { draftKey } = await draftEdit(deal, { rate: '5900' });
+    await editDeal(book, deal, entry({ ratePaise: 590_000 }), draftKey);
+    expect(await listDrafts(book)).toEqual([]);
+  });
+
+  it('is not listed once its deal is deleted', async () => {
+    const deal = await add();
+    await draftEdit(deal, { rate: '59' });
+    await deleteDeal(book, deal);
+    expect(await listDrafts(book)).toEqual([]);
   });
 });

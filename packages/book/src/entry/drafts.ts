@@ -1,27 +1,39 @@
 import type { TypedDeal } from '@dealbook/domain/deals/deal-form';
 import type { Book } from '../book';
 import type { BookTransaction } from '../store/derivation';
+import type { BookSchema } from '../store/schema';
 
-/** A half-typed deal. It stays on this device. */
-interface Draft {
-  /** How the deal was begun, so that beginning a repeat does not overwrite another draft. */
+/** The unsaved values of a deal form. It stays on this device. */
+export interface Draft {
+  /** Identifies how the form was opened, so that a repeat does not overwrite another draft. */
   key: string;
-  typed: TypedDeal;
+  /** The edited deal, or null for a new deal. */
+  dealId: string | null;
+  typed: Partial<TypedDeal>;
 }
 
-/** Called at every keystroke, so it leaves the book's revision alone and no list is read again. */
-export async function keepDraft(book: Book, { key, typed }: Draft): Promise<void> {
+function parseDraft({ key, dealId, typed }: BookSchema['dealDrafts']): Draft {
+  return { key, dealId, typed: JSON.parse(typed) as Draft['typed'] };
+}
+
+/** Called at every keystroke, so it does not change the book's revision and no query reruns. */
+export async function saveDraft(book: Book, { key, dealId, typed }: Draft): Promise<void> {
   await book.db
     .replaceInto('dealDrafts')
-    .values({ key, typed: JSON.stringify(typed), keptAt: book.clock.now() })
+    .values({ key, dealId, typed: JSON.stringify(typed), keptAt: book.clock.now() })
     .execute();
 }
 
-/** The draft under the key or, with no key, the latest of all. */
-export async function findDraft({ db }: Book, key?: string): Promise<Draft | null> {
-  const drafts = db.selectFrom('dealDrafts').selectAll().orderBy('keptAt', 'desc');
-  const row = await (key === undefined ? drafts : drafts.where('key', '=', key)).executeTakeFirst();
-  return row ? { key: row.key, typed: JSON.parse(row.typed) as TypedDeal } : null;
+/** Returns the latest draft first, and omits the drafts of deleted deals. */
+export async function listDrafts({ db }: Book): Promise<Draft[]> {
+  const rows = await db
+    .selectFrom('dealDrafts')
+    .leftJoin('deals', 'deals.id', 'dealDrafts.dealId')
+    .selectAll('dealDrafts')
+    .where((eb) => eb('dealId', 'is', null).or('deals.deleted', '=', 0))
+    .orderBy('keptAt', 'desc')
+    .execute();
+  return rows.map(parseDraft);
 }
 
 export async function removeDraft({ db }: BookTransaction, key: string): Promise<void> {

@@ -29,11 +29,17 @@ export function recordDeal(book: Book, entry: DealEntry, draftKey?: string): Pro
   });
 }
 
-/** `shown` is the deal as the form first showed it. An edit may mend how its own item is spelt. */
-export function editDeal(book: Book, shown: Deal, entry: DealEntry): Promise<void> {
+/** `original` is the deal as the form first showed it. An edit may correct its own item's spelling. */
+export function editDeal(
+  book: Book,
+  original: Deal,
+  entry: DealEntry,
+  draftKey?: string,
+): Promise<void> {
   return book.write(async (writer) => {
-    const isSameItem = nameKey(entry.item) === nameKey(shown.item);
+    if (draftKey !== undefined) await removeDraft(writer, draftKey);
+    const isSameItem = nameKey(entry.item) === nameKey(original.item);
     const edits = isSameItem ? entry : await inBookSpelling(writer, entry);
-    await writer.update(dealsTable, shown, await withPresentRates(writer, edits, shown));
+    await writer.update(dealsTable, original, await withPresentRates(writer, edits, original));
   });
 }

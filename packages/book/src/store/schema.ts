@@ -50,7 +50,7 @@ export interface BookSchema {
   notices: Stored<Notice>;
 
   /** `typed` is the deal form's fields, in JSON. */
-  dealDrafts: { key: string; typed: string; keptAt: number };
+  dealDrafts: { key: string; dealId: string | null; typed: string; keptAt: number };
   dismissedNotices: { id: string };
   lastUsedApp: { app: MessagingApp };
   pendingChanges: PendingChangeRow;

@@ -1,42 +1,63 @@
+import { beginEdit, type BegunEdit } from '@dealbook/book/entry/begin-deal';
 import { editDeal } from '@dealbook/book/entry/save-deal';
-import { findRow } from '@dealbook/book/store/read-rows';
-import type { Deal } from '@dealbook/domain/deals/deal';
-import { typedDeal } from '@dealbook/domain/deals/deal-form';
-import { dealsTable } from '@dealbook/domain/deals/deals-table';
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLeaveGuard } from '../../ui/form/use-leave-guard';
+import { Banner } from '../../ui/banner';
 import { goBack } from '../../ui/screen/go-back';
 import { UnreadScreen } from '../../ui/screen/unread-screen';
 import { useBook } from '../session/book-context';
 import { useBookSnapshot } from '../session/use-book-snapshot';
 import { DealForm } from './deal-form';
-import { useDealForm } from './use-deal-form';
+import { useDraftForm } from './use-draft-form';
 import { useSaveDeal } from './use-save-deal';
 
 export function EditDealScreen(): ReactNode {
   const { t } = useTranslation('dealForm');
   const { id } = useLocalSearchParams<{ id: string }>();
-  const shown = useBookSnapshot([id], (book) => findRow(book.db, dealsTable, id));
-  if (!shown.data || shown.data.deleted) {
-    return <UnreadScreen title={t('editTitle')} back="/" query={shown} missing={t('gone')} />;
+  const begun = useBookSnapshot([id], (book) => beginEdit(book, id));
+  const [isReset, setIsReset] = useState(false);
+  if (!begun.data) {
+    return <UnreadScreen title={t('editTitle')} back="/" query={begun} missing={t('gone')} />;
   }
-  return <EditDealForm shown={shown.data} />;
+  return (
+    <EditDealForm
+      key={String(isReset)}
+      {...begun.data}
+      unfinished={isReset ? null : begun.data.unfinished}
+      onReset={() => setIsReset(true)}
+    />
+  );
 }
 
-function EditDealForm({ shown }: { shown: Deal }): ReactNode {
+function EditDealForm({ onReset, ...begun }: BegunEdit & { onReset: () => void }): ReactNode {
   const { t } = useTranslation('dealForm');
   const book = useBook();
-  const form = useDealForm(typedDeal(shown));
-  const leave = useLeaveGuard(form.formState.isDirty);
+  const { draftKey, original, unfinished } = begun;
+  const { form, discardDraft, leave } = useDraftForm(begun);
   const save = useSaveDeal(
     form,
     async (entry) => {
-      await editDeal(book, shown, entry);
-      leave(() => goBack(`/deals/${shown.id}`));
+      await editDeal(book, original, entry, draftKey);
+      discardDraft();
+      leave(() => goBack(`/deals/${original.id}`));
     },
-    shown,
+    original,
   );
-  return <DealForm title={t('editTitle')} form={form} save={save} editedId={shown.id} />;
+
+  function resetForm(): void {
+    discardDraft();
+    onReset();
+  }
+
+  return (
+    <DealForm title={t('editTitle')} form={form} save={save} editedId={original.id}>
+      {unfinished && (
+        <Banner
+          message={t('draft.editResumed')}
+          action={{ label: t('draft.discardEdit'), onPress: resetForm }}
+        />
+      )}
+    </DealForm>
+  );
 }

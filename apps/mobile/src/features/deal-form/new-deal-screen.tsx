@@ -6,13 +6,11 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../ui/banner';
-import { useLeaveGuard } from '../../ui/form/use-leave-guard';
 import { UnreadScreen } from '../../ui/screen/unread-screen';
 import { useBook } from '../session/book-context';
 import { useBookSnapshot } from '../session/use-book-snapshot';
 import { DealForm } from './deal-form';
-import { useDealForm } from './use-deal-form';
-import { useDraft } from './use-draft';
+import { useDraftForm } from './use-draft-form';
 import { useSaveDeal } from './use-save-deal';
 
 export function NewDealScreen(): ReactNode {
@@ -27,7 +25,7 @@ export function NewDealScreen(): ReactNode {
   return (
     <NewDealForm
       key={count}
-      draftKey={begun.data.draftKey}
+      {...begun.data}
       fresh={saved ? anotherAfter(saved) : begun.data.fresh}
       unfinished={count === 0 ? begun.data.unfinished : null}
       savedItem={saved?.item}
@@ -42,27 +40,20 @@ interface NewDealFormProps extends BegunDeal {
   onRestart: (saved?: DealEntry) => void;
 }
 
-function NewDealForm({
-  draftKey,
-  fresh,
-  unfinished,
-  savedItem,
-  onRestart,
-}: NewDealFormProps): ReactNode {
+function NewDealForm({ savedItem, onRestart, ...begun }: NewDealFormProps): ReactNode {
   const { t } = useTranslation('dealForm');
   const book = useBook();
-  const form = useDealForm(unfinished ?? fresh);
-  const draft = useDraft(form, draftKey, fresh);
-  const leave = useLeaveGuard(form.formState.isDirty || unfinished !== null, draft.end);
+  const { draftKey, fresh, unfinished } = begun;
+  const { form, discardDraft, leave } = useDraftForm(begun);
   const save = useSaveDeal(form, async (entry, next) => {
     const id = await recordDeal(book, entry, draftKey);
-    draft.end();
+    discardDraft();
     if (next === 'another') onRestart(entry);
     else leave(() => router.replace(`/deals/${id}`));
   });
 
-  function startAfresh(): void {
-    draft.end();
+  function resetForm(): void {
+    discardDraft();
     onRestart();
   }
 
@@ -76,7 +67,7 @@ function NewDealForm({
       {unfinished && (
         <Banner
           message={t('draft.resumed')}
-          action={{ label: t('draft.startAfresh'), onPress: startAfresh }}
+          action={{ label: t('draft.startAfresh'), onPress: resetForm }}
         />
       )}
       {savedItem ? (

@@ -56,5 +56,8 @@ export const dealForm = {
     startAfresh: 'Start afresh',
     waiting: 'You have an unfinished deal.',
     finish: 'Finish it',
+    editResumed: 'These are the changes you left unsaved.',
+    discardEdit: 'Undo them',
+    editWaiting: 'Your changes to a deal are not saved.',
   },
 } as const;

@@ -55,5 +55,8 @@ export const dealForm = {
     startAfresh: 'નવેસરથી લખો',
     waiting: 'તમારો એક સોદો અધૂરો છે.',
     finish: 'પૂરો કરો',
+    editResumed: 'આ ફેરફાર તમે અધૂરો મૂક્યો હતો.',
+    discardEdit: 'ફેરફાર કાઢી નાખો',
+    editWaiting: 'એક સોદામાં તમારો ફેરફાર અધૂરો છે.',
   },
 };

@@ -55,5 +55,8 @@ export const dealForm = {
     startAfresh: 'नया शुरू करें',
     waiting: 'आपका एक सौदा अधूरा है।',
     finish: 'पूरा करें',
+    editResumed: 'ये बदलाव आपने अधूरे छोड़े थे।',
+    discardEdit: 'बदलाव हटाएँ',
+    editWaiting: 'एक सौदे में आपके बदलाव अधूरे हैं।',
   },
 };

@@ -1,3 +1,3 @@
 export const draftsMigration = [
-  `create table dealDrafts (key text not null primary key, typed text not null, keptAt integer not null)`,
+  `create table dealDrafts (key text not null primary key, dealId text, typed text not null, keptAt integer not null)`,
 ];
