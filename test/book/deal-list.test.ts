@@ -1,13 +1,14 @@
 import { deleteDeal, setDealStatus } from '@dealbook/book/deals/change-deal';
 import { itemChoices, partyChoices } from '@dealbook/book/deals/filter-choices';
 import { countDeals } from '@dealbook/book/deals/filtered-deals';
-import { listDeals } from '@dealbook/book/deals/list-deals';
+import { listDeals, type DealCursor } from '@dealbook/book/deals/list-deals';
 import { contactsTable } from '@dealbook/domain/contacts/contact';
 import { addDays } from '@dealbook/domain/dates/calendar-date';
 import { dealsTable } from '@dealbook/domain/deals/deals-table';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { addContact, addDeal, chanaDeal } from '../support/entries';
+import { addContact, addDeal, addParties, chanaDeal } from '../support/entries';
+import { manualClock } from '../support/manual-clock';
 import { testBook } from '../support/test-book';
 
 async function smallBook() {
@@ -170,5 +171,39 @@ describe('changing a deal', () => {
     expect(await numbers(book, { search: '#2' })).toEqual([]);
     expect(await countDeals(book, {})).toBe(2);
     expect((await itemChoices(book, 'cotton')).rows).toEqual([]);
+  });
+});
+
+describe('the order within a day', () => {
+  /** Deal #2 is recorded first, on a device that syncs last. Two more deals have no number yet. */
+  async function createLateSyncedBook() {
+    const clock = manualClock();
+    const book = await testBook({ clock });
+    const parties = await addParties(book);
+    await book.sync();
+    const staffBook = await book.staffBook();
+    await addDeal(staffBook, { ...parties, item: 'Second' });
+    await clock.advance(60_000);
+    await addDeal(book, { ...parties, item: 'First' });
+    for (const device of [book, staffBook, book]) await device.sync();
+    await addDeal(book, { ...parties, item: 'Third' });
+    await addDeal(book, { ...parties, item: 'Fourth' });
+    return book;
+  }
+
+  it('is by descending number, with unnumbered deals first', async () => {
+    expect(await numbers(await createLateSyncedBook(), {})).toEqual([null, null, 2, 1]);
+  });
+
+  it('holds across pages', async () => {
+    const book = await createLateSyncedBook();
+    const items: string[] = [];
+    let after: DealCursor | null = null;
+    for (let pageIndex = 0; pageIndex < 4; pageIndex += 1) {
+      const { deals, next } = await listDeals(book, {}, { after, limit: 1 });
+      items.push(...deals.map(({ item }) => item));
+      after = next;
+    }
+    expect(items).toEqual(['Fourth', 'Third', 'Second', 'First']);
   });
 });

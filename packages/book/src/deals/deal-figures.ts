@@ -1,4 +1,5 @@
 import type { Deal } from '@dealbook/domain/deals/deal';
+import { getSortNo } from '@dealbook/domain/deals/deal-order';
 import { dealsTable } from '@dealbook/domain/deals/deals-table';
 import { dealValue, weightGrams } from '@dealbook/domain/deals/value';
 import { nameKey } from '@dealbook/domain/text/name-key';
@@ -7,11 +8,12 @@ import type { DealFigures } from '../store/derived-columns';
 
 export const dealFigures: Derivation<Deal, DealFigures> = {
   table: dealsTable,
-  columns: ['itemKey', 'weightGrams', 'valuePaise'],
+  columns: ['sortNo', 'itemKey', 'weightGrams', 'valuePaise'],
   compute: (deals) =>
     deals.map((deal) => {
       const grams = weightGrams(deal);
       return {
+        sortNo: getSortNo(deal),
         itemKey: nameKey(deal.item),
         weightGrams: grams,
         valuePaise: dealValue(deal, grams),

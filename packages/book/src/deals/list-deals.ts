@@ -1,4 +1,4 @@
-import type { Deal } from '@dealbook/domain/deals/deal';
+import { getSortNo, type DealSortKey } from '@dealbook/domain/deals/deal-order';
 import { dealsTable } from '@dealbook/domain/deals/deals-table';
 import type { NamedDeal } from '@dealbook/domain/deals/named-deal';
 import type { SendingMarks } from '@dealbook/domain/sending/marks';
@@ -9,7 +9,7 @@ import { filteredDeals, type DealsQuery } from './filtered-deals';
 import { nameDeals } from './named-deals';
 
 /** The last deal of a page. */
-export type DealCursor = Pick<Deal, 'dealDate' | 'id'>;
+export type DealCursor = DealSortKey;
 
 export interface DealPage {
   deals: (NamedDeal & Pick<SendingMarks, 'needsSending' | 'disputed'>)[];
@@ -22,20 +22,25 @@ interface Paging {
   limit?: number;
 }
 
-/** A page of any query on the deals: the latest date first, and within a day the latest recorded. */
+/** Reads one page of `query`, in the reverse order of `compareDeals`. */
 export async function pageOfDeals(
   book: Book,
   query: DealsQuery,
   { after, limit = 40 }: Paging = {},
 ): Promise<DealPage> {
-  const rest = after
+  const remainingDeals = after
     ? query.where((eb) =>
-        eb(eb.refTuple('deals.dealDate', 'deals.id'), '<', eb.tuple(after.dealDate, after.id)),
+        eb(
+          eb.refTuple('deals.dealDate', 'deals.sortNo', 'deals.id'),
+          '<',
+          eb.tuple(after.dealDate, getSortNo(after), after.id),
+        ),
       )
     : query;
-  const rows = await rest
+  const rows = await remainingDeals
     .selectAll('deals')
     .orderBy('deals.dealDate', 'desc')
+    .orderBy('deals.sortNo', 'desc')
     .orderBy('deals.id', 'desc')
     .limit(limit + 1)
     .execute();
@@ -47,7 +52,7 @@ export async function pageOfDeals(
       needsSending: rows[index]?.needsSending === 1,
       disputed: rows[index]?.disputed === 1,
     })),
-    next: last ? { dealDate: last.dealDate, id: last.id } : null,
+    next: last ? { dealDate: last.dealDate, dealNo: last.dealNo, id: last.id } : null,
   };
 }
 

@@ -1,3 +1,4 @@
+import { compareDeals } from '@dealbook/domain/deals/deal-order';
 import { contactsTable, partyName, type Contact } from '@dealbook/domain/contacts/contact';
 import type { NamedDeal } from '@dealbook/domain/deals/named-deal';
 import { termsFingerprint } from '@dealbook/domain/sending/fingerprint';
@@ -40,20 +41,16 @@ export async function composeMessage(
   const stationery = await readStationery(book);
   if (!stationery) return null;
   const named = await readNamedDeals(book, dealIds);
-  const parts = named
-    .sort((one, other) => (one.dealDate + one.id < other.dealDate + other.id ? -1 : 1))
-    .flatMap((deal) => {
-      const kind = kindFor(deal, partyId);
-      if (deal.deleted || !kind) return [];
-      const isCancelled = deal.status === 'cancelled';
-      const notice = isCancelled
-        ? CANCELLED_NOTICE[stationery.business.messageLanguage]
-        : undefined;
-      const token = kind === 'general' || isCancelled ? null : tokenFor(deal.id);
-      const link = token && confirmLink(serverUrl, token);
-      const values = placeholderValues(deal, stationery.business, link);
-      return [{ deal, token, values, notice, body: bodyFor(stationery, kind) }];
-    });
+  const parts = named.sort(compareDeals).flatMap((deal) => {
+    const kind = kindFor(deal, partyId);
+    if (deal.deleted || !kind) return [];
+    const isCancelled = deal.status === 'cancelled';
+    const notice = isCancelled ? CANCELLED_NOTICE[stationery.business.messageLanguage] : undefined;
+    const token = kind === 'general' || isCancelled ? null : tokenFor(deal.id);
+    const link = token && confirmLink(serverUrl, token);
+    const values = placeholderValues(deal, stationery.business, link);
+    return [{ deal, token, values, notice, body: bodyFor(stationery, kind) }];
+  });
   if (parts.length === 0) return null;
   return {
     recipient: partyId === null ? null : await findRow(book.db, contactsTable, partyId),

@@ -5,6 +5,8 @@ export interface ContactSearchKey {
 }
 
 export interface DealFigures {
+  /** Orders the deals of one date. */
+  sortNo: number;
   itemKey: string;
   weightGrams: number | null;
   /** The contract value. */

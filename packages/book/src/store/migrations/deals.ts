@@ -23,6 +23,7 @@ export const dealsMigration = [
     imported integer not null,
     reference text,
     billedElsewhere integer not null,
+    sortNo integer not null,
     itemKey text not null,
     weightGrams integer,
     valuePaise integer,
@@ -36,7 +37,7 @@ export const dealsMigration = [
     needsSending integer not null default 0,
     disputed integer not null default 0
   )`,
-  `create index dealsByDate on deals (dealDate desc, id desc)`,
+  `create index dealsByDate on deals (dealDate desc, sortNo desc, id desc)`,
   `create index dealsByNumber on deals (dealNo)`,
   `create index dealsByItem on deals (itemKey, dealDate)`,
   `create index dealsByQuality on deals (quality, dealDate) where quality is not null`,
@@ -46,7 +47,7 @@ export const dealsMigration = [
   `create index dealsByBuyer on deals (buyerId, dealDate) where buyerId is not null`,
   `create index dealsBySeller on deals (sellerId, dealDate) where sellerId is not null`,
   `create index dealsByBroker on deals (brokerId, dealDate) where brokerId is not null`,
-  `create index dealsToDeliver on deals (dealDate, id) where pendingMilli > 0`,
-  `create index dealsToSend on deals (dealDate, id) where needsSending = 1`,
-  `create index disputedDeals on deals (dealDate, id) where disputed = 1`,
+  `create index dealsToDeliver on deals (dealDate, sortNo, id) where pendingMilli > 0`,
+  `create index dealsToSend on deals (dealDate, sortNo, id) where needsSending = 1`,
+  `create index disputedDeals on deals (dealDate, sortNo, id) where disputed = 1`,
 ];
