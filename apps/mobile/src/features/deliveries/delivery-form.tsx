@@ -16,12 +16,7 @@ import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../ui/banner';
-import { Button } from '../../ui/button';
-import { DeleteButton } from '../../ui/form/delete-button';
-import { useAction } from '../../ui/form/use-action';
-import { useLeaveGuard } from '../../ui/form/use-leave-guard';
-import { goBack } from '../../ui/screen/go-back';
-import { Screen } from '../../ui/screen/screen';
+import { RecordFormScreen } from '../../ui/form/record-form-screen';
 import { useDealWords } from '../deals/use-deal-words';
 import { useBook } from '../session/book-context';
 import { DeliveryFields } from './delivery-fields';
@@ -41,46 +36,34 @@ export function DeliveryForm({ deal, shown }: { deal: Deal; shown?: Delivery }):
     mode: 'onTouched',
   });
   const entry = rules.safeParse(useWatch({ control: form.control })).data;
-  const parent = `/deals/${deal.id}`;
-  const leave = useLeaveGuard(form.formState.isDirty);
-  const close = (): void => leave(() => goBack(parent));
-  const save = useAction(() =>
-    form.handleSubmit(async (delivery) => {
-      await (shown ? editDelivery(book, shown, delivery) : addDelivery(book, deal.id, delivery));
-      close();
-    })(),
-  );
   return (
-    <Screen
-      title={t(shown ? 'edit' : 'add')}
+    <RecordFormScreen
+      form={form}
+      getText={(key) => t(key)}
       subtitle={`${words.number(deal)} · ${words.goods(deal)}`}
-      back={parent}
-      actions={
-        shown && (
-          <DeleteButton
-            label={t('delete')}
-            title={t('askDelete.title')}
-            message={t('askDelete.message')}
-            onDelete={() => deleteDelivery(book, shown).then(close)}
-          />
+      parent={`/deals/${deal.id}`}
+      onSave={(delivery) =>
+        shown ? editDelivery(book, shown, delivery) : addDelivery(book, deal.id, delivery)
+      }
+      onDelete={shown && (() => deleteDelivery(book, shown))}
+      summary={
+        entry &&
+        others && (
+          <DeliveryWarnings deal={deal} entry={entry} others={others} editedId={shown?.id} />
         )
       }
-      footer={
-        <>
-          {entry && others && (
-            <DeliveryWarnings deal={deal} entry={entry} others={others} editedId={shown?.id} />
-          )}
-          <Button label={t('save')} busy={save.busy} onPress={save.run} />
-        </>
-      }
     >
-      {deal.status === 'delivered' && <Banner message={t('onClosed')} />}
-      <DeliveryFields
-        form={form}
-        deal={deal}
-        pending={others ? pendingQuantity(deal, others) : 0}
-        onDone={save.run}
-      />
-    </Screen>
+      {(submit) => (
+        <>
+          {deal.status === 'delivered' && <Banner message={t('onClosed')} />}
+          <DeliveryFields
+            form={form}
+            deal={deal}
+            pending={others ? pendingQuantity(deal, others) : 0}
+            onDone={submit}
+          />
+        </>
+      )}
+    </RecordFormScreen>
   );
 }

@@ -8,13 +8,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../ui/button';
 import { FactRow } from '../../ui/fact-row';
-import { DeleteButton } from '../../ui/form/delete-button';
-import { useAction } from '../../ui/form/use-action';
-import { useLeaveGuard } from '../../ui/form/use-leave-guard';
-import { goBack } from '../../ui/screen/go-back';
-import { Screen } from '../../ui/screen/screen';
+import { RecordFormScreen } from '../../ui/form/record-form-screen';
 import { UnreadScreen } from '../../ui/screen/unread-screen';
 import { useBook } from '../session/book-context';
 import { useBookSnapshot } from '../session/use-book-snapshot';
@@ -52,39 +47,23 @@ function ReceiptForm({
   const entry = rules.safeParse(useWatch({ control: form.control })).data;
   const due =
     account.balance - BigInt(account.postings.find(({ id }) => id === shown?.id)?.paise ?? 0);
-  const parent = `/collect/${contact.id}`;
-  const leave = useLeaveGuard(form.formState.isDirty);
-  const close = (): void => leave(() => goBack(parent));
-  const save = useAction(() =>
-    form.handleSubmit((receipt) => saveReceipt(book, contact.id, shown, receipt).then(close))(),
-  );
   return (
-    <Screen
-      title={t(shown ? 'edit' : 'add')}
+    <RecordFormScreen
+      form={form}
+      getText={(key) => t(key)}
       subtitle={partyName(contact)}
-      back={parent}
-      actions={
-        shown && (
-          <DeleteButton
-            label={t('delete')}
-            title={t('askDelete.title')}
-            message={t('askDelete.message')}
-            onDelete={() => deleteReceipt(book, shown).then(close)}
-          />
-        )
-      }
-      footer={
-        <>
-          <FactRow
-            strong
-            label={t('after')}
-            value={entry && inWords(due - BigInt(settledPaise(entry)))}
-          />
-          <Button label={t('save')} busy={save.busy} onPress={save.run} />
-        </>
+      parent={`/collect/${contact.id}`}
+      onSave={(receipt) => saveReceipt(book, contact.id, shown, receipt)}
+      onDelete={shown ? () => deleteReceipt(book, shown) : undefined}
+      summary={
+        <FactRow
+          strong
+          label={t('after')}
+          value={entry && inWords(due - BigInt(settledPaise(entry)))}
+        />
       }
     >
-      <ReceiptFields form={form} due={due} onDone={save.run} />
-    </Screen>
+      {(submit) => <ReceiptFields form={form} due={due} onDone={submit} />}
+    </RecordFormScreen>
   );
 }

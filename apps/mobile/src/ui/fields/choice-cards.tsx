@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconTile } from '../icon-tile';
 import { Stack } from '../layout';
-import { Tappable } from '../tappable';
 import { Text } from '../text';
 import { radius, space } from '../theme/metrics';
 import { themedStyles } from '../theme/themed-styles';
 import { Field, type FieldProps } from './field';
 import type { ChoiceProps } from './option';
 import { RadioGroup } from './radio-group';
+import { RadioOptions } from './radio-options';
 
 /** For a choice that matters enough to explain each option. */
 export function ChoiceCards<Value>({
@@ -21,18 +21,14 @@ export function ChoiceCards<Value>({
   return (
     <Field {...field}>
       <RadioGroup label={field.label} gap="sm">
-        {options.map((option) => {
-          const chosen = option.value === value;
-          return (
-            <Tappable
-              key={String(option.value)}
-              role="radio"
-              label={null}
-              aria-checked={chosen}
-              feedback="dim"
-              onPress={() => onChange(option.value)}
-              style={[styles.card, chosen && styles.chosenCard]}
-            >
+        <RadioOptions
+          options={options}
+          value={value}
+          onChange={onChange}
+          style={styles.card}
+          checkedStyle={styles.checkedCard}
+          renderOption={(option, isChecked) => (
+            <>
               {option.icon && <IconTile icon={option.icon} size={40} />}
               <Stack grow>
                 <Text variant="strong">{option.label}</Text>
@@ -40,10 +36,10 @@ export function ChoiceCards<Value>({
                   {option.hint}
                 </Text>
               </Stack>
-              <View style={[styles.ring, chosen && styles.chosenRing]} />
-            </Tappable>
-          );
-        })}
+              <View style={[styles.ring, isChecked && styles.checkedRing]} />
+            </>
+          )}
+        />
       </RadioGroup>
     </Field>
   );
@@ -60,7 +56,7 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.line,
     backgroundColor: colors.surface,
   },
-  chosenCard: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
+  checkedCard: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
   ring: { width: 22, height: 22, borderWidth: 2, borderRadius: 11, borderColor: colors.outline },
-  chosenRing: { borderWidth: 7, borderColor: colors.accent },
+  checkedRing: { borderWidth: 7, borderColor: colors.accent },
 }));

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type Glyph } from '../icon';
@@ -16,33 +16,36 @@ export interface Place {
   onPress: () => void;
 }
 
+interface PlaceTabProps extends Pick<
+  ComponentProps<typeof Tappable>,
+  'feedback' | 'style' | 'children'
+> {
+  place: Place;
+}
+
+function PlaceTab({ place: { label, current, onPress }, ...props }: PlaceTabProps): ReactNode {
+  return <Tappable {...props} role="tab" label={label} aria-selected={current} onPress={onPress} />;
+}
+
 export function TabBar({ places }: { places: Place[] }): ReactNode {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   return (
     <View role="tablist" style={[styles.tabBar, { paddingBottom: bottom }]}>
-      {places.map(({ label, icon, current, onPress }) => (
-        <Tappable
-          key={label}
-          role="tab"
-          label={label}
-          aria-selected={current}
-          feedback="dim"
-          onPress={onPress}
-          style={styles.tab}
-        >
-          <View style={[styles.pill, current && styles.current]}>
-            <Icon icon={icon} color={current ? 'accent' : 'muted'} size={22} />
+      {places.map((place) => (
+        <PlaceTab key={place.label} place={place} feedback="dim" style={styles.tab}>
+          <View style={[styles.pill, place.current && styles.current]}>
+            <Icon icon={place.icon} color={place.current ? 'accent' : 'muted'} size={22} />
           </View>
           <Text
-            variant={current ? 'label' : 'caption'}
-            color={current ? 'accent' : 'muted'}
+            variant={place.current ? 'label' : 'caption'}
+            color={place.current ? 'accent' : 'muted'}
             numberOfLines={1}
             maxFontSizeMultiplier={1.3}
           >
-            {label}
+            {place.label}
           </Text>
-        </Tappable>
+        </PlaceTab>
       ))}
     </View>
   );
@@ -57,21 +60,21 @@ export function SideBar({ places }: { places: Place[] }): ReactNode {
         <Wordmark />
       </Stack>
       <Stack role="tablist" gap="xs" padding="sm">
-        {places.map(({ label, icon, current, onPress }) => (
-          <Tappable
-            key={label}
-            role="tab"
-            label={label}
-            aria-selected={current}
-            feedback={current ? 'dim' : 'fill'}
-            onPress={onPress}
-            style={[styles.place, current && styles.current]}
+        {places.map((place) => (
+          <PlaceTab
+            key={place.label}
+            place={place}
+            feedback={place.current ? 'dim' : 'fill'}
+            style={[styles.place, place.current && styles.current]}
           >
-            <Icon icon={icon} color={current ? 'accent' : 'muted'} />
-            <Text variant={current ? 'strong' : 'body'} color={current ? 'accent' : 'text'}>
-              {label}
+            <Icon icon={place.icon} color={place.current ? 'accent' : 'muted'} />
+            <Text
+              variant={place.current ? 'strong' : 'body'}
+              color={place.current ? 'accent' : 'text'}
+            >
+              {place.label}
             </Text>
-          </Tappable>
+          </PlaceTab>
         ))}
       </Stack>
     </View>
