@@ -115,7 +115,7 @@ test('desk: signing in after a sign-out opens Deals', async ({ page, backend }) 
   const { owner } = await listedBook(backend);
   await signIn(page, backend, owner.email);
   await visit(page, '/settings/account');
-  await button(page, 'Sign out').click();
+  await button(page, /^Sign out/).click();
   await confirmWith(page, 'Sign out');
   await signIn(page, backend, owner.email);
   await expectListed(page, [4, 3, 2, 1]);

@@ -106,7 +106,7 @@ test.describe('a new party that is entered by keyboard', () => {
   test('desk: a party that fails to save is shown again with its values', async ({ page }) => {
     const restoreStorage = await failStatements(page, /insert into \W*contacts\b/);
     await page.keyboard.type('\n9443011212\n\nSalem\n');
-    await expect(page.getByRole('alert')).toBeVisible();
+    await expect(page.getByRole('dialog').getByRole('alert')).toBeVisible();
     await expect(field(page, 'City')).toHaveValue('Salem');
 
     await restoreStorage();

@@ -69,7 +69,10 @@ export function PartyField({ form, slot, onChosen }: PartyFieldProps): ReactNode
 
   async function createParty(saveContact: () => Promise<string | null>): Promise<void> {
     // iOS could not reopen the closing sheet after a failure.
-    if (Platform.OS !== 'web') return chooseParty(await saveContact());
+    if (Platform.OS !== 'web') {
+      chooseParty(await saveContact());
+      return;
+    }
 
     // The focus moves before the commit, so that keys typed during it reach the next field.
     setIsSaving(true);
