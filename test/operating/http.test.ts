@@ -1,4 +1,6 @@
-import { rm } from 'node:fs/promises';
+import { rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { brotliCompressSync } from 'node:zlib';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { startTestServer, type TestServer } from '../support/test-server';
 import { createWebFolder } from './web-folder';
@@ -80,6 +82,19 @@ describe('the browser app', () => {
     expect(headers.get('cache-control')).toContain('immutable');
     expect(headers.get('content-encoding')).toBe('br');
     expect((await get('/service-worker.js')).headers.get('cache-control')).toBe('no-cache');
+  });
+
+  test.each([
+    ['br', 'precompressed'],
+    ['identity', 'original'],
+  ])('answers Accept-Encoding %s with the %s file', async (encoding, expectedText) => {
+    const path = '/_expo/static/index-3c4d.js';
+    await writeFile(join(webRoot, path), 'original');
+    await writeFile(join(webRoot, `${path}.br`), brotliCompressSync('precompressed'));
+
+    const response = await get(path, { 'accept-encoding': encoding });
+
+    expect(await response.text()).toBe(expectedText);
   });
 
   test.each(['/_expo/static/gone.js', '/v1/nothing'])('does not stand in for %s', async (path) => {

@@ -8,6 +8,7 @@ const HASHED_FILE = /^\/(_expo\/static|assets)\//;
 export async function serveBrowserApp(app: FastifyInstance, root: string): Promise<void> {
   await app.register(fastifyStatic, {
     root,
+    preCompressed: true,
     cacheControl: false,
     setHeaders: (reply) => {
       const hashed = HASHED_FILE.test(reply.request.url);
