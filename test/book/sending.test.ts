@@ -38,9 +38,7 @@ test('a deal leaves To send once both parties have it, without being edited', as
   const staff = await book.staffBook();
   expect(await countMarked(staff)).toEqual({ needsSending: 0, disputed: 0 });
   expect(await findRow(staff.db, dealsTable, dealId)).toEqual(before);
-  expect(await staff.db.selectFrom('deals').select('lastSharedAt').execute()).toEqual([
-    { lastSharedAt: book.clock.now() },
-  ]);
+  expect((await readDealSending(staff, dealId)).lastSharedAt).toBe(book.clock.now());
 });
 
 test('a send is committed while every timer stands still', async () => {

@@ -12,7 +12,7 @@ import { nameDeals } from './named-deals';
 export type DealCursor = DealSortKey;
 
 export interface DealPage {
-  deals: (NamedDeal & Pick<SendingMarks, 'needsSending' | 'disputed'>)[];
+  deals: (NamedDeal & SendingMarks)[];
   /** Null on the last page. */
   next: DealCursor | null;
 }

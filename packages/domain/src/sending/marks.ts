@@ -1,24 +1,19 @@
 import type { Deal } from '../deals/deal';
-import {
-  awaitsMessage,
-  isUnderWay,
-  lastSentAt,
-  partyStates,
-  type Correspondence,
-} from './party-state';
+import { awaitsMessage, isUnderWay, partyStates, type Correspondence } from './party-state';
 
 /** What a list needs to know of a deal's messages. */
 export interface SendingMarks {
-  lastSharedAt: number | null;
   needsSending: boolean;
   disputed: boolean;
 }
 
-export function marksOf(deal: Deal, correspondence: Correspondence): SendingMarks {
-  // Most of a large book is settled, and so is spared the fingerprint.
-  const parties = isUnderWay(deal) ? partyStates(deal, correspondence) : [];
+const NO_MARKS: SendingMarks = { needsSending: false, disputed: false };
+
+/** `correspondence` is ignored unless `deal` is under way. */
+export function computeMarks(deal: Deal, correspondence: Correspondence): SendingMarks {
+  if (!isUnderWay(deal)) return NO_MARKS;
+  const parties = partyStates(deal, correspondence);
   return {
-    lastSharedAt: lastSentAt(correspondence.sends),
     needsSending: parties.some((party) => awaitsMessage(deal, party)),
     disputed: parties.some(({ state }) => state === 'disputed'),
   };

@@ -33,7 +33,6 @@ export const dealsMigration = [
     tradedPaise integer,
     sellerBrokeragePaise integer,
     buyerBrokeragePaise integer,
-    lastSharedAt integer,
     needsSending integer not null default 0,
     disputed integer not null default 0
   )`,
