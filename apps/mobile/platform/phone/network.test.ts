@@ -31,6 +31,26 @@ it('looks again on return to the app, and takes an unreadable state for connecte
   expect(reports).toEqual([false, true]);
 });
 
+it('ignores an event that repeats the state, as Android sends when the signal strength changes', () => {
+  const { reports } = watch();
+  const [emitState] = jest.mocked(addNetworkStateListener).mock.calls[0];
+  emitState({ type: 'CELLULAR', isConnected: true });
+  emitState({ type: 'CELLULAR', isConnected: true });
+  expect(reports).toEqual([true]);
+});
+
+it.each([{ type: 'CELLULAR' }, { isInternetReachable: true }])(
+  'reports a change to %j while connected',
+  (change) => {
+    const { reports } = watch();
+    const [emitState] = jest.mocked(addNetworkStateListener).mock.calls[0];
+    const state = { type: 'WIFI', isConnected: true, isInternetReachable: false };
+    emitState(state);
+    emitState({ ...state, ...change });
+    expect(reports).toEqual([true, true]);
+  },
+);
+
 it('reports nothing once stopped', async () => {
   const { reports, stop } = watch();
   stop();

@@ -2,36 +2,41 @@ import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from
 import { AppState } from 'react-native';
 import type { Network } from '../../src/services/services';
 
-/** An unknown state counts as connected: a request that fails costs less than one never tried. */
-function isConnected(state: NetworkState): boolean {
-  return state.isConnected !== false;
-}
-
 export const phoneNetwork: Network = {
   watch: (onChange) => {
-    // A reading that an event or the end of the watch has overtaken is dropped.
-    let turn = 0;
+    // Incremented by each read, event and unsubscribe, so that a superseded read is dropped.
+    let generation = 0;
+    let lastStateKey: string | undefined;
 
-    async function read(): Promise<void> {
-      const startedAt = ++turn;
-      const state = await getNetworkStateAsync().catch(() => ({}));
-      if (turn === startedAt) onChange(isConnected(state));
+    /** Android emits an event for every change of signal strength, and each report starts a sync. */
+    function reportIfChanged({ type, isConnected, isInternetReachable }: NetworkState): void {
+      const stateKey = [type, isConnected, isInternetReachable].join();
+      if (stateKey === lastStateKey) return;
+      lastStateKey = stateKey;
+      // An unknown state counts as connected, so that requests are still attempted.
+      onChange(isConnected !== false);
     }
 
-    const changes = addNetworkStateListener((state) => {
-      turn++;
-      onChange(isConnected(state));
+    async function readState(): Promise<void> {
+      const readGeneration = ++generation;
+      const state = await getNetworkStateAsync().catch(() => ({}));
+      if (generation === readGeneration) reportIfChanged(state);
+    }
+
+    const networkSubscription = addNetworkStateListener((state) => {
+      generation++;
+      reportIfChanged(state);
     });
-    // A suspended app misses the changes of that time.
-    const returns = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') void read();
+    // A suspended app receives no network events.
+    const appStateSubscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') void readState();
     });
-    void read();
+    void readState();
 
     return () => {
-      turn++;
-      changes.remove();
-      returns.remove();
+      generation++;
+      networkSubscription.remove();
+      appStateSubscription.remove();
     };
   },
 };
