@@ -1,6 +1,8 @@
 import { setDealStatus } from '@dealbook/book/deals/change-deal';
 import { addDelivery } from '@dealbook/book/deliveries/change-delivery';
+import { refusedChanges } from '@dealbook/book/queue/pending-changes';
 import { findRow } from '@dealbook/book/store/read-rows';
+import { addDays } from '@dealbook/domain/dates/calendar-date';
 import { dealsTable } from '@dealbook/domain/deals/deals-table';
 import { deliveriesTable } from '@dealbook/domain/deliveries/delivery';
 import { expect, it } from 'vitest';
@@ -30,6 +32,16 @@ describeContract(({ ownerBook, staffBook }) => {
         buyerBrokeragePaise: 1_440_00,
       });
     }
+  });
+
+  it.each([
+    [30, []],
+    [32, ['invalid']],
+  ])('answers a delivery dated %i days ahead with refusals %j', async (dayCount, expected) => {
+    const { book, id } = await withRatedDeal(await ownerBook());
+    await addDelivery(book, id, { ...truck(300), deliveryDate: addDays(book.today(), dayCount) });
+    await book.sync();
+    expect((await refusedChanges(book.db)).map(({ refusal }) => refusal)).toEqual(expected);
   });
 
   it('never moves a delivery to another deal', async () => {

@@ -1,4 +1,4 @@
-import { addDays, type CalendarDate } from '../dates/calendar-date';
+import { addDays, utcDate, type CalendarDate } from '../dates/calendar-date';
 import type { TradeRole } from '../workspaces/workspace';
 import { partySlots, type Parties, type PartyField } from './parties';
 import { isCounted } from './units';
@@ -9,6 +9,16 @@ const VALUE_LIMIT_PAISE = 1e15;
 
 export function latestDealDate(today: CalendarDate): CalendarDate {
   return addDays(today, 30);
+}
+
+/** The server's check of `latestDealDate` at time `now`. An unchanged `storedDate` always passes. */
+export function isDateWithinLimit(
+  date: CalendarDate,
+  storedDate: CalendarDate | undefined,
+  now: number,
+): boolean {
+  // The device's local date may be one day ahead of UTC.
+  return date === storedDate || date <= latestDealDate(addDays(utcDate(now), 1));
 }
 
 export function isWholeWhereCounted({ quantityMilli, quantityUnit }: Quantity): boolean {

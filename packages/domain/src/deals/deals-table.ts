@@ -1,17 +1,19 @@
-import { addDays, utcDate } from '../dates/calendar-date';
 import type { Proposal, Ruling, SyncedTable } from '../sync/synced-table';
 import { memberRoles } from '../workspaces/workspace';
 import { dealSchema, type Deal, type NewDeal } from './deal';
-import { isValueTooLarge, isWholeWhereCounted, latestDealDate, partyProblems } from './deal-rules';
+import {
+  isDateWithinLimit,
+  isValueTooLarge,
+  isWholeWhereCounted,
+  partyProblems,
+} from './deal-rules';
 import { isStatusStep, maySetStatus } from './status';
 import { isCounted } from './units';
 
 function isValid({ current, next, membership, now }: Proposal<Deal>): boolean {
   const { ownerRole } = membership.workspace;
-  // The device's today may be a day ahead of ours.
-  const latest = latestDealDate(addDays(utcDate(now), 1));
   return (
-    (next.dealDate === current?.dealDate || next.dealDate <= latest) &&
+    isDateWithinLimit(next.dealDate, current?.dealDate, now) &&
     isWholeWhereCounted(next) &&
     (isCounted(next.quantityUnit) || next.unitWeightGrams === null) &&
     !isValueTooLarge(next) &&

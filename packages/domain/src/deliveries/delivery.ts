@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { calendarDateSchema } from '../dates/calendar-date';
 import { dealSchema } from '../deals/deal';
-import { isWholeWhereCounted } from '../deals/deal-rules';
+import { isDateWithinLimit, isWholeWhereCounted } from '../deals/deal-rules';
 import type { SyncedRow, SyncedTable } from '../sync/synced-table';
 import { idSchema, optionalText } from '../text/fields';
 import { memberRoles } from '../workspaces/workspace';
@@ -40,8 +40,11 @@ export const deliveriesTable: SyncedTable<Delivery> = {
   access: { read: memberRoles, create: memberRoles, update: memberRoles, delete: memberRoles },
   references: { dealId: 'deals' },
   parentField: 'dealId',
-  rule({ current, next }) {
-    const staysOnItsDeal = current === null || current.dealId === next.dealId;
-    return staysOnItsDeal && isWholeWhereCounted(next) ? {} : { refusal: 'invalid' };
+  rule({ current, next, now }) {
+    const isValid =
+      (current === null || current.dealId === next.dealId) &&
+      isDateWithinLimit(next.deliveryDate, current?.deliveryDate, now) &&
+      isWholeWhereCounted(next);
+    return isValid ? {} : { refusal: 'invalid' };
   },
 };
