@@ -24,7 +24,7 @@ export interface Connection {
 }
 
 interface Call<Reply> {
-  method: 'GET' | 'POST' | 'PUT' | 'DELETE';
+  method: 'GET' | 'POST' | 'DELETE';
   path: string;
   body?: unknown;
   reply: z.ZodType<Reply>;

@@ -6,22 +6,24 @@ interface ErrorReply {
   message: string;
 }
 
-/** The one place where a failure becomes a reply. A fault's own words never leave the server. */
+/** Maps every error to a reply. The message of an unexpected error is never sent. */
 export function answerError(
   error: FastifyError,
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const answer = describe(error);
-  if (answer.error === 'server_fault') request.log.error({ err: error }, 'request failed');
-  void reply.status(errorStatus[answer.error]).send(answer);
+  const body = createErrorReply(error);
+  const isAbortedByClient = error.code === 'ERR_STREAM_PREMATURE_CLOSE' && reply.raw.destroyed;
+  if (isAbortedByClient) request.log.info({ req: request }, 'request aborted');
+  else if (body.error === 'server_fault') request.log.error({ err: error }, 'request failed');
+  void reply.status(errorStatus[body.error]).send(body);
 }
 
 export function notFound(): never {
   throw new ServiceError('not_found', 'There is nothing at this address.');
 }
 
-function describe(error: FastifyError | ServiceError): ErrorReply {
+function createErrorReply(error: FastifyError | ServiceError): ErrorReply {
   if (error instanceof ServiceError) {
     const { code, message } = error;
     return { error: code === 'unreachable' || code === 'timeout' ? 'unavailable' : code, message };

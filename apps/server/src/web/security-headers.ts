@@ -34,7 +34,7 @@ export async function addSecurityHeaders(
   if (webOrigin !== publicUrl) {
     await app.register(cors, {
       origin: [webOrigin],
-      methods: ['GET', 'POST', 'PUT', 'DELETE'],
+      methods: ['GET', 'POST', 'DELETE'],
       maxAge: 7200,
     });
   }
