@@ -1,5 +1,6 @@
 import { nextToSend } from '@dealbook/book/queue/pending-changes';
 import { findRow } from '@dealbook/book/store/read-rows';
+import { readSyncState } from '@dealbook/book/sync/sync-state';
 import { dealsTable } from '@dealbook/domain/deals/deals-table';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { addDeal, addParties, chanaDeal } from '../support/entries';
@@ -12,8 +13,8 @@ async function pushQueued({ client, scope, db, deviceId, clock }) {
   ).results;
 }
 
-const dealColumn = (pages, field) =>
-  pages.flatMap(({ tables }) => tables.find(({ name }) => name === 'deals')?.columns[field] ?? []);
+const getColumn = (pages, table, field) =>
+  pages.flatMap(({ tables }) => tables.find(({ name }) => name === table)?.columns[field] ?? []);
 
 describeContract(({ ownerBook, staffBook }) => {
   test('a deal reaches another device whole, with its number and its maker', async () => {
@@ -57,30 +58,42 @@ describeContract(({ ownerBook, staffBook }) => {
     expect(await pushQueued(staff)).toEqual(results);
   });
 
-  test('pages bring each deal once: a restore newest first, a pull up to the head', async () => {
+  test.each([1, 3, 100])(
+    'a restore in pages of %i returns every row once, the newest deals first',
+    async (limit) => {
+      const book = await ownerBook();
+      const parties = await addParties(book);
+      const dates = ['2026-05-01', '2026-07-01', '2026-04-01', '2026-07-01', '2026-07-01'];
+      for (const dealDate of dates) await addDeal(book, { ...parties, dealDate });
+      await book.sync();
+
+      const pages = [];
+      do {
+        const after = pages.at(-1)?.next ?? null;
+        pages.push(await book.client.restore(book.scope, { head: null, after, limit }));
+      } while (pages.at(-1).next);
+      const ids = pages.flatMap(({ tables }) => tables.flatMap(({ columns }) => columns.id));
+      expect([pages[0].total, new Set(ids).size]).toEqual([13, 13]);
+      expect(getColumn(pages, 'deals', 'dealDate')).toEqual(dates.toSorted().reverse());
+      expect(getColumn(pages, 'contacts', 'categories')).toEqual(
+        Array(2).fill(['buyer', 'seller']),
+      );
+    },
+  );
+
+  test('a pull returns each row after the cursor once, in pages up to the head', async () => {
     const book = await ownerBook();
-    const { client, scope } = book;
     const parties = await addParties(book);
-    const dates = ['2026-05-01', '2026-07-01', '2026-04-01', '2026-07-01', '2026-06-01'];
-    for (const dealDate of dates) await addDeal(book, { ...parties, dealDate });
+    await book.sync();
+    const { head } = await readSyncState(book.db);
+    for (let count = 0; count < 5; count++) await addDeal(book, parties);
     await book.sync();
 
-    const restored = [];
-    do
-      restored.push(
-        await client.restore(scope, { head: null, after: restored.at(-1)?.next ?? null, limit: 3 }),
-      );
-    while (restored.at(-1).next);
-    expect(restored[0].total).toBe(13);
-    expect(dealColumn(restored, 'dealDate')).toEqual(dates.toSorted().reverse());
-
-    const pulled = [];
-    do
-      pulled.push(
-        await client.pull(scope, { head: null, cursor: pulled.at(-1)?.cursor ?? 0, limit: 3 }),
-      );
-    while (pulled.at(-1).cursor < pulled.at(-1).head.version);
-    expect(dealColumn(pulled, 'dealNo').sort()).toEqual([1, 2, 3, 4, 5]);
+    const first = await book.client.pull(book.scope, { head, cursor: head.version, limit: 3 });
+    const second = await book.client.pull(book.scope, { head, cursor: first.cursor, limit: 3 });
+    expect(first.tables.map(({ name }) => name)).toEqual(['deals']);
+    expect(getColumn([first, second], 'deals', 'dealNo').sort()).toEqual([1, 2, 3, 4, 5]);
+    expect(second.cursor).toBe(second.head.version);
   });
 
   test('a listener hears of its own workspace alone, until that is deleted', async () => {

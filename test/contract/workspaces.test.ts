@@ -55,6 +55,22 @@ describeContract(({ clock, signIn, ownerBook, staffBook }) => {
     expect(await redeemFor(owner)).toMatchObject({ role: 'staff' });
   });
 
+  test('an invite is not consumed by an account that is already in a workspace', async () => {
+    const { client, scope } = await ownerBook();
+    const redemption = { ...PERSON, code: (await client.createInvite(scope)).code };
+    await expectRefusal(client.redeemInvite(scope.userId, redemption), 'already_in_workspace');
+    const guest = await signIn();
+    expect(await guest.client.redeemInvite(guest.userId, redemption)).toMatchObject({
+      role: 'staff',
+    });
+  });
+
+  test('the owner cannot be removed', async () => {
+    const owner = await ownerBook();
+    const [{ id }] = await listMembers(owner);
+    await expectRefusal(owner.client.removeMember(owner.scope, id), 'not_allowed');
+  });
+
   test('staff may not invite, remove or delete, and a stranger may not read', async () => {
     const owner = await ownerBook();
     const { client, scope } = await staffBook(owner);
@@ -82,6 +98,7 @@ describeContract(({ clock, signIn, ownerBook, staffBook }) => {
     await staff.client.redeemInvite(member.userId, { ...PERSON, code });
     await staff.sync();
     expect(await listMembers(staff)).toMatchObject([{ status: 'active' }, { status: 'active' }]);
+    expect((await listMembers(staff)).map(({ id }) => id)).toContain(member.id);
   });
 
   test('a leaver leaves a name and no phone, and an owner cannot leave', async () => {
