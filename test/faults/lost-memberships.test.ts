@@ -1,4 +1,8 @@
-import { recoverWorkspace, rejoinWorkspace } from '@dealbook/book/session/recovery';
+import {
+  hasUnofferedRows,
+  recoverWorkspace,
+  rejoinWorkspace,
+} from '@dealbook/book/session/recovery';
 import { findRow } from '@dealbook/book/store/read-rows';
 import { listMembers } from '@dealbook/book/workspace/members';
 import { readProfile } from '@dealbook/book/workspace/profile';
@@ -7,6 +11,7 @@ import { profilesTable } from '@dealbook/domain/workspaces/profile';
 import { describe, expect, test } from 'vitest';
 import { addParties } from '../support/entries';
 import { newEmail, PERSON, STAFF, WORKSPACE } from '../support/people';
+import { loseReply } from '../support/phone-network';
 import { backUp } from './back-up';
 import { openOffice, until } from './office';
 
@@ -98,6 +103,29 @@ describe('a workspace created after the backup', () => {
     await signInAgain(owner);
     await recoverWorkspace(owner.state, owner.client, PERSON);
     expect(await dealNumbers(owner)).toEqual([1]);
+  });
+
+  test('is recovered although the reply to the recovery request is lost', async () => {
+    const { owner, restoreBackup, dealNumbers } = await createNewerWorkspace();
+    await restoreBackup();
+    await signInAgain(owner);
+    owner.network.once('recover', loseReply);
+    await expect(recoverWorkspace(owner.state, owner.client, PERSON)).rejects.toThrow();
+    await until(async () => expect(await dealNumbers(owner)).toEqual([1]));
+  });
+
+  test('counts as not backed up until its last row has been offered', async () => {
+    const { owner, restoreBackup } = await createNewerWorkspace();
+    await restoreBackup();
+    await signInAgain(owner);
+    owner.network.onRequest = (request, forward) =>
+      request.body?.lostHead ? loseReply(request, forward) : forward(request);
+    await recoverWorkspace(owner.state, owner.client, PERSON);
+    expect([owner.status.trouble, await hasUnofferedRows(owner.state)]).toEqual(['offline', true]);
+
+    owner.network.onRequest = null;
+    await owner.sync();
+    expect(await hasUnofferedRows(owner.state)).toBe(false);
   });
 
   test('stays closed to another address that signs in on its device', async () => {
