@@ -10,7 +10,8 @@ export function standInWhatsApp(state: StandInState): WhatsApp {
   }
 
   return {
-    send: async (variant, message) => {
+    send: async (variant, message, beforeBackground) => {
+      await beforeBackground?.();
       const { whatsAppMissing, businessMissing, handOffUnsure } = state.read();
       if (variant === 'business' ? businessMissing : whatsAppMissing) return 'not_installed';
       await handOver(variant === 'business' ? 'WhatsApp Business' : 'WhatsApp', message);

@@ -1,5 +1,5 @@
 import { readDealSending } from '@dealbook/book/sending/deal-sending';
-import { lastUsedApp, recordSend } from '@dealbook/book/sending/message';
+import { lastUsedApp } from '@dealbook/book/sending/message';
 import { countMarked, dealsOfSameDays, listToSend } from '@dealbook/book/sending/to-send';
 import { findRow } from '@dealbook/book/store/read-rows';
 import { readStationery, saveTemplate } from '@dealbook/book/templates/templates';
@@ -9,7 +9,7 @@ import { defaultBody } from '@dealbook/domain/templates/default-body';
 import { profilesTable } from '@dealbook/domain/workspaces/profile';
 import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { addContact, addDeal, addParties, chanaDeal } from '../support/entries';
-import { amend, compose, send } from '../support/sending';
+import { amend, compose, recordSend, send } from '../support/sending';
 import { testBook } from '../support/test-book';
 
 let book, parties, buyerId, dealId;

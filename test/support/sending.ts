@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
-import { composeMessage, recordSend } from '@dealbook/book/sending/message';
+import { commitHandOff, createHandOff } from '@dealbook/book/sending/hand-offs';
+import { composeMessage } from '@dealbook/book/sending/message';
 import { findRow } from '@dealbook/book/store/read-rows';
 import { dealsTable } from '@dealbook/domain/deals/deals-table';
 import { newLinkToken } from '@dealbook/domain/sending/link-token';
@@ -7,6 +8,10 @@ import { newLinkToken } from '@dealbook/domain/sending/link-token';
 export function compose(book, partyId, ...dealIds) {
   const tokenFor = () => newLinkToken(randomBytes);
   return composeMessage(book, { dealIds, partyId, serverUrl: 'https://book.example', tokenFor });
+}
+
+export function recordSend(book, message, channel) {
+  return commitHandOff(book, createHandOff(book, message, channel));
 }
 
 export async function send(book, partyId, ...dealIds) {

@@ -60,7 +60,12 @@ async function sendOnIos(variant: WhatsAppVariant, message: WhatsAppMessage): Pr
 }
 
 export const phoneWhatsApp: WhatsApp = {
-  send: Platform.OS === 'android' ? sendOnAndroid : sendOnIos,
+  send: async (variant, message, beforeBackground) => {
+    await beforeBackground?.();
+    return Platform.OS === 'android'
+      ? sendOnAndroid(variant, message)
+      : sendOnIos(variant, message);
+  },
   sendByLink: async (message) => {
     await openLink(SHARED_LINK, message);
   },

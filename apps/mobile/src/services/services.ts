@@ -35,8 +35,15 @@ export interface WhatsAppMessage {
 export type HandOff = 'handed_over' | 'handed_over_unsure' | 'not_installed';
 
 export interface WhatsApp {
-  /** Call it straight from the tap: browsers open a window only there. Rejects if nothing opened. */
-  send: (variant: WhatsAppVariant, message: WhatsAppMessage) => Promise<HandOff>;
+  /**
+   * Call it synchronously from the tap: browsers open a window only there. Rejects if nothing
+   * opened. A phone awaits `beforeBackground` before WhatsApp takes the app's place on screen.
+   */
+  send: (
+    variant: WhatsAppVariant,
+    message: WhatsAppMessage,
+    beforeBackground?: () => Promise<void>,
+  ) => Promise<HandOff>;
   /** The second try after `handed_over_unsure`: reaches any number, but cannot pick the app. */
   sendByLink: (message: WhatsAppMessage) => Promise<void>;
 }

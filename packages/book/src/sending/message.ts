@@ -1,9 +1,8 @@
 import { compareDeals } from '@dealbook/domain/deals/deal-order';
-import { contactsTable, partyName, type Contact } from '@dealbook/domain/contacts/contact';
+import { contactsTable, type Contact } from '@dealbook/domain/contacts/contact';
 import type { NamedDeal } from '@dealbook/domain/deals/named-deal';
-import { termsFingerprint } from '@dealbook/domain/sending/fingerprint';
 import { confirmLink } from '@dealbook/domain/sending/link-path';
-import { sendsTable, type Channel, type MessagingApp } from '@dealbook/domain/sending/send';
+import type { MessagingApp } from '@dealbook/domain/sending/send';
 import { CANCELLED_NOTICE } from '@dealbook/domain/templates/default-body';
 import { placeholderValues } from '@dealbook/domain/templates/placeholders';
 import { renderMessage } from '@dealbook/domain/templates/render';
@@ -57,32 +56,6 @@ export async function composeMessage(
     deals: parts.map(({ deal, token }) => ({ deal, token })),
     text: renderMessage(parts),
   };
-}
-
-/**
- * Call once the message has really been handed over. By then Android has put the app in the
- * background and stopped its timers, so nothing on the way to the commit may wait for one.
- */
-export function recordSend(
-  book: Book,
-  { recipient, deals, text }: Message,
-  channel: Channel,
-): Promise<void> {
-  const sends = deals.map(({ deal, token }) => ({
-    dealId: deal.id,
-    partyId: recipient?.id ?? null,
-    fingerprint: termsFingerprint(deal),
-    token: token !== null && text.includes(token) ? token : null,
-    text,
-    channel,
-    toName: recipient && partyName(recipient),
-    toPhone: recipient?.phone ?? null,
-  }));
-  return book.write(async (writer) => {
-    await writer.createAll(sendsTable, sends);
-    if (channel === 'clipboard') return;
-    await writer.db.updateTable('lastUsedApp').set({ app: channel }).execute();
-  });
 }
 
 export async function lastUsedApp({ db }: Book): Promise<MessagingApp> {

@@ -54,6 +54,8 @@ export interface BookSchema {
   dismissedNotices: { id: string };
   lastUsedApp: { app: MessagingApp };
   pendingChanges: PendingChangeRow;
+  /** `payload` is a `PendingHandOff`, in JSON. */
+  pendingHandOffs: { id: string; payload: string };
   restingIndexes: { tableName: string; definition: string };
   /** The server's copy, in JSON, of each row that has changes in the queue. */
   serverCopies: { tableName: string; rowId: string; row: string };

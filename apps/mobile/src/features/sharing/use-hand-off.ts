@@ -1,4 +1,10 @@
-import { recordSend, type Message } from '@dealbook/book/sending/message';
+import {
+  commitHandOff,
+  createHandOff,
+  deletePendingHandOff,
+  savePendingHandOff,
+} from '@dealbook/book/sending/hand-offs';
+import type { Message } from '@dealbook/book/sending/message';
 import type { Channel, MessagingApp } from '@dealbook/domain/sending/send';
 import { useNavigation } from 'expo-router';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +20,13 @@ export type HandOffAction = Action<[message: Message, channel: Channel, onSent: 
 interface AddressedText {
   text: string;
   recipient: { phone: string | null } | null;
+}
+
+/** Records one hand-off in two phases, so that it survives a kill of the app in between. */
+interface HandOffRecord {
+  prepare: () => Promise<void>;
+  commit: () => Promise<void>;
+  abort: () => Promise<void>;
 }
 
 export function otherApp(app: MessagingApp): MessagingApp {
@@ -43,9 +56,9 @@ function useSecondTry(): (message: AddressedText) => void {
   };
 }
 
-/** Hands any text over, and only then lets `record` note that it was sent. */
+/** Hands any text over. The record from `createRecord` is committed only if that succeeds. */
 export function useTextHandOff<Sent extends AddressedText>(
-  record?: (message: Sent, channel: Channel) => Promise<unknown>,
+  createRecord?: (message: Sent, channel: Channel) => HandOffRecord,
 ): Action<[message: Sent, channel: Channel, onSent?: () => void]> {
   const { t } = useTranslation('sharing');
   const { whatsApp, clipboard } = useServices();
@@ -53,8 +66,13 @@ export function useTextHandOff<Sent extends AddressedText>(
   const toast = useToast();
   const offerSecondTry = useSecondTry();
 
-  async function handOver(message: Sent, channel: Channel): Promise<HandOff> {
-    if (channel !== 'clipboard') return whatsApp.send(channel, chatMessage(message));
+  async function handOverMessage(
+    message: Sent,
+    channel: Channel,
+    record?: HandOffRecord,
+  ): Promise<HandOff> {
+    if (channel !== 'clipboard')
+      return whatsApp.send(channel, chatMessage(message), record?.prepare);
     await clipboard.copy(message.text);
     return 'handed_over';
   }
@@ -70,19 +88,21 @@ export function useTextHandOff<Sent extends AddressedText>(
     });
   }
 
-  async function send(message: Sent, channel: Channel, onSent?: () => void): Promise<void> {
+  async function sendMessage(message: Sent, channel: Channel, onSent?: () => void): Promise<void> {
     const isCopy = channel === 'clipboard';
-    const outcome = await handOver(message, channel).catch(() => null);
+    const record = createRecord?.(message, channel);
+    const outcome = await handOverMessage(message, channel, record).catch(() => null);
+    if (outcome === null || outcome === 'not_installed') await record?.abort();
     if (outcome === null) {
       toast({ message: t(isCopy ? 'handOff.copyFailed' : 'handOff.failed'), tone: 'danger' });
       return;
     }
     if (outcome === 'not_installed' && !isCopy) {
-      offerOthers(channel, (next) => void send(message, next, onSent));
+      offerOthers(channel, (next) => void sendMessage(message, next, onSent));
       return;
     }
     try {
-      await record?.(message, channel);
+      await record?.commit();
     } catch {
       toast({ message: t('handOff.notRecorded'), tone: 'danger' });
       return;
@@ -94,11 +114,20 @@ export function useTextHandOff<Sent extends AddressedText>(
     if (navigation.isFocused()) onSent?.();
   }
 
-  return useAction(send);
+  return useAction(sendMessage);
 }
 
 /** Hands a deal's message over and records it as sent. */
 export function useHandOff(): HandOffAction {
   const book = useBook();
-  return useTextHandOff((message: Message, channel) => recordSend(book, message, channel));
+  return useTextHandOff((message: Message, channel) => {
+    const handOff = createHandOff(book, message, channel);
+    return {
+      // A storage failure does not block the message. `commit` then fails too, and reports it.
+      prepare: () => savePendingHandOff(book, handOff).catch(() => undefined),
+      commit: () => commitHandOff(book, handOff),
+      // If the row cannot be deleted, the user is asked about it at the next start.
+      abort: () => deletePendingHandOff(book, handOff).catch(() => undefined),
+    };
+  });
 }

@@ -9,6 +9,7 @@ import { DealsDesk } from '../deals/deals-desk';
 import { AddingUp } from '../reports/adding-up';
 import { BookProvider } from '../session/book-context';
 import { useSessionState } from '../session/session-context';
+import { InterruptedHandOffSheet } from '../sharing/interrupted-hand-off-sheet';
 import { HeaderNotices } from '../sync/header-notices';
 import { BookScene, TABS_ROUTE } from './book-scene';
 import { usePlaces } from './use-places';
@@ -31,6 +32,7 @@ export function BookLayout(): ReactNode {
         </Row>
       </LeaveGuardContext>
       <AddingUp />
+      <InterruptedHandOffSheet />
     </BookProvider>
   );
 }

@@ -46,6 +46,12 @@ export const sharing = {
     notRecorded:
       "The message was handed over, but your book couldn't note it, so its link won't work.",
   },
+  interrupted: {
+    title: 'Did you send this message?',
+    lead: 'The app was closed while WhatsApp was opening. If the message went, say so, and any link in it starts to work.',
+    sent: 'Yes, I sent it',
+    notSent: 'No, not sent',
+  },
   toSend: {
     title: 'To send',
     chip: 'To send {{number}}',

@@ -17,6 +17,7 @@ export const sendingMigration = [
     remark text
   )`,
   `create index responsesByDeal on responses (dealId)`,
+  `create table pendingHandOffs (id text not null primary key, payload text not null)`,
   `create table lastUsedApp (app text not null)`,
   `insert into lastUsedApp values ('whatsapp')`,
 ];
