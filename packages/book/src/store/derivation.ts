@@ -1,5 +1,6 @@
 import type { SyncedRow, SyncedTable } from '@dealbook/domain/sync/synced-table';
 import type { Membership } from '@dealbook/domain/workspaces/workspace';
+import type { RawBuilder } from 'kysely';
 import type { BookDb } from './schema';
 
 /** One transaction on one member's book. */
@@ -14,6 +15,8 @@ export interface Derivation<Row extends SyncedRow = SyncedRow, Derived extends o
   columns: readonly string[];
   /** Tables whose rows hang on this one by their `parentField`. Writing them computes it anew. */
   dependsOn?: readonly SyncedTable[];
+  /** If given, a write to `dependsOn` recomputes only the rows that meet this SQL condition. */
+  refreshCondition?: RawBuilder<unknown>;
   /** One result for each row, in order. */
   compute(rows: readonly Row[], transaction: BookTransaction): Derived[] | Promise<Derived[]>;
 }

@@ -11,6 +11,7 @@ import type { BookTransaction } from './derivation';
 import { derivations } from './derivations';
 import { jsonList } from './json-list';
 import { readRows } from './read-rows';
+import { fromStored, type Stored } from './stored-row';
 
 function getFullLayout(table: SyncedTable): Layout {
   const derived = derivations.filter((derivation) => derivation.table === table);
@@ -23,14 +24,20 @@ async function refreshParents(
   rows: readonly SyncedRow[],
 ): Promise<void> {
   const { parentField } = table;
-  const stale = derivations.filter(({ dependsOn }) => dependsOn?.includes(table));
-  const parent = stale[0]?.table;
+  const dependents = derivations.filter(({ dependsOn }) => dependsOn?.includes(table));
+  const parent = dependents[0]?.table;
   if (!parent || parentField === undefined || rows.length === 0) return;
-  const ids = rows.map((row) => String(fieldValue(row, parentField)));
+  const parentIds = rows.map((row) => String(fieldValue(row, parentField)));
+  const conditions = dependents.map(({ refreshCondition }) => refreshCondition ?? sql`true`);
+  const { rows: parentRows } = await sql<Stored<SyncedRow>>`
+    select * from ${sql.id(parent.name)}
+    where id in ${jsonList(parentIds)} and (${sql.join(conditions, sql` or `)})`.execute(
+    transaction.db,
+  );
   await executeInBatches(
     transaction,
-    await readRows(transaction.db, parent, ids),
-    { fields: ['id'], derived: stale },
+    parentRows.map((row) => fromStored(parent, row)),
+    { fields: ['id'], derived: dependents },
     (columns, values) => `
       with computed (${formatColumnList(columns)}) as (${values})
       update "${parent.name}" as parent set ${formatAssignments(columns, 'computed')}

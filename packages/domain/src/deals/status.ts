@@ -4,6 +4,13 @@ export const dealStatuses = ['open', 'confirmed', 'delivered', 'cancelled'] as c
 
 export type DealStatus = (typeof dealStatuses)[number];
 
+export const activeStatuses: readonly DealStatus[] = ['open', 'confirmed'];
+
+/** Only an active deal has deliveries pending, messages to send or disputes to settle. */
+export function isActive({ status, deleted }: { status: DealStatus; deleted: boolean }): boolean {
+  return !deleted && activeStatuses.includes(status);
+}
+
 const FOLLOWING: Record<DealStatus, readonly DealStatus[]> = {
   open: ['confirmed', 'cancelled'],
   confirmed: ['delivered', 'cancelled'],

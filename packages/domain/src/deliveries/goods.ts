@@ -1,5 +1,6 @@
 import type { Deal } from '../deals/deal';
 import { withinValueLimit } from '../deals/deal-rules';
+import { isActive } from '../deals/status';
 import { isCounted, ratePer, unitGrams } from '../deals/units';
 import { dealValue, weightGrams, type Load, type Rate } from '../deals/value';
 import { divideHalfUp } from '../numbers/decimal';
@@ -38,16 +39,12 @@ export function deliveredQuantity(deal: Load, loads: readonly Truckload[]): numb
   return loads.reduce((sum, load) => sum + (loadQuantity(deal, load) ?? 0), 0);
 }
 
-function awaitsDelivery({ status, deleted }: Pick<Deal, 'status' | 'deleted'>): boolean {
-  return !deleted && (status === 'open' || status === 'confirmed');
-}
-
 /** Marking a deal delivered closes the rest, so nothing is pending after that. */
 export function pendingQuantity(
   deal: Load & Pick<Deal, 'status' | 'deleted'>,
   loads: readonly Truckload[],
 ): number {
-  if (!awaitsDelivery(deal)) return 0;
+  if (!isActive(deal)) return 0;
   return Math.max(0, deal.quantityMilli - deliveredQuantity(deal, loads));
 }
 

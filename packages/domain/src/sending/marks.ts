@@ -1,5 +1,6 @@
 import type { Deal } from '../deals/deal';
-import { awaitsMessage, isUnderWay, partyStates, type Correspondence } from './party-state';
+import { isActive } from '../deals/status';
+import { awaitsMessage, partyStates, type Correspondence } from './party-state';
 
 /** What a list needs to know of a deal's messages. */
 export interface SendingMarks {
@@ -9,9 +10,9 @@ export interface SendingMarks {
 
 const NO_MARKS: SendingMarks = { needsSending: false, disputed: false };
 
-/** `correspondence` is ignored unless `deal` is under way. */
+/** `correspondence` is ignored unless `deal` is active. */
 export function computeMarks(deal: Deal, correspondence: Correspondence): SendingMarks {
-  if (!isUnderWay(deal)) return NO_MARKS;
+  if (!isActive(deal)) return NO_MARKS;
   const parties = partyStates(deal, correspondence);
   return {
     needsSending: parties.some((party) => awaitsMessage(deal, party)),

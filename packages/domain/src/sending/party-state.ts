@@ -1,4 +1,5 @@
 import type { Deal } from '../deals/deal';
+import { isActive } from '../deals/status';
 import { tradeRoles, type TradeRole } from '../workspaces/workspace';
 import { termsFingerprint, type Terms } from './fingerprint';
 import { inAnswerOrder, type SendResponse } from './response';
@@ -55,14 +56,9 @@ export function partyStates(terms: Terms, correspondence: Correspondence): Party
   });
 }
 
-/** Once a deal is delivered, cancelled or deleted, no message or dispute about it is chased. */
-export function isUnderWay({ status, deleted }: Pick<Deal, 'status' | 'deleted'>): boolean {
-  return !deleted && (status === 'open' || status === 'confirmed');
-}
-
 export function awaitsMessage(
   deal: Pick<Deal, 'status' | 'deleted' | 'imported'>,
   { state }: PartyState,
 ): boolean {
-  return isUnderWay(deal) && (state === 'changed' || (state === 'not_sent' && !deal.imported));
+  return isActive(deal) && (state === 'changed' || (state === 'not_sent' && !deal.imported));
 }
