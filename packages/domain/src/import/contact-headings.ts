@@ -23,7 +23,7 @@ function isNumberedPhone(heading: string): boolean {
   return readName(heading.replace(/\d( - value)?$/i, '')) === 'phone';
 }
 
-export function contactFieldsOf(headings: readonly string[]): (ContactField | null)[] {
+export function getContactFields(headings: readonly string[]): (ContactField | null)[] {
   const meanings = headings.map((heading) =>
     isNumberedPhone(heading) ? 'phone' : readName(heading),
   );

@@ -5,10 +5,10 @@ import { headingReader } from './heading-reader';
 import { readQuantityUnit, readRateUnit } from './unit-cells';
 import { wordsOf } from './vocabulary';
 
-/** The last four mean one field or another, by the columns around them. */
-type Meaning = DealField | 'unit' | 'party' | 'weight' | 'serial';
+/** A meaning that is not a field is resolved from the other columns. */
+type Meaning = DealField | 'unit' | 'party' | 'weight' | 'trucks' | 'serial';
 
-const readName = headingReader<Meaning>({
+const readName = headingReader<Exclude<Meaning, 'trucks'>>({
   date: 'date, dt, dated, deal date, sauda date, date of sauda, contract date, bargain date, order date, booking date, trade date, tarikh, tareekh, dinank, दिनांक, तारीख, तिथि, सौदा दिनांक, सौदा तारीख, તારીખ, સોદા તારીખ, સોદાની તારીખ',
   seller:
     'seller, sellers, seller party, selling party, seller firm, supplier, vendor, sold by, bechwal, bikwal, vikreta, विक्रेता, बेचवाल, बिकवाल, बेचने वाला, सेलर, વેચનાર, વેચનારનું નામ, વેચવાલ',
@@ -69,7 +69,18 @@ export function headingRateUnit(heading: string): ReturnType<typeof readRateUnit
     .find(Boolean);
 }
 
-function meaningOf(heading: string): Meaning | undefined {
+/** Matches `Bags`, `Bags Qty` and `बोरी संख्या`. Not `Bale No`, which holds an identifier. */
+function isCountHeading([first = '', ...rest]: readonly string[]): boolean {
+  const unit = readQuantityUnit(first);
+  return (
+    unit !== undefined &&
+    rest.every((word) => /^(qty|nos|की|संख्या)$/.test(word) || readQuantityUnit(word) === unit)
+  );
+}
+
+function getMeaning(heading: string): Meaning | undefined {
+  const words = wordsOf(heading.replace(/\([^]*/, ''));
+  if (isCountHeading(words) && readQuantityUnit(words[0] ?? '') === 'truck') return 'trucks';
   for (const { name, unit } of cuts(heading).reverse()) {
     const named = readName(name);
     if (named === 'rate' && readName(heading) !== 'rateUnit' && readRateUnit(unit)) return named;
@@ -78,23 +89,16 @@ function meaningOf(heading: string): Meaning | undefined {
     if (named === 'quantity' || named === 'weight') return readName(heading) ?? named;
     if (/^(|total|(no|nos|number)( of)?)$/.test(name)) return 'quantity';
   }
-  const [first = '', ...rest] = wordsOf(heading.replace(/\([^]*/, ''));
-  const isCount =
-    readQuantityUnit(first) &&
-    rest.every(
-      (word) =>
-        /^(qty|nos?|की|संख्या)$/.test(word) || readQuantityUnit(word) === readQuantityUnit(first),
-    );
-  return readName(heading) ?? (isCount ? 'quantity' : undefined);
+  return readName(heading) ?? (isCountHeading(words) ? 'quantity' : undefined);
 }
 
 const COUNTERPARTY = { seller: 'buyer', buyer: 'seller', broker: null } as const;
 
-export function dealFieldsOf(
+export function getDealFields(
   headings: readonly string[],
   ownerRole: TradeRole,
 ): (DealField | null)[] {
-  const meanings = headings.map(meaningOf);
+  const meanings = headings.map(getMeaning);
   return meanings.map((meaning, column) => {
     switch (meaning) {
       case 'party':
@@ -104,6 +108,9 @@ export function dealFieldsOf(
       case 'weight':
         // Beside a count of bags it may be the weight of one or of all.
         return meanings.includes('quantity') ? null : 'quantity';
+      case 'trucks':
+        // Beside another quantity column, it usually holds registration numbers.
+        return meanings.includes('quantity') || meanings.includes('weight') ? null : 'quantity';
       case 'unit': {
         const before = meanings[column - 1];
         const followsBareQuantity =

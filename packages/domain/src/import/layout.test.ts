@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { getDealFields } from './deal-headings';
 import { reassign } from './fields';
 import { layOut } from './layout';
 
@@ -59,4 +60,15 @@ it('keeps every row of a list with no headings, though a cell reads like one', (
 it('moves a field to its new column, but lets a name take several', () => {
   expect(reassign(['rate', null], 1, 'rate')).toEqual([null, 'rate']);
   expect(reassign(['name', null], 1, 'name')).toEqual(['name', 'name']);
+});
+
+it.each(['Lorry No', 'Truck', 'गाड़ी संख्या', 'Bale No.'])(
+  'does not take a "%s" column before the bags for the quantity',
+  (heading) => {
+    expect(getDealFields([heading, 'Bags'], 'broker')).toEqual([null, 'quantity']);
+  },
+);
+
+it('takes a column of trucks for the quantity when no other column is', () => {
+  expect(getDealFields(['Trucks', 'Rate'], 'broker')).toEqual(['quantity', 'rate']);
 });

@@ -7,8 +7,8 @@ import {
   type Spreadsheet,
 } from '../sheets/sheet';
 import type { TradeRole } from '../workspaces/workspace';
-import { contactFieldsOf } from './contact-headings';
-import { dealFieldsOf } from './deal-headings';
+import { getContactFields } from './contact-headings';
+import { getDealFields } from './deal-headings';
 import { fieldsOf, takesManyColumns, type Assignment, type ImportKind } from './fields';
 
 /** A sheet, cut into its headings and the rows under them. */
@@ -28,7 +28,7 @@ function recognise(
   const offered = fieldsOf(kind, ownerRole);
   const read = headings.slice(0, MAX_COLUMNS);
   const fields: Assignment =
-    kind === 'deals' ? dealFieldsOf(read, ownerRole) : contactFieldsOf(read);
+    kind === 'deals' ? getDealFields(read, ownerRole) : getContactFields(read);
   return fields.map((field, column) => {
     if (field === null || !offered.includes(field)) return null;
     return takesManyColumns(field) || fields.indexOf(field) === column ? field : null;

@@ -1,6 +1,6 @@
 import { questioner } from '@dealbook/domain/import/answers';
-import { contactFieldsOf } from '@dealbook/domain/import/contact-headings';
-import { dealFieldsOf } from '@dealbook/domain/import/deal-headings';
+import { getContactFields } from '@dealbook/domain/import/contact-headings';
+import { getDealFields } from '@dealbook/domain/import/deal-headings';
 import { dealReader } from '@dealbook/domain/import/deal-rows';
 import { layOut } from '@dealbook/domain/import/layout';
 import { readRows } from '@dealbook/domain/import/read-rows';
@@ -15,8 +15,8 @@ describe.each(languages)("a file in the screens' own words (%s)", (language) => 
     const { sellerId, buyerId, brokerId, dealDate, brokerage, unitWeight, ...terms } =
       dealForm.fields;
     const labels = { date: dealDate, seller: sellerId, buyer: buyerId, broker: brokerId, ...terms };
-    expect(dealFieldsOf(Object.values(labels), 'broker')).toEqual(Object.keys(labels));
-    expect(contactFieldsOf(Object.values(contacts.fields))).toEqual(Object.keys(contacts.fields));
+    expect(getDealFields(Object.values(labels), 'broker')).toEqual(Object.keys(labels));
+    expect(getContactFields(Object.values(contacts.fields))).toEqual(Object.keys(contacts.fields));
   });
 
   it('has all its statuses read', async () => {
