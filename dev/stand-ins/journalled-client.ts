@@ -19,7 +19,7 @@ export interface Journal {
   append: (call: Call) => Promise<unknown>;
 }
 
-const READS: RequestName[] = ['membership', 'isErased', 'pull', 'restore', 'history'];
+const READS: RequestName[] = ['membership', 'isErased', 'pull', 'restore', 'readHistory'];
 
 /**
  * The in-memory server, made to outlast its page: the calls that change it are journalled, and

@@ -66,12 +66,12 @@ export function createMemorySyncClient(clock: Clock, newId: () => string = uuidV
         const { book, membership } = access(scope);
         return restorePage(book, membership.role, request);
       }),
-    history: (scope, rowId) =>
+    readHistory: (scope, rowIds) =>
       handle(() => {
         const { book, membership } = access(scope);
         return book
           .entries()
-          .filter(({ subjectId, verdict }) => subjectId === rowId && verdict !== 'refused')
+          .filter(({ subjectId, verdict }) => rowIds.includes(subjectId) && verdict !== 'refused')
           .filter(({ tableName }) => may(membership.role, 'read', tableNamed(tableName)));
       }),
     issueBills: (scope, { orders }) =>

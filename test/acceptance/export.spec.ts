@@ -100,9 +100,28 @@ test("export: all my data is the owner's, and is offered before deletion", async
 
   await button(page, /^Delete my data/).click();
   await expect(page).toHaveURL(/delete-data/);
-  const { Deals, Members } = await readWorkbook(
+  const { Deals, Members, History } = await readWorkbook(
     (await download(page, /^Download all my data/)).bytes,
   );
   expect(Deals.map((deal) => deal['Deal No'])).toEqual([1, 2, 3, 4]);
   expect(Members.map(({ Name }) => Name)).toEqual(['Ramesh Sharma', 'Sunil Verma']);
+  expect(History[0]).toMatchObject({ 'Deal No': 1, Change: 'Added' });
+});
+
+test('export: all my data asks before leaving out the history when offline', async ({
+  page,
+  backend,
+  device,
+}) => {
+  const { owner } = await listedBook(backend);
+  await signIn(page, backend, owner.email);
+  await tab(page, 'Settings').click();
+  await button(page, /^Account/).click();
+  await expect(button(page, /^Download all my data/)).toBeEnabled();
+  await device.goOffline();
+  await button(page, /^Download all my data/).click();
+
+  const { name, bytes } = await download(page, 'Download the rest');
+  expect(name).toMatch(/_without-history\.xlsx$/);
+  expect((await readWorkbook(bytes)).Deals).toHaveLength(4);
 });

@@ -37,8 +37,8 @@ test("another workspace's ids reach none of its rows", async () => {
     deal,
   ]);
   for (const result of results) expect(result).toMatchObject({ refusal: 'missing', row: null });
-  const history = await server.request('GET', `${ours.path}/history/${deal.rowId}`, ours.owner);
-  expect(history.body).toEqual({ changes: [] });
+  const history = await ours.owner.post(`${ours.path}/history`, { rowIds: [deal.rowId] });
+  expect(history).toEqual({ changes: [] });
   expect(await theirs.version()).toEqual(before);
 });
 
@@ -123,8 +123,8 @@ test('staff learn nothing of bills and receipts, by any route', async () => {
   expect(await workspace.push(staff, [rows.receipt])).toMatchObject([
     { refusal: 'not_allowed', row: null },
   ]);
-  const history = await server.request('GET', `${path}/history/${rows.receipt.rowId}`, staff);
-  expect(history.body).toEqual({ changes: [] });
+  const history = await staff.post(`${path}/history`, { rowIds: [rows.receipt.rowId] });
+  expect(history).toEqual({ changes: [] });
 });
 
 test.each(ISSUED)('not even the owner can push %s that the server never issued', async (name) => {

@@ -70,7 +70,10 @@ export const routeRules = {
       after: { table: 'deals', id: rows.deal.rowId, date: '2026-05-01' },
     }),
   },
-  'GET /v1/workspaces/:workspaceId/history/:rowId': { who: 'member' },
+  'POST /v1/workspaces/:workspaceId/history': {
+    who: 'member',
+    body: ({ rows }) => ({ rowIds: [rows.deal.rowId] }),
+  },
 
   'POST /v1/workspaces/:workspaceId/bills': { who: 'owner', body: billOrder },
   'POST /v1/workspaces/:workspaceId/bills/:billId/cancel': { who: 'owner' },
@@ -84,7 +87,6 @@ export async function soundRequest(route, workspace) {
   const [method, pattern] = route.split(' ');
   const known = {
     ':workspaceId': () => workspace.id,
-    ':rowId': () => workspace.rows.deal.rowId,
     ':memberId': async () => (await workspace.newStaff()).memberId,
     ':billId': () => issuedBill(workspace),
     ':provider': () => 'google',

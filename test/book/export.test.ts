@@ -1,23 +1,33 @@
 import { cancelIssued } from '@dealbook/book/bills/issue-bills';
-import { bookWorkbook } from '@dealbook/book/export/export-book';
+import { createBookWorkbook } from '@dealbook/book/export/export-book';
 import { isRegisterEmpty, registerWorkbook } from '@dealbook/book/export/export-bills';
 import { dealsCsv, dealsWorkbook } from '@dealbook/book/export/export-deals';
-import { saveReceipt } from '@dealbook/book/receipts/change-account';
+import {
+  deleteReceipt,
+  saveOpeningBalance,
+  saveReceipt,
+} from '@dealbook/book/receipts/change-account';
 import { findRow } from '@dealbook/book/store/read-rows';
+import { standingRows } from '@dealbook/book/store/standing-rows';
 import { readProfile } from '@dealbook/book/workspace/profile';
 import { dealsTable } from '@dealbook/domain/deals/deals-table';
 import { deliveriesTable } from '@dealbook/domain/deliveries/delivery';
+import { receiptsTable } from '@dealbook/domain/receipts/receipt';
 import { profilesTable } from '@dealbook/domain/workspaces/profile';
 import { expect, it } from 'vitest';
 import { billingOf, issueTo, receiptOf, TERMS } from '../support/billing';
 import { addContact, addDeal, addParties } from '../support/entries';
 import { unwatched } from '../support/imports';
+import { amend, send } from '../support/sending';
 import { testBook } from '../support/test-book';
 import { TWO_TRUCKS, USUAL_BROKERAGE } from '../support/trucks';
 import { readWorkbook } from '../support/workbook';
 
 const csvLines = async (book, filter = {}) =>
   (await dealsCsv(book, filter, unwatched)).content.split('\r\n').slice(1, -1);
+
+const downloadAllData = async (book, client = book.client) =>
+  readWorkbook((await createBookWorkbook(book, client, unwatched)).content);
 
 /** The chana deal, closed at 480 bags, between a seller in the broker's state and a buyer outside it. */
 async function billableBook() {
@@ -143,7 +153,7 @@ it('puts the whole workspace in one workbook, deleted deals apart', async () => 
   const gone = await findRow(book.db, dealsTable, await addDeal(book, await addParties(book)));
   await book.write((writer) => writer.delete(dealsTable, gone));
 
-  const sheets = await readWorkbook((await bookWorkbook(book, unwatched)).content);
+  const sheets = await downloadAllData(book);
   expect(
     Object.fromEntries(Object.entries(sheets).map(([name, rows]) => [name, rows.length])),
   ).toEqual({
@@ -154,6 +164,7 @@ it('puts the whole workspace in one workbook, deleted deals apart', async () => 
     'Bill Lines': 1,
     Receipts: 1,
     'Deleted Deals': 1,
+    History: 3,
     Business: 1,
     Members: 1,
     Templates: 4,
@@ -165,5 +176,76 @@ it('puts the whole workspace in one workbook, deleted deals apart', async () => 
 it('gives staff their deals, but not the whole workspace', async () => {
   const staff = await (await billableBook()).book.staffBook();
   expect(await csvLines(staff)).toHaveLength(1);
-  await expect(bookWorkbook(staff, unwatched)).rejects.toMatchObject({ code: 'not_allowed' });
+  await expect(downloadAllData(staff)).rejects.toMatchObject({ code: 'not_allowed' });
+});
+
+it('includes the exact text of each message sent', async () => {
+  const book = await testBook();
+  const parties = await addParties(book);
+  const { text } = await send(book, parties.buyerId, await addDeal(book, parties));
+  await book.sync();
+  expect((await downloadAllData(book))['Messages Sent']).toMatchObject([
+    { 'Deal No': 1, To: 'Shree Ganesh Dal Mill', Text: text },
+  ]);
+});
+
+it('includes each edited field with its old and new value', async () => {
+  const book = await testBook();
+  const dealId = await addDeal(book, await addParties(book));
+  await amend(book, dealId, { ratePaise: 590_000, buyerId: await addContact(book, 'Om Mill') });
+  await book.sync();
+  expect((await downloadAllData(book)).History).toMatchObject([
+    { 'Deal No': 1, By: 'Owner', Record: 'Deal', Change: 'Added' },
+    { Change: 'Edited', Field: 'Buyer', From: 'Shree Ganesh Dal Mill', To: 'Om Mill' },
+    { Change: 'Edited', Field: 'Rate', From: '5850.00', To: '5900.00' },
+  ]);
+});
+
+it('includes a value that lost a conflict', async () => {
+  const book = await testBook();
+  const dealId = await addDeal(book, await addParties(book));
+  await book.sync();
+  const staff = await book.staffBook();
+  await amend(staff, dealId, { ratePaise: 580_000 });
+  await book.clock.advance(1000);
+  await amend(book, dealId, { ratePaise: 590_000 });
+  await book.sync();
+  await staff.sync();
+  expect((await downloadAllData(book)).History.at(-1)).toMatchObject({
+    Change: 'Lost conflict',
+    Field: 'Rate',
+    From: '5800.00',
+    To: '5900.00',
+  });
+});
+
+it('includes the history of more deals than one request asks for', async () => {
+  const book = await testBook();
+  const parties = await addParties(book);
+  for (let index = 0; index < 60; index++) await addDeal(book, parties);
+  await book.sync();
+  const dealNumbers = (await downloadAllData(book)).History.map((row) => row['Deal No']);
+  expect(dealNumbers).toEqual(Array.from({ length: 60 }, (_, index) => index + 1));
+});
+
+it('lists only the opening balance that counts when a party was given two', async () => {
+  const { book, sellerId } = await billableBook();
+  for (const balancePaise of [100_000, 250_000]) {
+    await saveOpeningBalance(book, sellerId, null, { balanceDate: '2026-04-01', balancePaise });
+  }
+  expect((await downloadAllData(book))['Opening Balances']).toMatchObject([{ Owed: 2500 }]);
+});
+
+it('lists a deleted receipt on a separate sheet', async () => {
+  const { book, sellerId } = await billableBook();
+  await saveReceipt(book, sellerId, null, receiptOf(200_000));
+  await deleteReceipt(book, (await standingRows(book.db, receiptsTable))[0]);
+  const sheets = await downloadAllData(book);
+  expect(sheets.Receipts).toBeUndefined();
+  expect(sheets['Deleted Receipts']).toMatchObject([{ Received: 2000 }]);
+});
+
+it('says in the file name when the history is left out', async () => {
+  const { name } = await createBookWorkbook(await testBook(), null, unwatched);
+  expect(name).toBe('deal-book_2027-01-07_without-history.xlsx');
 });

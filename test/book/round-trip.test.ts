@@ -1,6 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { openBook } from '@dealbook/book/book';
-import { bookWorkbook } from '@dealbook/book/export/export-book';
+import { createBookWorkbook } from '@dealbook/book/export/export-book';
 import { dealsCsv, dealsWorkbook } from '@dealbook/book/export/export-deals';
 import { countQueue } from '@dealbook/book/queue/pending-changes';
 import { standingRows } from '@dealbook/book/store/standing-rows';
@@ -44,7 +44,7 @@ beforeAll(async () => {
   await writeSampleBook(site, { size: SIZE, seed: 1 }, async (book) => {
     sample.CSV = (await dealsCsv(book, {}, unwatched)).content;
     sample.Excel = (await dealsWorkbook(book, {}, unwatched)).content;
-    sample.whole = (await bookWorkbook(book, unwatched)).content;
+    sample.whole = (await createBookWorkbook(book, client, unwatched)).content;
     sample.firmName = (await readProfile(book)).firmName;
     sample.directory = await directoryOf(book);
     sample.intoItself = await previewFile(book, 'deals', sample.CSV);

@@ -16,10 +16,24 @@ describeContract(({ ownerBook, staffBook }) => {
     await amend(staff, dealId, { status: 'open' });
     await staff.sync();
 
-    expect(await owner.client.history(owner.scope, dealId)).toMatchObject([
+    expect(await owner.client.readHistory(owner.scope, [dealId])).toMatchObject([
       { tableName: 'deals', op: 'create', userId: staff.scope.userId },
       { tableName: 'sends', after: { text } },
       { before: { status: 'open' }, after: { status: 'cancelled' }, lost: {} },
+    ]);
+  });
+
+  test('one request returns the history of several deals', async () => {
+    const book = await ownerBook();
+    const parties = await addParties(book);
+    const dealIds = [await addDeal(book, parties), await addDeal(book, parties)];
+    await send(book, parties.buyerId, dealIds[0]);
+    await book.sync();
+
+    expect(await book.client.readHistory(book.scope, dealIds)).toMatchObject([
+      { tableName: 'deals', subjectId: dealIds[0] },
+      { tableName: 'deals', subjectId: dealIds[1] },
+      { tableName: 'sends', subjectId: dealIds[0] },
     ]);
   });
 

@@ -65,10 +65,8 @@ export function createHttpSyncClient(connection: Connection & EventConnection): 
     push: (scope, request) => post(scope, 'push', pushReplySchema, request),
     pull: (scope, request) => post(scope, 'pull', pullReplySchema, request),
     restore: (scope, request) => post(scope, 'restore', restoreReplySchema, request),
-    async history({ userId, workspaceId }, rowId) {
-      const path = `/v1/workspaces/${workspaceId}/history/${encodeURIComponent(rowId)}`;
-      return (await asUser(userId)({ method: 'GET', path, reply: historyReplySchema })).changes;
-    },
+    readHistory: async (scope, rowIds) =>
+      (await post(scope, 'history', historyReplySchema, { rowIds })).changes,
     issueBills: async (scope, request) =>
       (await post(scope, 'bills', issueBillsReplySchema, request)).billIds,
     async cancelBill(scope, billId) {

@@ -19,11 +19,11 @@ test("a deal's history is for the members of its workspace alone", async () => {
   const sale = newSale(buyer);
   await pushAs(owner, [buyer, sale, newSale(buyer)]);
 
-  expect(await staff.client.history(staff, sale.rowId)).toMatchObject([
+  expect(await staff.client.readHistory(staff, [sale.rowId])).toMatchObject([
     { id: sale.id, userId: owner.userId, after: sale.values },
   ]);
-  expect(await stranger.client.history(stranger, sale.rowId)).toEqual([]);
+  expect(await stranger.client.readHistory(stranger, [sale.rowId])).toEqual([]);
   await expect(
-    stranger.client.history({ ...stranger, workspaceId: owner.workspaceId }, sale.rowId),
+    stranger.client.readHistory({ ...stranger, workspaceId: owner.workspaceId }, [sale.rowId]),
   ).rejects.toMatchObject({ code: 'not_member' });
 });

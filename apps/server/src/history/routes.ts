@@ -1,6 +1,9 @@
 import { readableTables } from '@dealbook/domain/sync/tables';
-import { idSchema } from '@dealbook/domain/text/fields';
-import { historyReplySchema, type LoggedChange } from '@dealbook/domain/wire/history';
+import {
+  historyReplySchema,
+  historyRequestSchema,
+  type LoggedChange,
+} from '@dealbook/domain/wire/history';
 import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
 import { requireSession } from '../auth/session';
 import type { ServerContext } from '../context';
@@ -8,19 +11,20 @@ import type { Db } from '../db/database';
 import { requireMembership, scopeOf, workspaceParams, type Scope } from '../workspaces/membership';
 
 const schema = {
-  summary: 'Read the changes to one row and to the rows that hang on it',
-  params: workspaceParams.extend({ rowId: idSchema }),
+  summary: 'Read the changes to some rows and to their child rows',
+  params: workspaceParams,
+  body: historyRequestSchema,
   response: { 200: historyReplySchema },
 };
 
-async function readHistory(db: Db, scope: Scope, rowId: string): Promise<LoggedChange[]> {
+async function readHistory(db: Db, scope: Scope, rowIds: string[]): Promise<LoggedChange[]> {
   const { role } = await requireMembership(db, scope);
   const readable = readableTables(role).map(({ name }) => name);
   return db
     .selectFrom('changes')
     .selectAll()
     .where('workspaceId', '=', scope.workspaceId)
-    .where('subjectId', '=', rowId)
+    .where('subjectId', 'in', rowIds)
     .where('tableName', 'in', readable)
     .where('verdict', '!=', 'refused')
     .orderBy('position')
@@ -33,8 +37,8 @@ export const historyRoutes: FastifyPluginCallbackZod<{ context: ServerContext }>
   done,
 ) => {
   requireSession(app, context);
-  app.get('/v1/workspaces/:workspaceId/history/:rowId', { schema }, async (request) => ({
-    changes: await readHistory(context.db, scopeOf(request), request.params.rowId),
+  app.post('/v1/workspaces/:workspaceId/history', { schema }, async (request) => ({
+    changes: await readHistory(context.db, scopeOf(request), request.body.rowIds),
   }));
   done();
 };

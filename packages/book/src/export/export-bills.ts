@@ -8,15 +8,16 @@ import {
   receiptColumns,
 } from '@dealbook/domain/export/bill-columns';
 import { tableOf } from '@dealbook/domain/export/columns';
-import { openingBalancesTable } from '@dealbook/domain/receipts/opening-balance';
 import { receiptsTable, type Receipt } from '@dealbook/domain/receipts/receipt';
 import type { Progress } from '@dealbook/domain/sheets/progress';
 import type { Table } from '@dealbook/domain/sheets/table';
 import type { Book } from '../book';
+import { listOpeningBalances } from '../receipts/accounts';
 import { standingRows } from '../store/standing-rows';
 import { fromStored } from '../store/stored-row';
 import { workbookFile, type ExportFile } from './export-file';
 import { partyNamer } from './party-namer';
+import { createRowTables } from './row-tables';
 
 const ALL_TIME: DateRange = { from: '0000-01-01', to: '9999-12-31' };
 
@@ -70,17 +71,13 @@ export async function registerWorkbook(
   );
 }
 
-export async function billingTables(book: Book): Promise<Table[]> {
-  const { bills, receipts } = await readRegister(book, ALL_TIME);
+export async function createBillingTables(book: Book): Promise<Table[]> {
+  const { bills } = await readRegister(book, ALL_TIME);
   const party = await partyNamer(book);
   return [
     tableOf('Bills', billColumns, bills),
     tableOf('Bill Lines', billLineColumns(bills), await standingRows(book.db, billLinesTable)),
-    tableOf('Receipts', receiptColumns(party), receipts),
-    tableOf(
-      'Opening Balances',
-      openingBalanceColumns(party),
-      await standingRows(book.db, openingBalancesTable),
-    ),
+    ...(await createRowTables(book, receiptsTable, 'Receipts', receiptColumns(party))),
+    tableOf('Opening Balances', openingBalanceColumns(party), await listOpeningBalances(book)),
   ];
 }

@@ -3,15 +3,16 @@ import { deliveriesTable } from '@dealbook/domain/deliveries/delivery';
 import {
   businessColumns,
   contactColumns,
-  deliveryColumns,
+  getDeliveryColumns,
+  getSendColumns,
   memberColumns,
   responseColumns,
-  sendColumns,
   templateColumns,
   type Names,
 } from '@dealbook/domain/export/book-columns';
 import { tableOf } from '@dealbook/domain/export/columns';
 import { UNNUMBERED, workbookColumns } from '@dealbook/domain/export/deal-columns';
+import { createHistoryTable } from '@dealbook/domain/export/history-table';
 import { responsesTable } from '@dealbook/domain/sending/response';
 import { sendsTable } from '@dealbook/domain/sending/send';
 import { stage, type Progress } from '@dealbook/domain/sheets/progress';
@@ -21,13 +22,15 @@ import { ServiceError } from '@dealbook/domain/wire/errors';
 import { profilesTable } from '@dealbook/domain/workspaces/profile';
 import type { Book } from '../book';
 import { creatorNames } from '../deals/creators';
+import { downloadBookHistory, type BookHistory, type HistoryClient } from '../history/book-history';
 import { standingRows } from '../store/standing-rows';
 import { bodyFor, readStationery } from '../templates/templates';
 import { listMembers } from '../workspace/members';
-import { billingTables } from './export-bills';
+import { createBillingTables } from './export-bills';
 import { tableOfDeals } from './export-deals';
 import { workbookFile, type ExportFile } from './export-file';
 import { partyNamer } from './party-namer';
+import { createRowTables } from './row-tables';
 
 async function readNames(book: Book): Promise<Names> {
   const deals = await book.db.selectFrom('deals').select(['id', 'dealNo']).execute();
@@ -40,18 +43,22 @@ async function readNames(book: Book): Promise<Names> {
   };
 }
 
-async function dealingTables(book: Book): Promise<Table[]> {
+async function createActivityTables(
+  book: Book,
+  { events, messages }: BookHistory,
+): Promise<Table[]> {
   const names = await readNames(book);
   const sends = await standingRows(book.db, sendsTable);
   const responses = await standingRows(book.db, responsesTable);
   return [
-    tableOf('Deliveries', deliveryColumns(names), await standingRows(book.db, deliveriesTable)),
-    tableOf('Messages Sent', sendColumns(names), sends),
+    ...(await createRowTables(book, deliveriesTable, 'Deliveries', getDeliveryColumns(names))),
+    tableOf('Messages Sent', getSendColumns(names, messages), sends),
     tableOf(
       'Confirmations',
       responseColumns(names, sends),
       responses.filter(({ answer }) => answer !== 'lapsed'),
     ),
+    createHistoryTable(names, events),
   ];
 }
 
@@ -67,37 +74,36 @@ async function settingTables(book: Book): Promise<Table[]> {
   ];
 }
 
-/** The whole workspace, with a sheet for each thing that it has any of. Only for its owner. */
-export async function bookWorkbook(
+async function createDealTable(book: Book, deleted: 0 | 1, progress: Progress): Promise<Table> {
+  const query = book.db.selectFrom('deals').where('deals.deleted', '=', deleted);
+  const table = await tableOfDeals(book, query, workbookColumns(book.membership), progress);
+  return deleted ? { ...table, name: 'Deleted Deals' } : table;
+}
+
+/**
+ * The whole workspace, for its owner only. Empty sheets are omitted. If `client` is null, the
+ * history and the message texts are omitted too, because only the server has them.
+ */
+export async function createBookWorkbook(
   book: Book,
+  client: HistoryClient | null,
   progress: Progress,
 ): Promise<ExportFile<Uint8Array>> {
-  const { role } = book.membership;
-  if (role !== 'owner') throw new ServiceError('not_allowed');
-  const columns = workbookColumns(book.membership);
-  const deals = book.db.selectFrom('deals');
-  const standing = await tableOfDeals(
-    book,
-    deals.where('deals.deleted', '=', 0),
-    columns,
-    stage(progress, 0, 0.5),
-  );
-  const deleted = await tableOfDeals(
-    book,
-    deals.where('deals.deleted', '=', 1),
-    columns,
-    stage(progress, 0.5, 0.55),
-  );
-  const others = [
-    tableOf('Contacts', contactColumns, await standingRows(book.db, contactsTable)),
-    ...(await dealingTables(book)),
-    ...(await billingTables(book)),
-    { ...deleted, name: 'Deleted Deals' },
+  if (book.membership.role !== 'owner') throw new ServiceError('not_allowed');
+  const history: BookHistory = client
+    ? await downloadBookHistory(book, client, stage(progress, 0, 0.4))
+    : { events: [], messages: new Map() };
+  const deals = await createDealTable(book, 0, stage(progress, 0.4, 0.65));
+  const otherTables = [
+    await createDealTable(book, 1, stage(progress, 0.65, 0.7)),
+    ...(await createRowTables(book, contactsTable, 'Contacts', contactColumns)),
+    ...(await createActivityTables(book, history)),
+    ...(await createBillingTables(book)),
     ...(await settingTables(book)),
   ];
   return workbookFile(
-    `deal-book_${book.today()}`,
-    [standing, ...others.filter(({ rows }) => rows.length > 0)],
-    stage(progress, 0.55, 1),
+    `deal-book_${book.today()}${client ? '' : '_without-history'}`,
+    [deals, ...otherTables.filter(({ rows }) => rows.length > 0)],
+    stage(progress, 0.7, 1),
   );
 }

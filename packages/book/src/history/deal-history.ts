@@ -18,12 +18,12 @@ export interface DealHistory {
 /** Joins the server's log of a deal with what this book knows: the answers and the names. */
 export async function readDealHistory(
   book: Book,
-  client: Pick<SyncClient, 'history'>,
+  client: Pick<SyncClient, 'readHistory'>,
   dealId: string,
 ): Promise<DealHistory | null> {
   const deal = await findRow(book.db, dealsTable, dealId);
   if (!deal) return null;
-  const changes = await client.history(book.scope, dealId);
+  const changes = await client.readHistory(book.scope, [dealId]);
   const correspondence = (await readCorrespondence(book.db, [deal]))(dealId);
   const partyIds = [deal, ...changes.flatMap(({ before, after, lost }) => [before, after, lost])]
     .flatMap((values) => referencesIn(dealsTable, values))

@@ -53,8 +53,8 @@ export interface SyncClient extends WorkspaceClient {
   push: (scope: Scope, request: PushRequest) => Promise<PushReply>;
   pull: (scope: Scope, request: PullRequest) => Promise<PullReply>;
   restore: (scope: Scope, request: RestoreRequest) => Promise<RestoreReply>;
-  /** The log of one row and of the rows that hang on it, oldest first. */
-  history: (scope: Scope, rowId: string) => Promise<LoggedChange[]>;
+  /** The changes to `rowIds` and their child rows, oldest first. */
+  readHistory: (scope: Scope, rowIds: readonly string[]) => Promise<LoggedChange[]>;
   /** Returns each order's bill id, or null if it is outdated. The bills arrive with the next pull. */
   issueBills: (scope: Scope, request: IssueBillsRequest) => Promise<(string | null)[]>;
   cancelBill: (scope: Scope, billId: string) => Promise<void>;

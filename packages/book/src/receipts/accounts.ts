@@ -1,5 +1,8 @@
 import { settle, type Account, type AccountRows } from '@dealbook/domain/receipts/account';
-import { openingBalancesTable } from '@dealbook/domain/receipts/opening-balance';
+import {
+  openingBalancesTable,
+  type OpeningBalance,
+} from '@dealbook/domain/receipts/opening-balance';
 import { receiptsTable } from '@dealbook/domain/receipts/receipt';
 import { sql } from 'kysely';
 import type { Book } from '../book';
@@ -14,37 +17,52 @@ function noRows(): AccountRows {
   return { opening: null, bills: [], receipts: [] };
 }
 
-async function rowsByParty({ db }: Book, only?: string): Promise<Map<string, AccountRows>> {
-  const counts = sql<boolean>`deleted = 0 and ${only === undefined ? sql`true` : sql`partyId = ${only}`}`;
+/** One for each party, or for `partyId` alone: the latest, if two devices each made one. */
+export async function listOpeningBalances(
+  { db }: Book,
+  partyId?: string,
+): Promise<OpeningBalance[]> {
+  const query = db.selectFrom('openingBalances').selectAll().orderBy('updatedAt').orderBy('id');
+  const rows = await (
+    partyId === undefined ? query : query.where('partyId', '=', partyId)
+  ).execute();
+  const latestByParty = new Map(rows.map((row) => [row.partyId, row]));
+  return [...latestByParty.values()].map((row) => fromStored(openingBalancesTable, row));
+}
+
+async function readRowsByParty(
+  book: Book,
+  onlyPartyId?: string,
+): Promise<Map<string, AccountRows>> {
+  const { db } = book;
+  const isIncluded = sql<boolean>`deleted = 0 and ${onlyPartyId === undefined ? sql`true` : sql`partyId = ${onlyPartyId}`}`;
   const byParty = new Map<string, AccountRows>();
-  const rowsOf = ({ partyId }: { partyId: string }): AccountRows => {
+  const getPartyRows = ({ partyId }: { partyId: string }): AccountRows => {
     const rows = byParty.get(partyId) ?? noRows();
     byParty.set(partyId, rows);
     return rows;
   };
-  const openings = db.selectFrom('openingBalances').selectAll().orderBy('updatedAt').orderBy('id');
   const bills = db
     .selectFrom('bills')
     .select(['id', 'partyId', 'billDate', 'series', 'serial', 'totalPaise'])
     .where('cancelledAt', 'is', null);
-  for (const row of await openings.where(counts).execute()) {
-    rowsOf(row).opening = fromStored(openingBalancesTable, row);
-  }
-  for (const row of await bills.where(counts).execute()) rowsOf(row).bills.push(row);
-  for (const row of await db.selectFrom('receipts').selectAll().where(counts).execute()) {
-    rowsOf(row).receipts.push(fromStored(receiptsTable, row));
+  for (const opening of await listOpeningBalances(book, onlyPartyId))
+    getPartyRows(opening).opening = opening;
+  for (const row of await bills.where(isIncluded).execute()) getPartyRows(row).bills.push(row);
+  for (const row of await db.selectFrom('receipts').selectAll().where(isIncluded).execute()) {
+    getPartyRows(row).receipts.push(fromStored(receiptsTable, row));
   }
   return byParty;
 }
 
 export async function readAccount(book: Book, partyId: string): Promise<PartyAccount> {
-  const rows = (await rowsByParty(book, partyId)).get(partyId) ?? noRows();
+  const rows = (await readRowsByParty(book, partyId)).get(partyId) ?? noRows();
   return { ...settle(rows), opening: rows.opening };
 }
 
 /** Every party that owes money or has paid in advance, the largest debt first. */
-export async function openAccounts(book: Book): Promise<NamedAccount[]> {
-  const byParty = await rowsByParty(book);
+export async function openAcisIncluded(book: Book): Promise<NamedAccount[]> {
+  const byParty = await readRowsByParty(book);
   const names = await partyNames(book, [...byParty.keys()]);
   return [...byParty]
     .map(([partyId, rows]) => ({ ...settle(rows), partyId, name: names.get(partyId) ?? '' }))

@@ -2,14 +2,14 @@ import type { BrokerageRate } from '../brokerage/brokerage-rate';
 import { formatBrokerageRate } from '../brokerage/rate-words';
 import type { Contact } from '../contacts/contact';
 import { unitPlural } from '../deals/unit-words';
-import type { Delivery } from '../deliveries/delivery';
+import type { Delivery, NewDelivery } from '../deliveries/delivery';
 import type { SendResponse } from '../sending/response';
-import type { Send } from '../sending/send';
+import type { Send, SentMessage } from '../sending/send';
 import type { TemplateKind } from '../templates/template';
 import { languageNames } from '../text/language';
 import type { Member } from '../workspaces/member';
 import type { Profile } from '../workspaces/profile';
-import { count, date, text, thousandths, time, word, type Column } from './columns';
+import { count, date, flag, text, thousandths, time, word, type Column } from './columns';
 
 /** A sheet names what the book refers to by id. */
 export interface Names {
@@ -18,15 +18,11 @@ export interface Names {
   member: (userId: string) => string | undefined;
 }
 
-function yesOrNo(isSo: boolean): string {
-  return isSo ? 'Yes' : 'No';
-}
-
 function rateWords(rate: BrokerageRate | null): string | null {
   return rate && formatBrokerageRate(rate, null, 'en');
 }
 
-const rateColumns: Column<Pick<Contact, 'brokerage'>>[] = [
+export const rateColumns: Column<Pick<Contact, 'brokerage'>>[] = [
   text('Seller Brokerage Rate', ({ brokerage }) => rateWords(brokerage.seller)),
   text('Buyer Brokerage Rate', ({ brokerage }) => rateWords(brokerage.buyer)),
 ];
@@ -41,7 +37,7 @@ export const contactColumns: Column<Contact>[] = [
   text('Tax ID', (contact) => contact.taxId),
   text('Notes', (contact) => contact.notes),
   ...rateColumns,
-  text('Archived', (contact) => yesOrNo(contact.archived)),
+  flag('Archived', (contact) => contact.archived),
 ];
 
 export const businessColumns: Column<Profile>[] = [
@@ -49,7 +45,7 @@ export const businessColumns: Column<Profile>[] = [
   text('Address', (profile) => profile.addressLine),
   text('Phone', (profile) => profile.phone),
   text('Tax ID', (profile) => profile.taxId),
-  text('GST Registered', (profile) => yesOrNo(profile.gstRegistered)),
+  flag('GST Registered', (profile) => profile.gstRegistered),
   text('Signature', (profile) => profile.signature),
   text('Bank Details', (profile) => profile.bankDetails),
   text('UPI ID', (profile) => profile.upiId),
@@ -70,25 +66,41 @@ export const templateColumns: Column<{ kind: TemplateKind; body: string }>[] = [
   text('Template', (template) => template.body),
 ];
 
-export function deliveryColumns(names: Names): Column<Delivery>[] {
+export const deliveryFieldColumns: Column<NewDelivery>[] = [
+  date('Date', (delivery) => delivery.deliveryDate),
+  thousandths('Quantity', (delivery) => delivery.quantityMilli),
+  text('Quantity Unit', (delivery) => unitPlural(delivery.quantityUnit, 'en')),
+  thousandths('Net Kg', (delivery) => delivery.netWeightGrams),
+  text('Truck No', (delivery) => delivery.truckNo),
+  text("Seller's Bill No", (delivery) => delivery.billNo),
+];
+
+export function getDeliveryColumns(names: Names): Column<Delivery>[] {
   return [
     count('Deal No', (delivery) => names.deal(delivery.dealId)),
-    date('Date', (delivery) => delivery.deliveryDate),
-    thousandths('Quantity', (delivery) => delivery.quantityMilli),
-    text('Quantity Unit', (delivery) => unitPlural(delivery.quantityUnit, 'en')),
-    thousandths('Net Kg', (delivery) => delivery.netWeightGrams),
-    text('Truck No', (delivery) => delivery.truckNo),
-    text("Seller's Bill No", (delivery) => delivery.billNo),
+    ...deliveryFieldColumns,
     text('Created By', (delivery) => names.member(delivery.createdBy)),
   ];
 }
 
-export function sendColumns(names: Names): Column<Send>[] {
+const CHANNEL_NAMES = { whatsapp: 'WhatsApp', business: 'WhatsApp Business', clipboard: 'Copied' };
+
+/** `messages` is keyed by the send's id. */
+export function getSendColumns(
+  names: Names,
+  messages: ReadonlyMap<string, SentMessage>,
+): Column<Send>[] {
   return [
     count('Deal No', (send) => names.deal(send.dealId)),
     time('Sent', (send) => send.updatedAt),
     text('To', (send) => names.party(send.partyId)),
     text('Sent By', (send) => names.member(send.createdBy)),
+    text('Phone', (send) => messages.get(send.id)?.toPhone),
+    text('Through', (send) => {
+      const message = messages.get(send.id);
+      return message && CHANNEL_NAMES[message.channel];
+    }),
+    text('Text', (send) => messages.get(send.id)?.text),
   ];
 }
 

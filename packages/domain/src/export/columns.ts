@@ -24,6 +24,7 @@ function columnOf<Value>(kind: Heading['kind'], write: (value: Value) => string)
 }
 
 export const text = columnOf<string>('text', String);
+export const flag = columnOf<boolean>('text', (value) => (value ? 'Yes' : 'No'));
 export const count = columnOf<number | string>('number', String);
 export const thousandths = columnOf<number>('number', (milli) => plainDecimal(milli, 3));
 export const money = columnOf<number | bigint>('money', plainRupees);

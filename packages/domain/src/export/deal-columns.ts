@@ -7,7 +7,7 @@ import { dealValue, weightGrams } from '../deals/value';
 import { deliveredQuantity, pendingQuantity, type Truckload } from '../deliveries/goods';
 import { plainDecimal } from '../numbers/decimal';
 import type { Membership, TradeRole } from '../workspaces/workspace';
-import { count, date, money, text, thousandths, word, type Column } from './columns';
+import { count, date, flag, money, text, thousandths, word, type Column } from './columns';
 
 export interface ExportedDeal extends NamedDeal {
   creator: string | null;
@@ -84,5 +84,6 @@ export function workbookColumns({ workspace, role }: Membership): Column<Exporte
     ...paying.flatMap(({ side }) => brokerageColumns(side, ownerRole)),
     text('Notes', (deal) => deal.notes),
     text('Reference', (deal) => deal.reference),
+    flag('Billed Before Import', (deal) => (deal.imported ? deal.billedElsewhere : null)),
   ];
 }

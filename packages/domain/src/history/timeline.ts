@@ -20,7 +20,7 @@ type MemberEvent =
   | ({ kind: 'deal' } & Revision<NewDeal>)
   | ({ kind: 'delivery' } & Revision<NewDelivery>)
   /** The message is null where a server lost its log and got the send back from a device. */
-  | { kind: 'sent'; message: SentMessage | null };
+  | { kind: 'sent'; sendId: string; message: SentMessage | null };
 
 interface Answer {
   kind: 'confirmed' | 'disputed';
@@ -52,7 +52,7 @@ function revise<Row>(
   };
 }
 
-function memberEvent(change: LoggedChange, known: object | undefined): MemberEvent | null {
+function toMemberEvent(change: LoggedChange, known: object | undefined): MemberEvent | null {
   switch (change.tableName) {
     case dealsTable.name: {
       const revision = revise(dealSchema, change, known);
@@ -63,17 +63,22 @@ function memberEvent(change: LoggedChange, known: object | undefined): MemberEve
       return revision && { kind: 'delivery', ...revision };
     }
     case sendsTable.name:
-      return { kind: 'sent', message: sentMessageSchema.safeParse(change.after).data ?? null };
+      return {
+        kind: 'sent',
+        sendId: change.rowId,
+        message: sentMessageSchema.safeParse(change.after).data ?? null,
+      };
     default:
       return null;
   }
 }
 
-function memberEvents(deal: Deal, changes: readonly LoggedChange[]): TimelineEvent[] {
+/** The events in `changes`, in the same order. */
+export function listMemberEvents(deal: Deal, changes: readonly LoggedChange[]): TimelineEvent[] {
   const rows = new Map<string, object>([[deal.id, deal]]);
   return changes.flatMap((change) => {
     const { id, at, userId, rowId } = change;
-    const event = memberEvent(change, rows.get(rowId));
+    const event = toMemberEvent(change, rows.get(rowId));
     rows.set(rowId, { ...rows.get(rowId), ...change.after });
     return event ? [{ id, at, userId, ...event }] : [];
   });
@@ -88,7 +93,7 @@ export function dealTimeline(
   changes: readonly LoggedChange[],
   { sends, responses }: Correspondence,
 ): TimelineEvent[] {
-  const events = memberEvents(deal, changes);
+  const events = listMemberEvents(deal, changes);
   const inOrder = [...responses].sort(inAnswerOrder);
   for (const { id, updatedAt: at, answer, sendId, remark } of inOrder) {
     if (answer === 'lapsed') continue;

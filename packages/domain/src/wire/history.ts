@@ -8,6 +8,8 @@ const loggedChangeSchema = z.object({
   id: idSchema,
   tableName: z.string(),
   rowId: idSchema,
+  /** The requested row that this change belongs to: `rowId` itself, or that row's parent. */
+  subjectId: idSchema,
   op,
   userId: idSchema,
   at: instantSchema,
@@ -18,5 +20,11 @@ const loggedChangeSchema = z.object({
 
 export type LoggedChange = z.infer<typeof loggedChangeSchema>;
 
-/** What was done to one row and to the rows that hang on it, in the order that the server took it. */
+export const MAX_HISTORY_ROW_IDS = 1000;
+
+export const historyRequestSchema = z.object({
+  rowIds: z.array(idSchema).min(1).max(MAX_HISTORY_ROW_IDS),
+});
+
+/** The changes to the requested rows and their child rows, in commit order. */
 export const historyReplySchema = z.object({ changes: z.array(loggedChangeSchema) });

@@ -7,16 +7,20 @@ import { useAction, type Action } from '../../ui/form/use-action';
 import { useBook } from '../session/book-context';
 import { useProgress } from './use-progress';
 
-/** Writes a file and hands it to the share sheet. `done` runs from 0 to 1 meanwhile. */
+/** Writes a file and hands it to the share sheet. `write` returns null to cancel. */
 export function useExport(
-  write: (book: Book, progress: Progress) => Promise<ExportFile>,
+  write: (book: Book, progress: Progress) => Promise<ExportFile | null>,
 ): Action<[]> & { done: number } {
   const { t } = useTranslation('export');
   const book = useBook();
   const { files } = useServices();
   const { done, begin } = useProgress();
-  const action = useAction(async () => files.share(await write(book, begin())), {
-    explain: () => t('failed'),
-  });
+  const action = useAction(
+    async () => {
+      const file = await write(book, begin());
+      if (file) await files.share(file);
+    },
+    { explain: () => t('failed') },
+  );
   return { ...action, done };
 }

@@ -21,5 +21,11 @@ export const exporting = {
     title: 'Download all my data',
     summary: 'The whole book in one Excel file',
     writing: 'Writing the file: {{percent}}%',
+    noHistory: {
+      title: "Couldn't fetch the history",
+      message:
+        "Each deal's history and the messages you sent are on the server, which can't be reached now. Try again when you're online, or download everything else.",
+      confirm: 'Download the rest',
+    },
   },
 } as const;
