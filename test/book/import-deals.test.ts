@@ -76,6 +76,12 @@ it('knows an imported deal by its old number after its rate was corrected', asyn
   expect((await previewFile(book, 'deals', REGISTER, ANSWERS)).added).toEqual([]);
 });
 
+it('finds an imported deal by an old number in Devanagari digits', async () => {
+  const book = await testBook();
+  await importFile(book, 'deals', `Sauda No,${register(`४७१,${row()}`)}`, ANSWERS);
+  expect((await listDeals(book, { search: '४७१' })).deals).toHaveLength(1);
+});
+
 it('writes nothing while a question is open, or when the import stops halfway', async () => {
   const book = await testBook();
   await expect(

@@ -1,10 +1,11 @@
 import { listDeals } from '@dealbook/book/deals/list-deals';
+import { commitImport } from '@dealbook/book/import/commit-import';
 import { countQueue } from '@dealbook/book/queue/pending-changes';
 import { standingRows } from '@dealbook/book/store/standing-rows';
 import { contactsTable } from '@dealbook/domain/contacts/contact';
 import { dealsTable } from '@dealbook/domain/deals/deals-table';
 import { expect, it } from 'vitest';
-import { importFile } from '../support/imports';
+import { importFile, previewFile, unwatched } from '../support/imports';
 import { manualClock } from '../support/manual-clock';
 import { amend } from '../support/sending';
 import { testBook } from '../support/test-book';
@@ -37,6 +38,17 @@ it('adds the deals and parties of one file once', async () => {
   expect((await readDeals(staff)).map(({ dealNo }) => dealNo)).toEqual([1, 2]);
   expect(await standingRows(staff.db, contactsTable)).toHaveLength(2);
   expect(await countQueue(staff.db)).toEqual({ pending: 0, refused: 0 });
+});
+
+it('does not add the rows that a pull brought after the preview', async () => {
+  const { owner, staff } = await openDevices();
+  const plan = await previewFile(staff, 'deals', REGISTER, ANSWERS);
+  await importFile(owner, 'deals', REGISTER, ANSWERS);
+  await syncInOrder(owner, staff);
+  await commitImport(staff, plan, unwatched);
+
+  expect(await readDeals(staff)).toHaveLength(2);
+  expect(await standingRows(staff.db, contactsTable)).toHaveLength(2);
 });
 
 it('adds the contacts of one file once', async () => {

@@ -3,7 +3,7 @@ import { searchedDigits } from '@dealbook/domain/contacts/phone-search';
 import { searchWords } from '@dealbook/domain/text/search-key';
 import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Book } from '../book';
-import { contactHasWord } from '../deals/contact-search-key';
+import { contactHasWord } from './contact-search-key';
 import type { BookSchema } from '../store/schema';
 import { fromStored, type Stored } from '../store/stored-row';
 

@@ -6,7 +6,7 @@ import {
 } from '@dealbook/domain/text/search-key';
 import { sql } from 'kysely';
 import type { Book } from '../book';
-import { contactHasWord } from './contact-search-key';
+import { contactHasWord } from '../contacts/contact-search-key';
 import { FEW_DEALS, hasParty, oneOf, type Criterion } from './criterion';
 import { distinctValues } from './distinct-values';
 

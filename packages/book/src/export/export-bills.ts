@@ -77,7 +77,11 @@ export async function createBillingTables(book: Book): Promise<Table[]> {
   return [
     tableOf('Bills', billColumns, bills),
     tableOf('Bill Lines', billLineColumns(bills), await standingRows(book.db, billLinesTable)),
-    ...(await createRowTables(book, receiptsTable, 'Receipts', receiptColumns(party))),
+    ...(await createRowTables(book, receiptsTable, {
+      name: 'Receipts',
+      columns: receiptColumns(party),
+      sortField: 'receiptDate',
+    })),
     tableOf('Opening Balances', openingBalanceColumns(party), await listOpeningBalances(book)),
   ];
 }

@@ -51,7 +51,11 @@ async function createActivityTables(
   const sends = await standingRows(book.db, sendsTable);
   const responses = await standingRows(book.db, responsesTable);
   return [
-    ...(await createRowTables(book, deliveriesTable, 'Deliveries', getDeliveryColumns(names))),
+    ...(await createRowTables(book, deliveriesTable, {
+      name: 'Deliveries',
+      columns: getDeliveryColumns(names),
+      sortField: 'deliveryDate',
+    })),
     tableOf('Messages Sent', getSendColumns(names, messages), sends),
     tableOf(
       'Confirmations',
@@ -96,7 +100,7 @@ export async function createBookWorkbook(
   const deals = await createDealTable(book, 0, stage(progress, 0.4, 0.65));
   const otherTables = [
     await createDealTable(book, 1, stage(progress, 0.65, 0.7)),
-    ...(await createRowTables(book, contactsTable, 'Contacts', contactColumns)),
+    ...(await createRowTables(book, contactsTable, { name: 'Contacts', columns: contactColumns })),
     ...(await createActivityTables(book, history)),
     ...(await createBillingTables(book)),
     ...(await settingTables(book)),

@@ -10,7 +10,6 @@ import {
   type AddedDeal,
   type ContactsPlan,
   type DealsPlan,
-  type Plan,
   type PlannedContact,
 } from '@dealbook/domain/import/plan';
 import { inDateOrder } from '@dealbook/domain/import/plan-deals';
@@ -20,16 +19,18 @@ import type { Writer } from '../queue/writer';
 import { standingRows } from '../store/standing-rows';
 import { readProfile } from '../workspace/profile';
 import { createImportedRows } from './create-imported-rows';
+import type { ImportPlan } from './plan-import';
 
 async function createContacts(
   writer: Writer,
   planned: readonly PlannedContact[],
+  takenIds: ReadonlySet<string>,
   progress: Progress,
 ): Promise<Map<Party, string | undefined>> {
   const ids = new Map<Party, string | undefined>();
   await inSlices(planned, progress, async (slice) => {
     const rows = slice.map((row) => ({ idSeed: getContactIdSeed(row), entry: row.contact }));
-    const createdIds = await createImportedRows(writer, contactsTable, rows);
+    const createdIds = await createImportedRows(writer, contactsTable, rows, takenIds);
     slice.forEach(({ contact }, index) => ids.set(contact, createdIds[index]));
   });
   return ids;
@@ -37,23 +38,32 @@ async function createContacts(
 
 async function writeContacts(
   writer: Writer,
-  plan: ContactsPlan,
+  plan: ImportPlan<ContactsPlan>,
   progress: Progress,
 ): Promise<void> {
   const share = plan.added.length / (plan.added.length + plan.completed.length);
-  await createContacts(writer, plan.added, stage(progress, 0, share));
+  await createContacts(writer, plan.added, plan.takenIds, stage(progress, 0, share));
   await inSlices(plan.completed, stage(progress, share, 1), async (slice) => {
     for (const { contact, edits } of slice) await writer.update(contactsTable, contact, edits);
   });
 }
 
-async function writeDeals(writer: Writer, plan: DealsPlan, progress: Progress): Promise<void> {
+async function writeDeals(
+  writer: Writer,
+  plan: ImportPlan<DealsPlan>,
+  progress: Progress,
+): Promise<void> {
   const slots = brokerageSlots(writer.membership.workspace.ownerRole);
   const profile = await readProfile(writer);
   const contacts = new Map(
     (await standingRows(writer.db, contactsTable)).map((each) => [each.id, each]),
   );
-  const newIds = await createContacts(writer, plan.newParties, stage(progress, 0, 0.05));
+  const newIds = await createContacts(
+    writer,
+    plan.newParties,
+    plan.takenIds,
+    stage(progress, 0, 0.05),
+  );
 
   function getPartyId(party: Party | undefined): string | null {
     return (party && ('id' in party ? party.id : newIds.get(party))) ?? null;
@@ -77,12 +87,16 @@ async function writeDeals(writer: Writer, plan: DealsPlan, progress: Progress): 
   // The server numbers deals as they arrive, so the oldest go first.
   await inSlices(inDateOrder(plan.added), stage(progress, 0.05, 1), (deals) => {
     const rows = deals.map((deal) => ({ idSeed: deal.idSeed, entry: buildDeal(deal) }));
-    return createImportedRows(writer, dealsTable, rows);
+    return createImportedRows(writer, dealsTable, rows, plan.takenIds);
   });
 }
 
 /** Writes all of the plan, or none of it. */
-export async function commitImport(book: Book, plan: Plan, progress: Progress): Promise<void> {
+export async function commitImport(
+  book: Book,
+  plan: ImportPlan,
+  progress: Progress,
+): Promise<void> {
   if (openQuestions(plan).length > 0)
     throw new Error('The import has questions that are not answered');
   await book.write((writer) =>

@@ -5,8 +5,10 @@ import { v7 as uuidV7 } from 'uuid';
 import type { Writer } from '../queue/writer';
 import { readRows } from '../store/read-rows';
 
-function deriveId({ timestamp, content }: IdSeed, salt: string): string {
-  return uuidV7({ msecs: timestamp, random: hashValues([salt, ...content]) });
+/** Rehashes an id in `takenIds`, which belongs to an earlier import's deleted or edited row. */
+function deriveId(seed: IdSeed, salt: string, takenIds: ReadonlySet<string>): string {
+  const id = uuidV7({ msecs: seed.timestamp, random: hashValues([salt, ...seed.content]) });
+  return takenIds.has(id) ? deriveId(seed, id, takenIds) : id;
 }
 
 /**
@@ -17,19 +19,17 @@ export async function createImportedRows<Row extends SyncedRow, Entry extends ob
   writer: Writer,
   table: SyncedTable<Row, Entry>,
   rows: readonly { idSeed: IdSeed; entry: NoInfer<Entry> }[],
+  takenIds: ReadonlySet<string>,
 ): Promise<string[]> {
   const workspaceId = writer.membership.workspace.id;
-  const identified = rows.map((row) => ({ ...row, rowId: deriveId(row.idSeed, workspaceId) }));
-
-  // An id is taken if an earlier import's row was deleted or edited. Rehash until it is free.
-  let unchecked = identified;
-  while (unchecked.length > 0) {
-    const candidateIds = unchecked.map(({ rowId }) => rowId);
-    const takenIds = (await readRows(writer.db, table, candidateIds)).map(({ id }) => id);
-    unchecked = unchecked.filter(({ rowId }) => takenIds.includes(rowId));
-    for (const row of unchecked) row.rowId = deriveId(row.idSeed, row.rowId);
-  }
-
-  await writer.createWithIds(table, identified);
-  return identified.map(({ rowId }) => rowId);
+  const entries = rows.map(({ idSeed, entry }) => ({
+    rowId: deriveId(idSeed, workspaceId, takenIds),
+    entry,
+  }));
+  const rowIds = entries.map(({ rowId }) => rowId);
+  // A pull may have brought another device's import of this file since the plan was made.
+  const pulledIds = new Set((await readRows(writer.db, table, rowIds)).map(({ id }) => id));
+  const newEntries = entries.filter(({ rowId }) => !pulledIds.has(rowId));
+  await writer.createWithIds(table, newEntries);
+  return rowIds;
 }

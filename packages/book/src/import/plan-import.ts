@@ -20,20 +20,35 @@ function dealsIn({ db }: Book, { from, to }: DateRange): Promise<BookedDeal[]> {
     .execute();
 }
 
-/** Works out what importing the sheet would do, and writes nothing. */
+export type ImportPlan<Rows extends Plan = Plan> = Rows & {
+  /** The ids of the contacts and imported deals that the book had when the plan was made. */
+  takenIds: ReadonlySet<string>;
+};
+
+async function readTakenIds({ db }: Book): Promise<Set<string>> {
+  const importedDeals = db.selectFrom('deals').select('id').where('imported', '=', 1);
+  const rows = await db.selectFrom('contacts').select('id').unionAll(importedDeals).execute();
+  return new Set(rows.map(({ id }) => id));
+}
+
+/** Computes what importing `layout` would do. Writes nothing. */
 export async function planImport(
   book: Book,
   layout: Layout,
   answers: Partial<Answers>,
   progress: Progress,
-): Promise<Plan> {
+): Promise<ImportPlan> {
+  const takenIds = await readTakenIds(book);
   const contacts = await standingRows(book.db, contactsTable);
-  if (layout.kind === 'contacts') return planContacts(layout, answers, contacts, progress);
-  const { ownerRole } = book.membership.workspace;
-  return planDeals(
-    layout,
-    answers,
-    { ownerRole, today: book.today(), contacts, dealsIn: (period) => dealsIn(book, period) },
-    progress,
-  );
+  const destination = {
+    ownerRole: book.membership.workspace.ownerRole,
+    today: book.today(),
+    contacts,
+    dealsIn: (period: DateRange) => dealsIn(book, period),
+  };
+  const plan =
+    layout.kind === 'contacts'
+      ? await planContacts(layout, answers, contacts, progress)
+      : await planDeals(layout, answers, destination, progress);
+  return { ...plan, takenIds };
 }

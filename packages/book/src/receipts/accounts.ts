@@ -61,7 +61,7 @@ export async function readAccount(book: Book, partyId: string): Promise<PartyAcc
 }
 
 /** Every party that owes money or has paid in advance, the largest debt first. */
-export async function openAcisIncluded(book: Book): Promise<NamedAccount[]> {
+export async function openAccounts(book: Book): Promise<NamedAccount[]> {
   const byParty = await readRowsByParty(book);
   const names = await partyNames(book, [...byParty.keys()]);
   return [...byParty]

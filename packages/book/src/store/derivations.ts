@@ -1,5 +1,5 @@
 import { tradeFigures } from '../brokerage/trade-figures';
-import { contactSearchKey } from '../deals/contact-search-key';
+import { contactSearchKey } from '../contacts/contact-search-key';
 import { dealFigures } from '../deals/deal-figures';
 import { consignmentKeys } from '../deliveries/consignments';
 import { sendingMarks } from '../sending/sending-marks';

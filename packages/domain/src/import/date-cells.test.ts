@@ -77,8 +77,16 @@ it('gives a real date or none, whatever the cell holds', () => {
   );
 });
 
-it('doubts the order only when the dates speak for month first alone', () => {
+it('suspects month first when some date requires it and none requires day first', () => {
   expect(looksMonthFirst(['04/05/2026', '04/13/2026'])).toBe(true);
   expect(looksMonthFirst(['04/05/2026', '31/04/2026'])).toBe(false);
   expect(looksMonthFirst(['25/04/2026', '04/13/2026'])).toBe(false);
+});
+
+it.each([
+  { cells: ['05/03/26', '05/04/26', '21 May 2026'], expected: true },
+  { cells: ['03/05/26', '04/05/26'], expected: false },
+  { cells: ['05/03/26', '5/3/2026'], expected: false },
+])('returns $expected for the ambiguous dates $cells', ({ cells, expected }) => {
+  expect(looksMonthFirst(cells)).toBe(expected);
 });

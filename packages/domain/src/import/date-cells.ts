@@ -62,13 +62,20 @@ export function readDate(cell: string, order: DateOrder): CalendarDate | null {
   return order === 'dayFirst' ? dateOf(third, second, first) : dateOf(third, first, second);
 }
 
-/** Some date can only be month first, and none can only be day first. */
+/**
+ * True if no date is valid only day first, and either some date is valid only month first, or the
+ * ambiguous dates all start with the same number, as 05/03, 05/04 and 05/06 do.
+ */
 export function looksMonthFirst(cells: Iterable<string>): boolean {
-  let isSeen = false;
+  let hasMonthFirstDate = false;
+  const ambiguousDates = new Set<CalendarDate>();
   for (const cell of new Set(cells)) {
     const [dayFirst, monthFirst] = dateOrders.map((order) => readDate(cell, order));
-    if (dayFirst && !monthFirst) return false;
-    if (monthFirst && !dayFirst) isSeen = true;
+    if (dayFirst === monthFirst) continue;
+    if (!monthFirst) return false;
+    if (dayFirst) ambiguousDates.add(monthFirst);
+    else hasMonthFirstDate = true;
   }
-  return isSeen;
+  const months = new Set([...ambiguousDates].map((date) => date.slice(0, 7)));
+  return hasMonthFirstDate || (ambiguousDates.size > 1 && months.size === 1);
 }

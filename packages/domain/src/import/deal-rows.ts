@@ -6,6 +6,7 @@ import { partySlots, type PartyField, type PartySlot } from '../deals/parties';
 import type { DealStatus } from '../deals/status';
 import { UNNUMBERED } from '../export/deal-columns';
 import { parseRupees } from '../numbers/money';
+import { westernDigits } from '../text/digits';
 import type { TradeRole } from '../workspaces/workspace';
 import type { Ask } from './answers';
 import { looksMonthFirst, readDate } from './date-cells';
@@ -91,7 +92,8 @@ export function dealReader(
   function read(row: FieldRow): WrittenDeal {
     const dealDate = dateOf(row);
     const parties = partySlots(ownerRole).flatMap((slot) => partyOf(row, slot));
-    const reference = row.value('reference');
+    // A search converts its digits in the same way.
+    const reference = westernDigits(row.value('reference'));
     const total = parseRupees(row.value('total'));
     const terms = {
       dealDate,

@@ -1,6 +1,6 @@
 import type { NewDeal } from '../deals/deal';
 import { nameKey } from '../text/name-key';
-import { fileUnder } from './party-finder';
+import { addToMultimap } from './multimap';
 
 export const comparedFields = [
   'dealDate',
@@ -53,8 +53,8 @@ export function knownDeals(): KnownDeals {
   return {
     add(deal) {
       const standing = { isClaimed: false };
-      fileUnder(index, bargainKey(deal), standing);
-      if (deal.terms.reference !== null) fileUnder(index, referenceKey(deal), standing);
+      addToMultimap(index, bargainKey(deal), standing);
+      if (deal.terms.reference !== null) addToMultimap(index, referenceKey(deal), standing);
     },
     claimSame: (deal) => claim(bargainKey(deal)),
     claimCorrected: (deal) => deal.terms.reference !== null && claim(referenceKey(deal)),

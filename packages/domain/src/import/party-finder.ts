@@ -1,5 +1,6 @@
 import { newContact, partyName, type Contact, type NewContact } from '../contacts/contact';
 import type { WrittenParty } from './deal-rows';
+import { addToMultimap } from './multimap';
 import { wordsOf } from './vocabulary';
 
 /** A contact of the book, or one that the import would create. */
@@ -13,12 +14,6 @@ export function partyKey(name: string): string {
 /** A city that either side leaves out tells nothing apart. */
 export function mayBeOneCity(one: string | null, other: string | null): boolean {
   return one === null || other === null || partyKey(one) === partyKey(other);
-}
-
-export function fileUnder<Value>(index: Map<string, Value[]>, key: string, value: Value): void {
-  const filed = index.get(key);
-  if (filed) filed.push(value);
-  else index.set(key, [value]);
 }
 
 function preferring(parties: Party[], isPreferred: (party: Party) => boolean): Party[] {
@@ -40,7 +35,7 @@ export function partyFinder(contacts: readonly Contact[]): PartyFinder {
       name,
       `${name} ${party.city ?? ''}`.trim(),
     ]);
-    for (const key of new Set(names.map(partyKey))) fileUnder(index, key, party);
+    for (const key of new Set(names.map(partyKey))) addToMultimap(index, key, party);
   }
   contacts.forEach(learn);
 

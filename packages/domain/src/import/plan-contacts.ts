@@ -3,7 +3,8 @@ import { inSlices, stage, type Progress } from '../sheets/progress';
 import { questioner, type Answers } from './answers';
 import { contactReader } from './contact-rows';
 import type { Layout } from './layout';
-import { fileUnder, mayBeOneCity, partyKey } from './party-finder';
+import { addToMultimap } from './multimap';
+import { mayBeOneCity, partyKey } from './party-finder';
 import type { ContactsPlan } from './plan';
 import { readRows } from './read-rows';
 
@@ -69,7 +70,7 @@ export async function planContacts(
 
   const index = new Map<string, Listed[]>();
   function list(listed: Listed): void {
-    for (const key of keysOf(listed.contact).filed) fileUnder(index, key, listed);
+    for (const key of keysOf(listed.contact).filed) addToMultimap(index, key, listed);
   }
   for (const booked of contacts) list({ contact: booked, booked });
 

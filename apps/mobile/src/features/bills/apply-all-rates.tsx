@@ -8,7 +8,7 @@ import { useAction } from '../../ui/form/use-action';
 import { useConfirm } from '../../ui/overlays/use-confirm';
 import { useToast } from '../../ui/overlays/use-toast';
 import { ProgressBar } from '../../ui/progress-bar';
-import { useProgress } from '../export/use-progress';
+import { useProgress } from '../../services/use-progress';
 import { useTotalsQuery } from '../reports/use-totals-query';
 import { useBook } from '../session/book-context';
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../services/services-context';
 import { useAction, type Action } from '../../ui/form/use-action';
 import { useBook } from '../session/book-context';
-import { useProgress } from './use-progress';
+import { useProgress } from '../../services/use-progress';
 
 /** Writes a file and hands it to the share sheet. `write` returns null to cancel. */
 export function useExport(

@@ -1,4 +1,5 @@
-import { countChanges, openQuestions, type Plan } from '@dealbook/domain/import/plan';
+import type { ImportPlan } from '@dealbook/book/import/plan-import';
+import { countChanges, openQuestions } from '@dealbook/domain/import/plan';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { counted } from '../../i18n/counted';
@@ -7,10 +8,10 @@ import { ProgressBar } from '../../ui/progress-bar';
 import { Text } from '../../ui/text';
 
 interface AgreeBarProps {
-  plan: Plan | null | undefined;
+  plan: ImportPlan | null | undefined;
   /** How far the rows have been checked. Null once the plan is up to date. */
   checked: number | null;
-  onAgree: (plan: Plan) => void;
+  onAgree: (plan: ImportPlan) => void;
 }
 
 export function AgreeBar({ plan, checked, onAgree }: AgreeBarProps): ReactNode {

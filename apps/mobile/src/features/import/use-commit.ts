@@ -1,12 +1,12 @@
 import { commitImport } from '@dealbook/book/import/commit-import';
-import type { Plan } from '@dealbook/domain/import/plan';
+import type { ImportPlan } from '@dealbook/book/import/plan-import';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction, type Action } from '../../ui/form/use-action';
-import { useProgress } from '../export/use-progress';
+import { useProgress } from '../../services/use-progress';
 import { useBook } from '../session/book-context';
 
-interface Commit extends Action<[Plan]> {
+interface Commit extends Action<[ImportPlan]> {
   done: number;
   isSaved: boolean;
   /** Takes back all that has been written. Leaving the screen does the same. */
@@ -21,7 +21,7 @@ export function useCommit(): Commit {
   const [isSaved, setSaved] = useState(false);
   useEffect(() => () => writing.current?.abort(), []);
   const action = useAction(
-    async (plan: Plan) => {
+    async (plan: ImportPlan) => {
       writing.current = new AbortController();
       await commitImport(book, plan, begin(writing.current.signal));
       setSaved(true);

@@ -1,7 +1,7 @@
 import type { Progress } from '@dealbook/domain/sheets/progress';
 import { keepPreviousData, useQuery, type QueryKey } from '@tanstack/react-query';
 import { useId } from 'react';
-import { useProgress } from '../export/use-progress';
+import { useProgress } from '../../services/use-progress';
 
 interface LongRead<Data> {
   /** The last key's result stays while the next is `busy`. */

@@ -1,6 +1,6 @@
 import type { Progress } from '@dealbook/domain/sheets/progress';
 import { useCallback, useState } from 'react';
-import { useServices } from '../../services/services-context';
+import { useServices } from './services-context';
 
 const LONGEST_HOLD_MS = 50;
 
