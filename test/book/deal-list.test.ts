@@ -38,6 +38,16 @@ async function numbers(book, filter) {
 }
 
 describe('searching the deals', () => {
+  it('finds an item that was first recorded after the previous search', async () => {
+    const book = await testBook();
+    const parties = await addParties(book);
+    expect(await countDeals(book, { search: 'moong' })).toBe(0);
+
+    await addDeal(book, { ...parties, item: 'Moong' });
+
+    expect(await countDeals(book, { search: 'moong' })).toBe(1);
+  });
+
   it.each([
     ['', [3, 2, 1]],
     ['suresh', [2, 1]],

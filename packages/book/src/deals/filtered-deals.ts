@@ -4,14 +4,14 @@ import type { Book } from '../book';
 import type { BookSchema } from '../store/schema';
 import { hasParty, meetsAll, oneOf } from './criterion';
 import type { DealFilter } from './deal-filter';
-import { searchCriteria } from './search-criteria';
+import { buildSearchCriteria } from './search-criteria';
 
 export type DealsQuery = SelectQueryBuilder<BookSchema, 'deals', object>;
 
 /** The deals that pass the filter, never deleted ones, with nothing selected or ordered yet. */
 export async function filteredDeals(book: Book, filter: DealFilter): Promise<DealsQuery> {
   const { search = '', from, to, statuses = [], contactId, item, createdBy } = filter;
-  const criteria = await searchCriteria(book, search);
+  const criteria = await buildSearchCriteria(book, search);
   if (contactId) criteria.push(hasParty([contactId]));
   if (item) criteria.push(oneOf('itemKey', [nameKey(item)]));
   if (statuses.length > 0) criteria.push(oneOf('status', statuses));

@@ -1,18 +1,13 @@
-import {
-  matchesSearch,
-  searchKey,
-  searchWords,
-  type SearchWord,
-} from '@dealbook/domain/text/search-key';
+import { matchesSearch, searchWords, type SearchWord } from '@dealbook/domain/text/search-key';
 import { sql } from 'kysely';
 import type { Book } from '../book';
 import { contactHasWord } from '../contacts/contact-search-key';
 import { FEW_DEALS, hasParty, oneOf, type Criterion } from './criterion';
-import { distinctValues } from './distinct-values';
+import { readVocabulary, type Vocabulary } from './search-vocabulary';
 
 const DEAL_NUMBER = /^#?(\d{1,15})$/;
 
-async function byParty({ db }: Book, word: SearchWord): Promise<Criterion> {
+async function matchParty({ db }: Book, word: SearchWord): Promise<Criterion> {
   const contacts = await db
     .selectFrom('contacts')
     .select('id')
@@ -21,28 +16,21 @@ async function byParty({ db }: Book, word: SearchWord): Promise<Criterion> {
   return hasParty(contacts.map(({ id }) => id));
 }
 
-async function searchIn(
-  book: Book,
-  column: 'itemKey' | 'quality',
-): Promise<(word: SearchWord) => Criterion> {
-  const known = (await distinctValues(book, column)).map((value) => ({
-    value,
-    key: searchKey(value),
-  }));
-  return (word) =>
-    oneOf(
-      column,
-      known.flatMap(({ value, key }) => (matchesSearch(key, [word]) ? value : [])),
-    );
+function matchText(vocabulary: Vocabulary, column: keyof Vocabulary, word: SearchWord): Criterion {
+  const matches = vocabulary[column].filter(({ key }) => matchesSearch(key, [word]));
+  return oneOf(
+    column,
+    matches.map(({ value }) => value),
+  );
 }
 
-function byNumber({ text }: SearchWord): Criterion {
+function matchNumber({ text }: SearchWord): Criterion {
   const digits = DEAL_NUMBER.exec(text)?.[1];
   if (digits === undefined) return [];
   return [...oneOf('dealNo', [Number(digits)]), ...oneOf('reference', [digits])];
 }
 
-async function byReference({ db }: Book, { text }: SearchWord): Promise<Criterion> {
+async function matchReference({ db }: Book, { text }: SearchWord): Promise<Criterion> {
   const pattern = `%${text.replace(/[%_!]/g, '!$&')}%`;
   const test = sql`like ${pattern} escape '!'`;
   const { rows } = await sql<{ reference: string }>`
@@ -53,19 +41,18 @@ async function byReference({ db }: Book, { text }: SearchWord): Promise<Criterio
 }
 
 /** One criterion for each word. Words are looked up among the few names, not the many deals. */
-export async function searchCriteria(book: Book, search: string): Promise<Criterion[]> {
+export async function buildSearchCriteria(book: Book, search: string): Promise<Criterion[]> {
   // A "#" that stands alone is the start of a number that is still being typed.
   const words = searchWords(search.replace(/#\s+/g, '#').replace(/#$/, ''));
   if (words.length === 0) return [];
-  const byItem = await searchIn(book, 'itemKey');
-  const byQuality = await searchIn(book, 'quality');
+  const vocabulary = await readVocabulary(book);
   return Promise.all(
     words.map(async (word) => [
-      ...byItem(word),
-      ...byQuality(word),
-      ...(await byParty(book, word)),
-      ...byNumber(word),
-      ...(await byReference(book, word)),
+      ...matchText(vocabulary, 'itemKey', word),
+      ...matchText(vocabulary, 'quality', word),
+      ...(await matchParty(book, word)),
+      ...matchNumber(word),
+      ...(await matchReference(book, word)),
     ]),
   );
 }

@@ -12,6 +12,9 @@ import { usePagedBookQuery } from '../session/use-book-query';
 import { DealList, type DealListLine } from './deal-list';
 import type { DealRowProps } from './deal-row';
 
+/** About three phone screens. Every search keystroke and filter change reads a new first page. */
+const FIRST_PAGE_SIZE = 20;
+
 export interface FilteredDealListProps {
   filter: DealFilter;
   onShowAll: () => void;
@@ -28,7 +31,8 @@ export function FilteredDealList({
   const { restore } = useSyncStatus();
   const filterKey = JSON.stringify(filter);
   const query = usePagedBookQuery(['deals', filterKey], async (book, after: DealCursor | null) => {
-    const { deals, next } = await listDeals(book, filter, { after });
+    const paging = after ? { after } : { limit: FIRST_PAGE_SIZE };
+    const { deals, next } = await listDeals(book, filter, paging);
     return { rows: deals, next };
   });
   const list = useRef<ListHandle<DealListLine>>(null);
