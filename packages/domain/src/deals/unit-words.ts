@@ -24,8 +24,8 @@ const RATE_UNITS: Record<RateUnit, Words> = {
   per_bale: UNITS.bale,
   per_tin: UNITS.tin,
   per_10kg: { en: '10 kg', hi: '10 किलो', gu: '10 કિલો' },
-  per_20kg: { en: '20 kg', hi: '20 किलो', gu: '20 કિલો' },
-  per_40kg: { en: '40 kg', hi: '40 किलो', gu: '40 કિલો' },
+  per_20kg: { en: '20 kg', hi: '20 किलो', gu: 'મણ (20 કિલો)' },
+  per_40kg: { en: '40 kg', hi: 'मन (40 किलो)', gu: '40 કિલો' },
   per_candy_355: { en: 'candy (355.62 kg)', hi: 'खंडी (355.62 किलो)', gu: 'ખાંડી (355.62 કિલો)' },
   per_candy_356: { en: 'candy (356 kg)', hi: 'खंडी (356 किलो)', gu: 'ખાંડી (356 કિલો)' },
 };

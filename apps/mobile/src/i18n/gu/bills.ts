@@ -83,7 +83,7 @@ export const bills = {
     period: 'સમયગાળો',
     brokerage: 'દલાલી',
     total: 'કુલ',
-    due: 'લેણી રકમ',
+    due: 'બાકી રકમ',
     share: 'PDF મોકલો',
     seller: '{{name}} ને વેચાણ',
     buyer: '{{name}} પાસેથી ખરીદી',
@@ -96,7 +96,7 @@ export const bills = {
   state: {
     cancelled: 'રદ',
     paid: 'ચૂકતે',
-    partPaid: 'થોડા જમા',
+    partPaid: 'થોડું ચૂકવાયું',
     unpaid: 'બાકી',
     changed: 'સોદા બદલાયા',
     clashes: 'બેવડું',

@@ -72,7 +72,7 @@ export const importing = {
     unitWeight: 'ભરતી',
     rate: 'ભાવ',
     rateUnit: 'ભાવનો એકમ',
-    total: 'કુલ રકમ, મેળવવા માટે',
+    total: 'કુલ રકમ, સરખાવવા માટે',
     deliveryTerms: 'ડિલિવરીની શરત',
     paymentTerms: 'ચુકવણીની શરત',
     status: 'સ્થિતિ',

@@ -71,7 +71,11 @@ export const problems = {
     decimals: 'પૉઇન્ટ પછી 2 આંકડા સુધી જ લખો',
     tooLarge: 'આ ભાવ બહુ વધારે છે',
   },
-  text: { required: 'આ ભરો', tooLong: 'આ બહુ લાંબું છે', unreadable: 'આમાં એવો અક્ષર છે જે સેવ થઈ શકતો નથી' },
+  text: {
+    required: 'આ ભરવું જરૂરી છે',
+    tooLong: 'આ બહુ લાંબું છે',
+    unreadable: 'આમાં એવો અક્ષર છે જે સેવ થઈ શકતો નથી',
+  },
   upi: { invalid: 'UPI ID લખો, જેમ કે name@bank' },
   value: { tooLarge: 'કુલ રકમ બહુ મોટી છે. જથ્થો અને ભાવ તપાસો.' },
   weight: { range: '0થી વધુ, 1,00,000 કિલો સુધી લખો', decimals: 'પૉઇન્ટ પછી 3 આંકડા સુધી જ લખો' },

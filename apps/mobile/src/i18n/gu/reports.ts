@@ -25,8 +25,8 @@ export const reports = {
   apart: {
     unvalued_one: '{{count}} સોદાની રકમ બની નથી',
     unvalued_other: '{{count}} સોદાની રકમ બની નથી',
-    unrated_one: '{{count}} સોદાની દલાલી બની નથી',
-    unrated_other: '{{count}} સોદાની દલાલી બની નથી',
+    unrated_one: '{{count}} સોદાની દલાલી અધૂરી છે',
+    unrated_other: '{{count}} સોદાની દલાલી અધૂરી છે',
   },
   rates: {
     title: 'તમારા ભાવ',
@@ -52,7 +52,7 @@ export const reports = {
   figure: {
     pending: 'ડિલિવરી બાકી',
     unvalued: 'રકમ વગરના સોદા',
-    unrated: 'દલાલી વગરના સોદા',
+    unrated: 'અધૂરી દલાલીવાળા સોદા',
     totals: 'કુલ સરવાળો',
     empty: 'અહીં કોઈ સોદો નથી',
   },

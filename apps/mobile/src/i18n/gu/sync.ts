@@ -67,9 +67,9 @@ export const sync = {
     missing: 'આને લગતો સોદો કે પાર્ટી ચોપડામાં નથી.',
   },
   change: {
-    create: 'ઉમેરો: {{subject}}',
+    create: 'ઉમેરવું: {{subject}}',
     offer: 'બેકઅપ: {{subject}}',
-    update: 'સુધારો: {{subject}}',
+    update: 'સુધારવું: {{subject}}',
     delete: 'કાઢી નાખવું: {{subject}}',
   },
   subject: {

@@ -74,7 +74,7 @@ export const bills = {
     issued_one: '{{count}} बिल बन गया',
     issued_other: '{{count}} बिल बन गए',
     skipped_one: '{{count}} पार्टी का हिसाब अभी बदला है, उसका बिल बनाना बाकी है',
-    skipped_other: '{{count}} पार्टियों का हिसाब अभी बदला है, उनके बिल बनाना बाकी है',
+    skipped_other: '{{count}} पार्टियों का हिसाब अभी बदला है, उनके बिल बनाने बाकी हैं',
   },
   bill: {
     title: 'बिल',

@@ -8,7 +8,7 @@ export const deliveries = {
   progress: {
     label: 'अब तक की डिलीवरी',
     pending: '{{contract}} में से {{pending}} बाकी',
-    complete: 'पूरे {{contract}} की डिलीवरी हो गई',
+    complete: '{{contract}} की पूरी डिलीवरी हो गई',
     closed: '{{contract}} में से {{delivered}} पर सौदा बंद',
     excess: 'सौदे से {{excess}} ज़्यादा',
     cancelled: '{{contract}} में से {{delivered}} की डिलीवरी हुई',

@@ -71,7 +71,7 @@ export const problems = {
     tooLarge: 'यह भाव बहुत ज़्यादा है',
   },
   text: {
-    required: 'इसे भरें',
+    required: 'यह भरना ज़रूरी है',
     tooLong: 'यह बहुत लंबा है',
     unreadable: 'इसमें ऐसा अक्षर है जो सेव नहीं हो सकता',
   },

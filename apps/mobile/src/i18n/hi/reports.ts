@@ -25,8 +25,8 @@ export const reports = {
   apart: {
     unvalued_one: '{{count}} सौदे की रकम नहीं बनी',
     unvalued_other: '{{count}} सौदों की रकम नहीं बनी',
-    unrated_one: '{{count}} सौदे की दलाली नहीं बनी',
-    unrated_other: '{{count}} सौदों की दलाली नहीं बनी',
+    unrated_one: '{{count}} सौदे की दलाली अधूरी है',
+    unrated_other: '{{count}} सौदों की दलाली अधूरी है',
   },
   rates: {
     title: 'आपके भाव',
@@ -52,7 +52,7 @@ export const reports = {
   figure: {
     pending: 'डिलीवरी बाकी',
     unvalued: 'बिना रकम के सौदे',
-    unrated: 'बिना दलाली के सौदे',
+    unrated: 'अधूरी दलाली वाले सौदे',
     totals: 'कुल जोड़',
     empty: 'यहाँ कोई सौदा नहीं',
   },

@@ -16,19 +16,32 @@ export function DateField({ value, onChange, min, max, ...field }: DateFieldProp
   const dates = useDates();
   const { accent } = useColors();
   const [open, setOpen] = useState(false);
-  const shown = value || dates.today();
+  const selectedDate = value || dates.today();
 
-  function choose(date: string): void {
+  function confirmDate(date: string): void {
     setOpen(false);
     onChange(date);
   }
-  const picker = {
+  const pickerProps = {
     mode: 'date',
-    value: new Date(`${shown}T12:00:00`),
+    value: new Date(`${selectedDate}T12:00:00`),
     minimumDate: min ? new Date(`${min}T00:00:00`) : undefined,
     maximumDate: max ? new Date(`${max}T23:59:59`) : undefined,
     onValueChange: (_event: unknown, date: Date) => onChange(localDate(date.getTime())),
   } as const;
+
+  function openPicker(): void {
+    if (Platform.OS === 'android') {
+      // The default button labels follow the device's language, not the app's.
+      DateTimePickerAndroid.open({
+        ...pickerProps,
+        positiveButton: { label: t('done') },
+        negativeButton: { label: t('cancel') },
+      });
+    } else {
+      setOpen(true);
+    }
+  }
 
   return (
     <>
@@ -37,18 +50,16 @@ export function DateField({ value, onChange, min, max, ...field }: DateFieldProp
         icon={Calendar}
         value={value ? dates.full(value) : null}
         placeholder={t('chooseDate')}
-        onPress={() =>
-          Platform.OS === 'android' ? DateTimePickerAndroid.open(picker) : setOpen(true)
-        }
+        onPress={openPicker}
       />
       <Sheet
         open={open}
         title={field.label}
         onClose={() => setOpen(false)}
-        footer={<Button label={t('done')} onPress={() => choose(shown)} />}
+        footer={<Button label={t('done')} onPress={() => confirmDate(selectedDate)} />}
       >
         <DateTimePicker
-          {...picker}
+          {...pickerProps}
           display="inline"
           locale={i18n.language}
           accentColor={accent}
