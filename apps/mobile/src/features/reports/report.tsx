@@ -49,12 +49,12 @@ export function Report({ period, children }: ReportProps): ReactNode {
   }
 
   const hasBrokerage = showsBrokerage(membership.role, report.total);
-  const earnsIt = hasBrokerage && membership.workspace.ownerRole === 'broker';
-  const measure = earnsIt ? chosen : 'value';
+  const earnsBrokerage = hasBrokerage && membership.workspace.ownerRole === 'broker';
+  const measure = earnsBrokerage ? chosen : 'value';
   const measures = MEASURES.map((value) => ({ value, label: t(`measure.${value}`) }));
   return (
     <Fragment key={report.period.from + report.period.to}>
-      {earnsIt && (
+      {earnsBrokerage && (
         <Segmented
           label={t('measure.title')}
           options={measures}
@@ -64,12 +64,12 @@ export function Report({ period, children }: ReportProps): ReactNode {
       )}
       <TotalCard report={report} measure={measure} />
       {children}
+      <BrokersCard report={report} measure={hasBrokerage ? 'brokerage' : 'value'} />
       <RatesCard report={report} />
       <Columns minWidth={320}>
         <TopPartiesCard report={report} measure={measure} />
         <TopItemsCard report={report} measure={measure} />
       </Columns>
-      <BrokersCard report={report} measure={hasBrokerage ? 'brokerage' : 'value'} />
     </Fragment>
   );
 }
