@@ -3,7 +3,7 @@ import google from '@iconify-icons/logos/google-icon';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
-import { useIsDark } from './theme/themed-styles';
+import { useIsDark } from './theme/use-is-dark';
 
 const LOGOS = { apple, google };
 

@@ -8,7 +8,8 @@ import { OverlayProvider } from '../../ui/overlays/overlay-context';
 import { OverlayOutlet } from '../../ui/overlays/overlay-outlet';
 import { KeyboardProvider } from '../../ui/screen/keyboard';
 import { SystemTheme } from '../../ui/theme/system-theme';
-import { useColors, useIsDark } from '../../ui/theme/themed-styles';
+import { useColors } from '../../ui/theme/themed-styles';
+import { useIsDark } from '../../ui/theme/use-is-dark';
 
 function createQueryClient(): QueryClient {
   // The book is on the device, so reads and saves must run while offline too.

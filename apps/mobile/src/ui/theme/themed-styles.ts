@@ -1,20 +1,6 @@
-import { useSyncExternalStore } from 'react';
-import { Appearance, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { darkColors, lightColors, type Colors } from './colors';
-
-function watchTheme(onChange: () => void): () => void {
-  const subscription = Appearance.addChangeListener(onChange);
-  return () => subscription.remove();
-}
-
-function isDark(): boolean {
-  return Appearance.getColorScheme() === 'dark';
-}
-
-/** In a browser `useColorScheme` misses a change that comes as its parent draws again. */
-export function useIsDark(): boolean {
-  return useSyncExternalStore(watchTheme, isDark);
-}
+import { useIsDark } from './use-is-dark';
 
 export function useColors(): Colors {
   return useIsDark() ? darkColors : lightColors;
