@@ -2,20 +2,27 @@ import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { SAMPLE_EMAILS } from '../../dev/sample-book/emails';
 import { dealRow, expectListed } from './support/deal-list';
-import { button, field, fillDeal, picker, recordDeal } from './support/entry';
+import {
+  button,
+  COTTON,
+  field,
+  fillDeal,
+  MALWA,
+  newDeal,
+  picker,
+  recordDeal,
+} from './support/entry';
 import { expect, newEmail } from './support/fixtures';
-import { layoutFaults } from './support/layout-faults';
+import { expectNoLayoutFaults, setFontScale, SMALL_PHONE_DISPLAYS } from './support/layout';
+import { findLayoutFaults } from './support/layout-faults';
 import { listedBook, ownersBook } from './support/listed-book';
 import { routes, sampleAddresses, settled, test, visit } from './support/screens';
+import { openLink, sendTo } from './support/sharing';
 import { askForCode, join, signIn } from './support/sign-in';
 
 const PHONE = { width: 390, height: 844 };
 const DESK = { width: 1280, height: 800 };
-const SIZES = [
-  { width: 320, height: 568, textScale: 1 },
-  { ...DESK, textScale: 2 },
-  { ...PHONE, textScale: 2 },
-];
+const DISPLAYS = [...SMALL_PHONE_DISPLAYS, { ...DESK, fontScale: 2 }, { ...PHONE, fontScale: 2 }];
 
 /** The buttons that open each main sheet, from its screen. */
 const SHEETS: [route: string, ...buttons: (string | RegExp)[]][] = [
@@ -29,12 +36,6 @@ const SHEETS: [route: string, ...buttons: (string | RegExp)[]][] = [
   ['/contacts/[id]', 'More'],
   ['/reports', /^Period: /],
 ];
-
-/** The browser's own "Font size" setting. */
-async function setTextScale(page: Page, scale: number) {
-  const browser = await page.context().newCDPSession(page);
-  await browser.send('Page.setFontSizes', { fontSizes: { standard: 16 * scale } });
-}
 
 async function seriousFindings(page: Page) {
   const { violations } = await new AxeBuilder({ page })
@@ -54,14 +55,7 @@ async function expectAccessible(page: Page, name: string) {
     await settled(page);
     expect.soft(await seriousFindings(page), `${name}, ${colorScheme}`).toEqual([]);
   }
-  for (const { textScale, ...size } of SIZES) {
-    await setTextScale(page, textScale);
-    await page.setViewportSize(size);
-    await settled(page);
-    const where = `${name}, ${size.width} wide, text at ${textScale * 100}%`;
-    expect.soft(await page.evaluate(layoutFaults), where).toEqual([]);
-  }
-  await setTextScale(page, 1);
+  await expectNoLayoutFaults(page, name, DISPLAYS);
 }
 
 test('accessibility: every screen of the book passes axe, and fits a small phone and large text', async ({
@@ -127,9 +121,84 @@ test('accessibility: so does every screen outside the book', async ({ page, devi
 
 test("accessibility: text follows the browser's font size", async ({ page }) => {
   await expect(field(page, 'E-mail')).toHaveCSS('font-size', '16px');
-  await setTextScale(page, 2);
+  await setFontScale(page, 2);
   await expect(field(page, 'E-mail')).toHaveCSS('font-size', '32px');
   await expect(page.getByText('Send code')).toHaveCSS('font-size', '30px');
+});
+
+test('accessibility: the largest total stays on one line on a small phone', async ({
+  page,
+  backend,
+}) => {
+  await signIn(page, backend, (await listedBook(backend)).owner.email);
+  await recordDeal(page, {
+    item: 'Saffron',
+    quantity: '1000000',
+    weight: '99.999',
+    rate: '99999.99',
+    rateUnit: 'per kg',
+  });
+  await page.setViewportSize({ width: 320, height: 568 });
+  await expect(page.getByText('₹99,99,89,90,00,010').filter({ visible: true })).toHaveCSS(
+    'height',
+    '38px',
+  );
+});
+
+test('accessibility: a long rate unit leaves the rate readable under large text', async ({
+  page,
+  backend,
+}) => {
+  await signIn(page, backend, (await ownersBook(backend)).email);
+  await newDeal(page).click();
+  await fillDeal(page, COTTON);
+  await page.setViewportSize({ width: 320, height: 568 });
+  await setFontScale(page, 2);
+  const rate = field(page, 'Rate');
+  await expect(rate).toHaveCSS('font-size', '32px');
+  expect(await rate.evaluate((input) => input.scrollWidth - input.clientWidth)).toBe(0);
+});
+
+test("accessibility: the confirmation page follows the browser's font size", async ({
+  page,
+  device,
+  openDevice,
+  backend,
+}) => {
+  await signIn(page, backend, (await ownersBook(backend)).email);
+  await recordDeal(page);
+  const { link } = await sendTo(device, MALWA);
+  const partyDevice = await openDevice({ viewport: { width: 320, height: 568 } });
+  await openLink(partyDevice, link, '₹14,62,500');
+  await setFontScale(partyDevice.page, 2);
+  await expect(partyDevice.page.getByText('Quantity')).toHaveCSS('font-size', '32px');
+  expect(await partyDevice.page.evaluate(findLayoutFaults)).toEqual([]);
+});
+
+test('accessibility: the whole screen follows a theme change that arrives during a render', async ({
+  page,
+}) => {
+  // Re-reads each media query that the app reads, as a continuously rendering component would.
+  await page.addInitScript(() => {
+    const getMatches = Object.getOwnPropertyDescriptor(MediaQueryList.prototype, 'matches')?.get;
+    const readQueries = new Set<MediaQueryList>();
+    Object.defineProperty(MediaQueryList.prototype, 'matches', {
+      get(this: MediaQueryList) {
+        readQueries.add(this);
+        return getMatches?.call(this);
+      },
+    });
+    setInterval(() => readQueries.forEach((query) => getMatches?.call(query)));
+  });
+  await page.reload();
+  const emailField = field(page, 'E-mail');
+  await expect(emailField).toBeVisible();
+  for (let iteration = 0; iteration < 5; iteration++) {
+    await page.emulateMedia({ colorScheme: 'dark' });
+    await expect(emailField).toHaveCSS('color', 'rgb(234, 240, 236)');
+    await page.emulateMedia({ colorScheme: 'light' });
+    await expect(emailField).toHaveCSS('color', 'rgb(21, 32, 27)');
+  }
 });
 
 test('accessibility: arrow keys go round a radio group, and choose unless that closes a sheet', async ({

@@ -10,7 +10,7 @@ import { Row, Stack } from './layout';
 import { Text } from './text';
 import { tones, type Tone } from './theme/colors';
 import { radius } from './theme/metrics';
-import { useTextRoom } from './theme/text-size';
+import { useMinTextWidth } from './theme/text-size';
 import { useColors } from './theme/themed-styles';
 
 const icons = {
@@ -39,7 +39,7 @@ export function Banner({
 }: BannerProps): ReactNode {
   const colors = useColors();
   const { ink, fill } = tones[tone];
-  const room = useTextRoom(title ? 300 : 220);
+  const minTextWidth = useMinTextWidth(title ? 300 : 220);
   if (!message) return null;
   return (
     <Row
@@ -51,7 +51,7 @@ export function Banner({
       aria-live="polite"
       style={[styles.banner, { backgroundColor: colors[fill] }]}
     >
-      <Row paddingY="md" align="flex-start" style={room}>
+      <Row paddingY="md" align="flex-start" style={minTextWidth}>
         <Icon icon={icon} color={ink} />
         <Stack grow>
           {title ? (

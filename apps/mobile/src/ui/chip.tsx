@@ -46,7 +46,7 @@ export function Chip({
     >
       <View style={[styles.pill, selected && styles.selected, props.disabled && styles.disabled]}>
         {icon && <Icon icon={icon} color={ink} size={16} />}
-        <Text variant="label" color={ink} numberOfLines={1}>
+        <Text variant="label" color={ink} numberOfLines={2}>
           {label}
         </Text>
         {trailingIcon && <Icon icon={trailingIcon} color={ink} size={16} />}
@@ -76,7 +76,12 @@ export function ChipRow({ children }: { children: ReactNode }): ReactNode {
 }
 
 const useStyles = themedStyles((colors) => ({
-  target: { maxWidth: '100%', borderRadius: radius.pill, outlineOffset: -3 },
+  target: {
+    maxWidth: '100%',
+    paddingVertical: space.xs,
+    borderRadius: radius.pill,
+    outlineOffset: -3,
+  },
   pill: {
     minHeight: 36,
     flexDirection: 'row',

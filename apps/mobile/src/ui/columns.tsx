@@ -1,7 +1,7 @@
 import { Children, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Row } from './layout';
-import { useTextRoom } from './theme/text-size';
+import { useMinTextWidth } from './theme/text-size';
 
 interface ColumnsProps {
   minWidth?: number;
@@ -10,7 +10,7 @@ interface ColumnsProps {
 
 /** Equal columns that fall one below another on a narrow screen or under large text. */
 export function Columns({ minWidth = 150, children }: ColumnsProps): ReactNode {
-  const column = useTextRoom(minWidth);
+  const column = useMinTextWidth(minWidth);
   return (
     <Row wrap gap="md" align="flex-start">
       {Children.map(children, (child) => child && <View style={column}>{child}</View>)}

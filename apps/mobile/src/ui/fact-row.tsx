@@ -4,7 +4,7 @@ import { Row } from './layout';
 import { Text } from './text';
 import type { Ink } from './theme/colors';
 import { space } from './theme/metrics';
-import { useTextRoom } from './theme/text-size';
+import { useMinTextWidth } from './theme/text-size';
 
 interface FactRowProps {
   label: string;
@@ -15,7 +15,7 @@ interface FactRowProps {
 }
 
 export function FactRow({ label, value, strong, color }: FactRowProps): ReactNode {
-  const room = useTextRoom(110);
+  const minTextWidth = useMinTextWidth(110);
   if (!value) return null;
   return (
     <Row accessible wrap gap="none" align="baseline" style={styles.row}>
@@ -25,7 +25,7 @@ export function FactRow({ label, value, strong, color }: FactRowProps): ReactNod
         align="right"
         variant={strong ? 'strong' : 'body'}
         color={color}
-        style={value.includes(' ') ? room : styles.whole}
+        style={value.includes(' ') ? minTextWidth : styles.whole}
       >
         {value}
       </Text>

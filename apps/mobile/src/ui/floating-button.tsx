@@ -3,6 +3,7 @@ import type { Offer } from './button';
 import { Icon, type Glyph } from './icon';
 import { Tappable } from './tappable';
 import { Text } from './text';
+import { BarFontScaleLimit } from './theme/font-scale-limit';
 import { space } from './theme/metrics';
 import { themedStyles } from './theme/themed-styles';
 
@@ -12,9 +13,11 @@ export function FloatingButton({ label, icon, onPress }: Offer & { icon: Glyph }
   return (
     <Tappable role="button" label={label} onPress={onPress} feedback="dim" style={styles.button}>
       <Icon icon={icon} color="onAccent" />
-      <Text variant="strong" color="onAccent">
-        {label}
-      </Text>
+      <BarFontScaleLimit>
+        <Text variant="strong" color="onAccent">
+          {label}
+        </Text>
+      </BarFontScaleLimit>
     </Tappable>
   );
 }

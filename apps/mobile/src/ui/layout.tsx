@@ -9,7 +9,7 @@ export interface LayoutProps extends ViewProps {
   paddingY?: Space;
   align?: ViewStyle['alignItems'];
   justify?: ViewStyle['justifyContent'];
-  /** Takes the room that is left in its parent. */
+  /** Fills the remaining space of its parent. */
   grow?: boolean;
   ref?: Ref<View>;
 }
@@ -26,7 +26,9 @@ export function Stack({
   ...props
 }: LayoutProps): ReactNode {
   const layout: ViewStyle = {
-    gap: gap && space[gap],
+    // In a browser, an inline `gap` would override the `rowGap` or `columnGap` of `style`.
+    rowGap: gap && space[gap],
+    columnGap: gap && space[gap],
     paddingHorizontal: paddingX && space[paddingX],
     paddingVertical: paddingY && space[paddingY],
     alignItems: align,

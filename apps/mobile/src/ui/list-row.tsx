@@ -2,13 +2,13 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type Glyph } from './icon';
+import { IconRow } from './icon-row';
 import { IconTile } from './icon-tile';
-import { Row, Stack } from './layout';
+import { SplitRow } from './split-row';
 import { Tappable } from './tappable';
 import { Text } from './text';
 import type { Tone } from './theme/colors';
 import { space } from './theme/metrics';
-import { useTextRoom } from './theme/text-size';
 import { themedStyles } from './theme/themed-styles';
 
 interface RowFrameProps {
@@ -67,32 +67,35 @@ export function ListRow({
   tone = danger ? 'danger' : 'success',
   ...frame
 }: ListRowProps): ReactNode {
-  const ink = danger ? 'danger' : 'text';
-  const room = useTextRoom(110);
-  const leadsOn = frame.onPress && !frame.disabled && trailing === undefined;
+  const titleColor = danger ? 'danger' : 'text';
+  const hasChevron = frame.onPress && !frame.disabled && trailing === undefined;
   return (
     <RowFrame {...frame}>
-      <Row gap="md">
-        {icon && <IconTile icon={icon} tone={frame.disabled ? 'neutral' : tone} />}
-        <Row grow wrap gap="none" style={{ columnGap: space.md }}>
-          <Stack style={room}>
-            <Text variant={subtitle ? 'strong' : 'body'} color={frame.disabled ? 'muted' : ink}>
-              {title}
-            </Text>
-            {subtitle ? (
-              <Text variant="caption" color="muted">
-                {subtitle}
+      <IconRow icon={icon && <IconTile icon={icon} tone={frame.disabled ? 'neutral' : tone} />}>
+        <SplitRow
+          grow
+          trailing={
+            value ? (
+              <Text variant="strong" figures>
+                {value}
               </Text>
-            ) : null}
-          </Stack>
-          {value ? (
-            <Text variant="strong" figures>
-              {value}
+            ) : null
+          }
+        >
+          <Text
+            variant={subtitle ? 'strong' : 'body'}
+            color={frame.disabled ? 'muted' : titleColor}
+          >
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="caption" color="muted">
+              {subtitle}
             </Text>
           ) : null}
-        </Row>
-        {leadsOn ? <Icon icon={ChevronRight} color="muted" size={18} /> : trailing}
-      </Row>
+        </SplitRow>
+        {hasChevron ? <Icon icon={ChevronRight} color="muted" size={18} /> : trailing}
+      </IconRow>
     </RowFrame>
   );
 }

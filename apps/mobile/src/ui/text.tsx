@@ -1,22 +1,20 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import type { Ink } from './theme/colors';
-import { textSize } from './theme/text-size';
+import { useFontScaleLimit } from './theme/font-scale-limit';
+import { getTextSize } from './theme/text-size';
 import { useColors } from './theme/themed-styles';
-import { typography } from './theme/typography';
+import { getMaxFontScale, typography, type TextVariant } from './theme/typography';
 
 interface TextProps extends NativeTextProps {
-  variant?: keyof typeof typography;
+  variant?: TextVariant;
   color?: Ink;
   align?: 'left' | 'center' | 'right';
-  /** Takes the room that is left in a Row. */
+  /** Fills the remaining width of a Row. */
   grow?: boolean;
   /** Digits of equal width, for amounts. Not the default, since it also widens Inter's hyphen. */
   figures?: boolean;
 }
-
-/** Type that is already large grows less, so that a long amount still fits a phone. */
-const MOST_GROWTH: Partial<Record<keyof typeof typography, number>> = { display: 1.3, title: 1.7 };
 
 export function Text({
   variant = 'body',
@@ -24,20 +22,24 @@ export function Text({
   align,
   grow,
   figures,
-  maxFontSizeMultiplier = MOST_GROWTH[variant],
+  maxFontSizeMultiplier,
   style,
   ...props
 }: TextProps): ReactNode {
   const colors = useColors();
   const { fontSize, lineHeight } = typography[variant];
+  const maxFontScale = Math.min(
+    maxFontSizeMultiplier ?? getMaxFontScale(variant),
+    useFontScaleLimit(),
+  );
   return (
     <NativeText
       {...props}
-      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      maxFontSizeMultiplier={maxFontScale === Infinity ? undefined : maxFontScale}
       style={[
         styles.text,
         styles[variant],
-        textSize(fontSize, lineHeight, maxFontSizeMultiplier ?? undefined),
+        getTextSize(fontSize, lineHeight, maxFontScale),
         grow && styles.grow,
         figures && styles.figures,
         { color: colors[color], textAlign: align },

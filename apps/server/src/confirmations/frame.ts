@@ -9,18 +9,18 @@ const STYLE = html`<style>
   :root { --ground: #0f1412; --surface: #19201d; --line: #2b3530; --outline: #69766f; --text: #eaf0ec; --muted: #a3b0a9; --accent: #5fd0a2; --good: #16382b; --danger: #ffa69d; --bad: #451c18 }
 }
 * { box-sizing: border-box; margin: 0 }
-body { background: var(--ground); color: var(--text); font: 16px/1.5 system-ui, sans-serif; overflow-wrap: anywhere }
+body { background: var(--ground); color: var(--text); font: 1rem/1.5 system-ui, sans-serif; overflow-wrap: anywhere }
 main, form { display: grid; gap: 12px }
 main { max-width: 460px; margin: auto; padding: 24px 16px }
-h1 { font-size: 24px; line-height: 1.35 }
+h1 { font-size: min(1.5rem, 36px); line-height: 1.35 }
 dt, small { color: var(--muted) }
-small { display: block; font-size: 14px }
+small { display: block; font-size: 0.875rem }
 dl, .notice { background: var(--surface); border: 1px solid var(--line); border-radius: 14px; padding: 4px 16px }
 .notice { padding: 16px }
-dl div { display: flex; justify-content: space-between; gap: 16px; padding: 6px 0 }
+dl div { display: flex; flex-wrap: wrap; gap: 0 16px; padding: 6px 0 }
 dl div + div { border-top: 1px solid var(--line) }
 dt { flex: none }
-dd { font-weight: 600; text-align: right }
+dd { flex: 1 1 8rem; font-size: min(1rem, 8.5vw); font-weight: 600; text-align: right }
 button, summary, textarea, .confirmed, .disputed { width: 100%; padding: 12px 16px; border: 0; border-radius: 12px; font: inherit }
 button, summary { font-weight: 600; text-align: center; cursor: pointer }
 button { background: var(--accent); color: var(--ground) }

@@ -17,6 +17,11 @@ export function formatPhone(e164: string): string {
   return parsePhoneNumberFromString(e164)?.formatInternational() ?? e164;
 }
 
+/** For screen text: `formatPhone` with no-break spaces, so that the number stays on one line. */
+export function formatNonBreakingPhone(e164: string): string {
+  return formatPhone(e164).replaceAll(' ', '\u00a0');
+}
+
 export const phoneSchema = z.string().regex(/^\+[1-9]\d{5,14}$/, 'phone.invalid');
 
 /** A phone field that may be left empty. */

@@ -7,8 +7,9 @@ import User from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, RowsCard } from '../../ui/card';
+import { IconRow } from '../../ui/icon-row';
 import { IconTile } from '../../ui/icon-tile';
-import { Row, Stack } from '../../ui/layout';
+import { Stack } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen/screen';
 import { Text } from '../../ui/text';
@@ -26,8 +27,7 @@ function SignedIn(): ReactNode {
   const members = useBookQuery(['members'], listMembers).data;
   return (
     <Card>
-      <Row gap="lg">
-        <IconTile icon={User} size={56} />
+      <IconRow icon={<IconTile icon={User} size={56} />}>
         <Stack grow>
           <Text variant="title">
             {members?.find((member) => member.userId === userId)?.displayName}
@@ -37,7 +37,7 @@ function SignedIn(): ReactNode {
             {t(`role.${role}`, { firm })}
           </Text>
         </Stack>
-      </Row>
+      </IconRow>
     </Card>
   );
 }

@@ -10,9 +10,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDates } from '../../i18n/use-dates';
 import { useLanguage } from '../../i18n/use-language';
-import { Row } from '../../ui/layout';
 import { RowFrame } from '../../ui/list-row';
 import { SectionHeader } from '../../ui/section-header';
+import { SplitRow } from '../../ui/split-row';
 import { Text } from '../../ui/text';
 import { useDealWords } from '../deals/use-deal-words';
 import { UnfoldingRows } from './unfolding-rows';
@@ -55,14 +55,16 @@ function LineRow({ line, now }: { line: Line; now: number | undefined }): ReactN
   const deal = [useDealWords().number(line), useDates().short(line.dealDate), line.item];
   return (
     <RowFrame onPress={() => router.push(`/deals/${line.dealId}`)}>
-      <Row gap="md" align="flex-start">
-        <Text grow variant="strong">
-          {deal.join(' · ')}
-        </Text>
-        <Text variant="strong" figures>
-          {formatRupees(line.brokeragePaise)}
-        </Text>
-      </Row>
+      <SplitRow
+        align="flex-start"
+        trailing={
+          <Text variant="strong" figures>
+            {formatRupees(line.brokeragePaise)}
+          </Text>
+        }
+      >
+        <Text variant="strong">{deal.join(' · ')}</Text>
+      </SplitRow>
       <Text variant="caption">{t(line.side, { name: line.counterparty })}</Text>
       <Text variant="caption" color="muted">
         {working(line, language)}

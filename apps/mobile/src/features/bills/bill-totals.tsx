@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../ui/card';
 import { Divider } from '../../ui/divider';
 import { FactRow } from '../../ui/fact-row';
+import { FittedAmount } from '../../ui/fitted-amount';
 import { Row, Stack } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { usePeriodName } from '../reports/use-period-name';
@@ -27,9 +28,7 @@ export function BillTotals({ head, badges, children }: BillTotalsProps): ReactNo
           <Text variant="heading">{head.party.name}</Text>
           {badges}
         </Row>
-        <Text variant="display" figures>
-          {formatRupees(head.totalPaise)}
-        </Text>
+        <FittedAmount text={formatRupees(head.totalPaise)} />
       </Stack>
       <Divider />
       <FactRow label={t('period')} value={period} />

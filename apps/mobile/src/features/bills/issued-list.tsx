@@ -9,6 +9,7 @@ import { useDates } from '../../i18n/use-dates';
 import { Row } from '../../ui/layout';
 import { List } from '../../ui/list';
 import { RowFrame } from '../../ui/list-row';
+import { SplitRow } from '../../ui/split-row';
 import { Text } from '../../ui/text';
 import { usePagedBookQuery } from '../session/use-book-query';
 import { BillBadges } from './bill-badges';
@@ -33,14 +34,16 @@ function BillRow({ issued }: { issued: IssuedBill }): ReactNode {
   const { bill } = issued;
   return (
     <RowFrame onPress={() => router.push(`/bills/${bill.id}`)}>
-      <Row gap="md" align="flex-start">
-        <Text grow variant="strong">
-          {bill.party.name}
-        </Text>
-        <Text variant="strong" figures color={bill.cancelledAt === null ? 'text' : 'muted'}>
-          {formatRupees(bill.totalPaise)}
-        </Text>
-      </Row>
+      <SplitRow
+        align="flex-start"
+        trailing={
+          <Text variant="strong" figures color={bill.cancelledAt === null ? 'text' : 'muted'}>
+            {formatRupees(bill.totalPaise)}
+          </Text>
+        }
+      >
+        <Text variant="strong">{bill.party.name}</Text>
+      </SplitRow>
       <Row wrap gap="xs" justify="space-between">
         <Text variant="caption" color="muted">
           {billNumber(bill)} · {dates.short(bill.billDate)}

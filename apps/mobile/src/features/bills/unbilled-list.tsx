@@ -12,6 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../ui/card';
 import { SearchField } from '../../ui/fields/search-field';
 import { Toggle } from '../../ui/fields/toggle';
+import { FittedAmount } from '../../ui/fitted-amount';
 import { Stack } from '../../ui/layout';
 import { List } from '../../ui/list';
 import { ListRow } from '../../ui/list-row';
@@ -46,9 +47,7 @@ export function UnbilledList({ scope, onScope, onAllIssued }: UnbilledListProps)
           <Text variant="caption" color="muted">
             {t('unbilled', { parties: t('parties', { count: parties.length }) })}
           </Text>
-          <Text variant="display" figures>
-            {formatRupees(totalUnbilled(parties))}
-          </Text>
+          <FittedAmount text={formatRupees(totalUnbilled(parties))} />
         </Stack>
         <Toggle
           label={t('withUndelivered')}

@@ -12,7 +12,8 @@ import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Toggle } from '../../ui/fields/toggle';
 import { useAction } from '../../ui/form/use-action';
-import { Row, Stack } from '../../ui/layout';
+import { Stack } from '../../ui/layout';
+import { SplitRow } from '../../ui/split-row';
 import { Text } from '../../ui/text';
 import { useDeliveries } from '../deliveries/use-deliveries';
 import { useBook } from '../session/book-context';
@@ -62,26 +63,27 @@ function SideRow({ deal, usual, side, partyId, rate, amount }: SideRowProps): Re
   const apply = useAction(() => applyCurrentRates(book, [{ dealId: deal.id, side, partyId }]));
   const isKnown = typeof amount === 'number';
   const payer = side === book.membership.workspace.ownerRole ? 'own' : side;
+  const amountOrAction =
+    !rate && usual ? (
+      <Button
+        variant="text"
+        label={t('apply', { rate: formatBrokerageRate(usual, deal.quantityUnit, language) })}
+        onPress={apply.run}
+      />
+    ) : (
+      <Text selectable variant="strong" figures>
+        {isKnown ? formatRupees(amount) : '—'}
+      </Text>
+    );
   return (
-    <Row>
-      <Stack grow accessible>
+    <SplitRow trailing={amountOrAction}>
+      <Stack accessible>
         <Text>{t(`pays.${payer}`)}</Text>
         <Text variant="caption" color={isKnown ? 'muted' : 'warning'}>
           {rate ? formatBrokerageRate(rate, deal.quantityUnit, language) : t('noRate')}
           {rate && !isKnown && ` · ${t(`notComputable.${rate.basis}`)}`}
         </Text>
       </Stack>
-      {!rate && usual ? (
-        <Button
-          variant="text"
-          label={t('apply', { rate: formatBrokerageRate(usual, deal.quantityUnit, language) })}
-          onPress={apply.run}
-        />
-      ) : (
-        <Text selectable variant="strong" figures>
-          {isKnown ? formatRupees(amount) : '—'}
-        </Text>
-      )}
-    </Row>
+    </SplitRow>
   );
 }

@@ -1,5 +1,5 @@
 import { partyName, type Contact } from '@dealbook/domain/contacts/contact';
-import { formatPhone } from '@dealbook/domain/contacts/phone';
+import { formatNonBreakingPhone } from '@dealbook/domain/contacts/phone';
 import type { ComponentProps, ReactNode } from 'react';
 import { ListRow } from '../../ui/list-row';
 
@@ -12,7 +12,6 @@ interface ContactRowProps extends Omit<ComponentProps<typeof ListRow>, 'title' |
 export function ContactRow({ contact, note, ...row }: ContactRowProps): ReactNode {
   const { name, city, phone } = contact;
   const title = partyName(contact);
-  const unbroken = phone && formatPhone(phone).replaceAll(' ', '\u00a0');
-  const details = [name !== title && name, city, unbroken];
+  const details = [name !== title && name, city, phone && formatNonBreakingPhone(phone)];
   return <ListRow title={title} subtitle={note ?? details.filter(Boolean).join(' · ')} {...row} />;
 }

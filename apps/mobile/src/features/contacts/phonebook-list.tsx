@@ -1,5 +1,5 @@
 import { knownPeople } from '@dealbook/book/contacts/find-contacts';
-import { formatPhone } from '@dealbook/domain/contacts/phone';
+import { formatNonBreakingPhone } from '@dealbook/domain/contacts/phone';
 import { searchedDigits } from '@dealbook/domain/contacts/phone-search';
 import { personKey, type Person } from '@dealbook/domain/contacts/phonebook';
 import { matchesSearch, searchWords } from '@dealbook/domain/text/search-key';
@@ -54,7 +54,7 @@ export function PhonebookList({
   });
 
   function row({ key, person }: Listing): ReactElement {
-    const number = person.phone ? formatPhone(person.phone) : t('noNumber');
+    const number = person.phone ? formatNonBreakingPhone(person.phone) : t('noNumber');
     const details = [person.firm, number].filter(Boolean).join(' · ');
     const badge = known?.has(personKey(person)) ? <Badge label={t('phonebook.known')} /> : null;
     const pick = (): void => onPick(person);

@@ -28,6 +28,7 @@ export function RateSection({ form, editedId }: ItemProps): ReactNode {
       name="rate"
       label={t('fields.rate')}
       prefix="₹"
+      minInputWidth={84}
       hint={hint}
       inputMode="decimal"
       selectTextOnFocus

@@ -9,9 +9,10 @@ import { StyleSheet } from 'react-native';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Row, Stack } from '../../ui/layout';
+import { SplitRow } from '../../ui/split-row';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme/metrics';
-import { useTextRoom } from '../../ui/theme/text-size';
+import { useMinTextWidth } from '../../ui/theme/text-size';
 import type { SectionProps } from './use-deal-form';
 import { useObstacle } from './use-obstacle';
 import type { SaveDeal } from './use-save-deal';
@@ -29,22 +30,26 @@ export function SaveBar({ form, save, offersAnother }: SaveBarProps): ReactNode 
   const value = goods && dealValue(goods);
   const hasTotal = goods !== null && !isTotalHidden(goods);
   const caption = value === null ? t('totalNeedsWeight') : t('total');
-  const room = useTextRoom(72);
+  const minTextWidth = useMinTextWidth(72);
   const state = { disabled: obstacle !== null, busy: save.busy };
   return (
     <>
       <Banner tone="danger" message={save.problem} />
       <Row wrap style={{ columnGap: space.xl }}>
-        <Row justify="space-between" style={styles.half}>
-          <Text grow role="status" variant="caption" color="muted">
+        <SplitRow
+          style={styles.half}
+          trailing={
+            hasTotal && (
+              <Text variant="heading" figures>
+                {value === null ? '—' : formatRupees(value)}
+              </Text>
+            )
+          }
+        >
+          <Text role="status" variant="caption" color="muted">
             {obstacle ?? (hasTotal && caption)}
           </Text>
-          {hasTotal && (
-            <Text variant="heading" figures>
-              {value === null ? '—' : formatRupees(value)}
-            </Text>
-          )}
-        </Row>
+        </SplitRow>
         <Row wrap style={styles.half}>
           {offersAnother && (
             <Button
@@ -54,7 +59,7 @@ export function SaveBar({ form, save, offersAnother }: SaveBarProps): ReactNode 
               {...state}
             />
           )}
-          <Stack style={room}>
+          <Stack style={minTextWidth}>
             <Button label={t('common:save')} onPress={() => save.run('show')} {...state} />
           </Stack>
         </Row>

@@ -8,7 +8,7 @@ import { useLanguage } from '../../i18n/use-language';
 import { Row, Stack } from '../../ui/layout';
 import { RowFrame } from '../../ui/list-row';
 import { Text } from '../../ui/text';
-import { useTextRoom } from '../../ui/theme/text-size';
+import { useMinTextWidth } from '../../ui/theme/text-size';
 import { SendingMark } from '../sharing/sending-mark';
 import { QueueMark } from '../sync/queue-mark';
 import { StatusBadge } from './status-badge';
@@ -35,13 +35,13 @@ export const DealRow = memo(function DealRow({
 }: DealRowProps): ReactNode {
   const language = useLanguage();
   const words = useDealWords();
-  const room = useTextRoom(120);
+  const minTextWidth = useMinTextWidth(120);
   const ink = deal.status === 'cancelled' ? 'muted' : 'text';
   return (
     <RowFrame selected={selected} onPress={() => onOpen(deal)}>
       <Stack style={styles.lines}>
         <Row wrap align="baseline" style={styles.wrapping}>
-          <Text variant="heading" color={ink} numberOfLines={2} style={room}>
+          <Text variant="heading" color={ink} numberOfLines={2} style={minTextWidth}>
             {words.goods(deal)}
           </Text>
           <Text variant="heading" color={ink}>
@@ -59,9 +59,11 @@ export const DealRow = memo(function DealRow({
           <Text variant="caption" color="muted" style={styles.facts}>
             {`${words.number(deal)} · ${formatQuantity(deal, language)}`}
           </Text>
-          <QueueMark rowId={deal.id} />
-          <SendingMark deal={deal} />
-          <StatusBadge status={deal.status} />
+          <Row wrap style={[styles.wrapping, styles.badges]}>
+            <QueueMark rowId={deal.id} />
+            <SendingMark deal={deal} />
+            <StatusBadge status={deal.status} />
+          </Row>
         </Row>
         {note}
       </Stack>
@@ -73,4 +75,5 @@ const styles = StyleSheet.create({
   lines: { gap: 2 },
   wrapping: { rowGap: 0 },
   facts: { flexGrow: 1 },
+  badges: { flexShrink: 1 },
 });

@@ -9,8 +9,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDates } from '../../i18n/use-dates';
 import { useLanguage } from '../../i18n/use-language';
-import { Row } from '../../ui/layout';
 import { RowFrame } from '../../ui/list-row';
+import { SplitRow } from '../../ui/split-row';
 import { Text } from '../../ui/text';
 import { QueueMark } from '../sync/queue-mark';
 
@@ -26,23 +26,31 @@ export function DeliveryRow({ deal, delivery }: { deal: Deal; delivery: Delivery
   ];
   return (
     <RowFrame onPress={() => router.push(`/deals/${deal.id}/delivery?edit=${id}`)}>
-      <Row>
-        <Text grow>{[dates.short(deliveryDate), truckNo].filter(Boolean).join(' · ')}</Text>
-        <Text variant="strong" figures>
-          {formatQuantity(delivery, language)}
-        </Text>
-      </Row>
-      <Row>
-        <Text grow variant="caption" color="muted">
+      <SplitRow
+        trailing={
+          <Text variant="strong" figures>
+            {formatQuantity(delivery, language)}
+          </Text>
+        }
+      >
+        <Text>{[dates.short(deliveryDate), truckNo].filter(Boolean).join(' · ')}</Text>
+      </SplitRow>
+      <SplitRow
+        trailing={
+          <>
+            <QueueMark rowId={id} />
+            {valuePaise !== null && (
+              <Text variant="caption" color="muted" figures>
+                {formatRupees(valuePaise)}
+              </Text>
+            )}
+          </>
+        }
+      >
+        <Text variant="caption" color="muted">
           {details.filter(Boolean).join(' · ')}
         </Text>
-        <QueueMark rowId={id} />
-        {valuePaise !== null && (
-          <Text variant="caption" color="muted" figures>
-            {formatRupees(valuePaise)}
-          </Text>
-        )}
-      </Row>
+      </SplitRow>
     </RowFrame>
   );
 }

@@ -1,4 +1,4 @@
-import { formatPhone } from '@dealbook/domain/contacts/phone';
+import { formatNonBreakingPhone } from '@dealbook/domain/contacts/phone';
 import type { SentMessage } from '@dealbook/domain/sending/send';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
@@ -32,7 +32,7 @@ export function SentStep({ message, by, at }: SentStepProps): ReactNode {
   const isCopy = channel === 'clipboard';
   const route = isCopy
     ? [t('sharing:handOff.copied')]
-    : [t(`sharing:app.${channel}`), toPhone && formatPhone(toPhone)];
+    : [t(`sharing:app.${channel}`), toPhone && formatNonBreakingPhone(toPhone)];
   return (
     <TimelineStep
       {...step}

@@ -1,5 +1,5 @@
 import { partyName } from '@dealbook/domain/contacts/contact';
-import { formatPhone } from '@dealbook/domain/contacts/phone';
+import { formatNonBreakingPhone } from '@dealbook/domain/contacts/phone';
 import { formatDate } from '@dealbook/domain/dates/date-words';
 import { dealValue } from '@dealbook/domain/deals/value';
 import { contactFields } from '@dealbook/domain/import/fields';
@@ -72,9 +72,11 @@ export function ContactLine({
 }: PlannedContact & { note?: string }): ReactNode {
   const { t } = useTranslation(['import', 'contacts']);
   const { name, firm, city, phone, categories } = contact;
-  const details = [firm && firm !== name && name, city, phone && formatPhone(phone)].filter(
-    Boolean,
-  );
+  const details = [
+    firm && firm !== name && name,
+    city,
+    phone && formatNonBreakingPhone(phone),
+  ].filter(Boolean);
   const roles = categories.map((category) => t(`contacts:category.${category}`)).join(', ');
   return (
     <RowFrame>

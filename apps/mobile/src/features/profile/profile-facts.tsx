@@ -1,4 +1,4 @@
-import { formatPhone } from '@dealbook/domain/contacts/phone';
+import { formatNonBreakingPhone } from '@dealbook/domain/contacts/phone';
 import { languageNames } from '@dealbook/domain/text/language';
 import type { Profile } from '@dealbook/domain/workspaces/profile';
 import Lock from 'lucide-react-native/icons/lock';
@@ -17,7 +17,10 @@ export function ProfileFacts({ profile }: { profile: Profile }): ReactNode {
       <Card>
         <FactRow label={t('firmName')} value={profile.firmName} strong />
         <FactRow label={t('addressLine')} value={profile.addressLine} />
-        <FactRow label={t('phone')} value={profile.phone && formatPhone(profile.phone)} />
+        <FactRow
+          label={t('phone')}
+          value={profile.phone && formatNonBreakingPhone(profile.phone)}
+        />
         <FactRow label={t('taxId')} value={profile.taxId} />
         <FactRow label={t('signature')} value={profile.signature} />
         <FactRow label={t('messageLanguage')} value={languageNames[profile.messageLanguage]} />

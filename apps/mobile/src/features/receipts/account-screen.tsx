@@ -6,10 +6,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
 import { Card, RowsCard } from '../../ui/card';
+import { FittedAmount } from '../../ui/fitted-amount';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen/screen';
 import { SectionHeader } from '../../ui/section-header';
-import { Text } from '../../ui/text';
 import { StatementRow } from '../bills/statement-row';
 import { UnfoldingRows } from '../bills/unfolding-rows';
 import { PostingRow } from './posting-row';
@@ -43,9 +43,7 @@ function AccountView({ contact, account }: AccountProps): ReactNode {
       }
     >
       <Card role="group" aria-label={t('account')} gap="md">
-        <Text variant="display" color={balance > 0n ? 'text' : 'accent'}>
-          {inWords(balance)}
-        </Text>
+        <FittedAmount color={balance > 0n ? 'text' : 'accent'} text={inWords(balance)} />
         {balance > 0n && (
           <Button
             variant="secondary"

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../ui/card';
 import { FactRow } from '../../ui/fact-row';
+import { FittedAmount } from '../../ui/fitted-amount';
 import { List } from '../../ui/list';
 import { Screen } from '../../ui/screen/screen';
 import { Text } from '../../ui/text';
@@ -56,7 +57,7 @@ function Ageing({ due, accounts }: { due: bigint; accounts: readonly Account[] }
       <Text variant="caption" color="muted">
         {t('total')}
       </Text>
-      <Text variant="display">{formatRupees(due)}</Text>
+      <FittedAmount text={formatRupees(due)} />
       {ages
         .filter((age) => byAge[age] > 0n)
         .map((age) => (

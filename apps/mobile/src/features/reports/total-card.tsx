@@ -3,9 +3,11 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../ui/card';
+import { FittedAmount } from '../../ui/fitted-amount';
 import { Icon } from '../../ui/icon';
 import { Row, Stack } from '../../ui/layout';
 import { RowFrame } from '../../ui/list-row';
+import { SplitRow } from '../../ui/split-row';
 import { Text } from '../../ui/text';
 import { useBook } from '../session/book-context';
 import type { CardProps } from './card-props';
@@ -21,16 +23,22 @@ export function TotalCard({ report, measure }: CardProps): ReactNode {
   return (
     <Card gap="none" padding="none">
       <RowFrame onPress={() => openFigure(period)}>
-        <Row gap="xs" paddingY="xs">
-          <Text grow variant="caption" color="muted">
+        <SplitRow
+          paddingY="xs"
+          trailing={
+            <Row gap="xs">
+              <Text variant="caption" color="muted">
+                {t('deals', { count: total.deals })}
+              </Text>
+              <Icon icon={ChevronRight} color="muted" size={18} />
+            </Row>
+          }
+        >
+          <Text variant="caption" color="muted">
             {title}
           </Text>
-          <Text variant="caption" color="muted">
-            {t('deals', { count: total.deals })}
-          </Text>
-          <Icon icon={ChevronRight} color="muted" size={18} />
-        </Row>
-        <Text variant="display">{formatAmount(total, measure)}</Text>
+        </SplitRow>
+        <FittedAmount text={formatAmount(total, measure)} />
       </RowFrame>
       <Stack gap="sm" paddingX="lg" paddingY="md">
         <TimelineChart title={title} timeline={timeline} measure={measure} />

@@ -9,6 +9,7 @@ import { useDates } from '../../i18n/use-dates';
 import { Chip } from '../../ui/chip';
 import { IconButton } from '../../ui/icon-button';
 import { Row, Stack } from '../../ui/layout';
+import { useMinTextWidth } from '../../ui/theme/text-size';
 import { usePeriodName } from './use-period-name';
 
 export interface PeriodProps {
@@ -19,12 +20,13 @@ export interface PeriodProps {
 export function YearAndMonths({ period, onChange }: PeriodProps): ReactNode {
   const { t } = useTranslation('reports');
   const dates = useDates();
-  const nameOf = usePeriodName();
+  const formatPeriod = usePeriodName();
   const [year, setYear] = useState(financialYear(period.from));
-  const choice = (range: DateRange, label: string): ReactNode => (
+  const minTextWidth = useMinTextWidth(66);
+  const renderChip = (range: DateRange, label: string): ReactNode => (
     <Chip
       label={label}
-      accessibilityLabel={nameOf(range)}
+      accessibilityLabel={formatPeriod(range)}
       selected={isSamePeriod(range, period)}
       onPress={() => onChange(range)}
     />
@@ -37,7 +39,7 @@ export function YearAndMonths({ period, onChange }: PeriodProps): ReactNode {
           label={t('period.earlierYear')}
           onPress={() => setYear(financialYear(addDays(year.from, -1)))}
         />
-        <Stack grow>{choice(year, nameOf(year))}</Stack>
+        <Stack grow>{renderChip(year, formatPeriod(year))}</Stack>
         <IconButton
           icon={ChevronRight}
           label={t('period.laterYear')}
@@ -45,10 +47,10 @@ export function YearAndMonths({ period, onChange }: PeriodProps): ReactNode {
           onPress={() => setYear(financialYear(addDays(year.to, 1)))}
         />
       </Row>
-      <Row wrap gap="none" justify="space-between">
+      <Row wrap style={styles.grid}>
         {splitPeriod(year, 'month').map((month) => (
-          <Stack key={month.from} style={styles.month}>
-            {choice(month, dates.month(month.from))}
+          <Stack key={month.from} style={[styles.month, minTextWidth]}>
+            {renderChip(month, dates.month(month.from))}
           </Stack>
         ))}
       </Row>
@@ -56,4 +58,4 @@ export function YearAndMonths({ period, onChange }: PeriodProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ month: { width: '31.5%' } });
+const styles = StyleSheet.create({ grid: { rowGap: 0 }, month: { minWidth: '30%' } });

@@ -15,6 +15,7 @@ import { Button } from '../../ui/button';
 import { Icon } from '../../ui/icon';
 import { Row, Stack } from '../../ui/layout';
 import { RowFrame } from '../../ui/list-row';
+import { SplitRow } from '../../ui/split-row';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme/metrics';
 import { openShare } from './open-share';
@@ -41,24 +42,28 @@ export function PartyRow({ deal, side, state, isNext }: PartyRowProps): ReactNod
   const { name = '', contact } = deal.parties[side] ?? {};
   if (!contact) return null;
   return (
-    <Row gap="none" style={styles.row}>
-      <Stack grow>
-        <RowFrame onPress={() => router.push(`/contacts/${contact.id}`)}>
-          <Text variant="caption" color="muted">
-            {t(`deals:side.${side}`)}
-          </Text>
-          <Text variant="strong">{name}</Text>
-          {state && <StateLine party={state} isDue={awaitsMessage(deal, state)} />}
-        </RowFrame>
-      </Stack>
-
-      <Button
-        variant={isNext ? 'primary' : 'secondary'}
-        label={t('share')}
-        accessibilityLabel={t('shareWith', { name })}
-        onPress={() => openShare({ partyId: contact.id, dealIds: [deal.id] })}
-      />
-    </Row>
+    <SplitRow
+      style={styles.row}
+      justify="flex-end"
+      trailing={
+        <Stack style={styles.action}>
+          <Button
+            variant={isNext ? 'primary' : 'secondary'}
+            label={t('share')}
+            accessibilityLabel={t('shareWith', { name })}
+            onPress={() => openShare({ partyId: contact.id, dealIds: [deal.id] })}
+          />
+        </Stack>
+      }
+    >
+      <RowFrame onPress={() => router.push(`/contacts/${contact.id}`)}>
+        <Text variant="caption" color="muted">
+          {t(`deals:side.${side}`)}
+        </Text>
+        <Text variant="strong">{name}</Text>
+        {state && <StateLine party={state} isDue={awaitsMessage(deal, state)} />}
+      </RowFrame>
+    </SplitRow>
   );
 }
 
@@ -80,4 +85,7 @@ function StateLine({ party, isDue }: { party: PartyState; isDue: boolean }): Rea
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingRight: space.lg } });
+const styles = StyleSheet.create({
+  row: { columnGap: 0 },
+  action: { paddingRight: space.lg, paddingVertical: space.sm },
+});

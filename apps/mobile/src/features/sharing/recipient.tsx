@@ -1,5 +1,5 @@
 import { partyName, type Contact } from '@dealbook/domain/contacts/contact';
-import { formatPhone } from '@dealbook/domain/contacts/phone';
+import { formatNonBreakingPhone } from '@dealbook/domain/contacts/phone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Stack } from '../../ui/layout';
@@ -14,7 +14,7 @@ export function Recipient({ contact }: { contact: Contact | null }): ReactNode {
         {contact ? t('preview.to', { name: partyName(contact) }) : t('preview.general')}
       </Text>
       <Text variant="caption" color="muted">
-        {contact?.phone ? formatPhone(contact.phone) : withoutNumber}
+        {contact?.phone ? formatNonBreakingPhone(contact.phone) : withoutNumber}
       </Text>
     </Stack>
   );

@@ -1,4 +1,4 @@
-import { formatPhone } from '@dealbook/domain/contacts/phone';
+import { formatNonBreakingPhone } from '@dealbook/domain/contacts/phone';
 import { localDate } from '@dealbook/domain/dates/calendar-date';
 import type { Member } from '@dealbook/domain/workspaces/member';
 import type { ReactNode } from 'react';
@@ -8,9 +8,10 @@ import { useServices } from '../../services/services-context';
 import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
 import { useAction } from '../../ui/form/use-action';
-import { Row, Stack } from '../../ui/layout';
+import { Row } from '../../ui/layout';
 import { RowFrame } from '../../ui/list-row';
 import { useConfirm } from '../../ui/overlays/use-confirm';
+import { SplitRow } from '../../ui/split-row';
 import { Text } from '../../ui/text';
 import { useBook, useSync } from '../session/book-context';
 
@@ -51,20 +52,22 @@ export function StaffRow({ member }: { member: Member }): ReactNode {
   const joined = t('joined', { date: dates.short(localDate(member.joinedAt)) });
   return (
     <RowFrame>
-      <Row role="group" aria-label={member.displayName} gap="md">
-        <Stack grow>
-          <Row wrap>
-            <Text variant="strong" color={isActive ? 'text' : 'muted'}>
-              {member.displayName}
-            </Text>
-            <Badge label={t(`status.${member.status}`)} tone={isActive ? 'success' : 'neutral'} />
-          </Row>
-          <Text variant="caption" color="muted">
-            {member.phone ? `${formatPhone(member.phone)} · ${joined}` : joined}
+      <SplitRow
+        role="group"
+        aria-label={member.displayName}
+        gap="sm"
+        trailing={isActive && <RemoveButton member={member} />}
+      >
+        <Row wrap>
+          <Text variant="strong" color={isActive ? 'text' : 'muted'}>
+            {member.displayName}
           </Text>
-        </Stack>
-        {isActive && <RemoveButton member={member} />}
-      </Row>
+          <Badge label={t(`status.${member.status}`)} tone={isActive ? 'success' : 'neutral'} />
+        </Row>
+        <Text variant="caption" color="muted">
+          {member.phone ? `${formatNonBreakingPhone(member.phone)} · ${joined}` : joined}
+        </Text>
+      </SplitRow>
     </RowFrame>
   );
 }

@@ -2,6 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FittedAmount } from '../fitted-amount';
 import { IconButton } from '../icon-button';
 import { Row } from '../layout';
 import { Tappable } from '../tappable';
@@ -45,9 +46,7 @@ export function ChartReadout({
         onPress={onOpen}
         style={styles.reading}
       >
-        <Text variant="strong" color="accent" align="center" figures>
-          {value}
-        </Text>
+        <FittedAmount variant="strong" color="accent" align="center" text={value} />
         <Text variant="caption" color="accent" align="center">
           {caption}
         </Text>

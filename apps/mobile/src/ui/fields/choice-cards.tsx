@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { IconRow } from '../icon-row';
 import { IconTile } from '../icon-tile';
 import { Stack } from '../layout';
 import { Text } from '../text';
@@ -28,8 +29,7 @@ export function ChoiceCards<Value>({
           style={styles.card}
           checkedStyle={styles.checkedCard}
           renderOption={(option, isChecked) => (
-            <>
-              {option.icon && <IconTile icon={option.icon} size={40} />}
+            <IconRow icon={option.icon && <IconTile icon={option.icon} size={40} />}>
               <Stack grow>
                 <Text variant="strong">{option.label}</Text>
                 <Text variant="caption" color="muted">
@@ -37,7 +37,7 @@ export function ChoiceCards<Value>({
                 </Text>
               </Stack>
               <View style={[styles.ring, isChecked && styles.checkedRing]} />
-            </>
+            </IconRow>
           )}
         />
       </RadioGroup>
@@ -47,9 +47,6 @@ export function ChoiceCards<Value>({
 
 const useStyles = themedStyles((colors) => ({
   card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
     padding: space.md,
     borderWidth: 1,
     borderRadius: radius.card,

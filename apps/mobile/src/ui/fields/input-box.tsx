@@ -1,7 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { space, TARGET } from '../theme/metrics';
-import { textSize } from '../theme/text-size';
+import { getTextSize, useMinTextWidth } from '../theme/text-size';
 import { themedStyles, useColors } from '../theme/themed-styles';
 import { typography } from '../theme/typography';
 import { useFieldBox } from './field';
@@ -15,6 +15,8 @@ export interface InputProps extends Omit<TextInputProps, 'style' | 'onChange' | 
   code?: boolean;
   /** The least height of a multiline field, in lines. */
   lines?: number;
+  /** The suffix wraps below the input rather than leave it narrower than this, at font scale 1. */
+  minInputWidth?: number;
 }
 
 interface InputBoxProps extends InputProps {
@@ -31,6 +33,7 @@ export function InputBox({
   after,
   code,
   lines = 3,
+  minInputWidth = 0,
   selectTextOnFocus,
   onFocus,
   onBlur,
@@ -40,8 +43,9 @@ export function InputBox({
   const colors = useColors();
   const [focused, setFocused] = useState(false);
   const box = useFieldBox({ focused, invalid, disabled: input.readOnly });
+  const minTextWidth = useMinTextWidth(minInputWidth);
   return (
-    <View style={box}>
+    <View style={[box, minInputWidth > 0 && styles.wrapping]}>
       {before}
       <TextInput
         autoComplete="off"
@@ -67,6 +71,7 @@ export function InputBox({
         }}
         style={[
           styles.input,
+          minTextWidth,
           code && styles.code,
           input.multiline && [styles.multiline, { minHeight: (lines + 1) * LINE_HEIGHT }],
         ]}
@@ -77,23 +82,23 @@ export function InputBox({
 }
 
 const useStyles = themedStyles((colors) => ({
+  wrapping: { flexWrap: 'wrap', justifyContent: 'flex-end' },
   input: {
     ...typography.input,
-    ...textSize(typography.input.fontSize),
-    flex: 1,
+    ...getTextSize(typography.input.fontSize),
     minWidth: 0,
     minHeight: TARGET,
     paddingHorizontal: space.md,
     color: colors.text,
   },
   multiline: {
-    ...textSize(typography.input.fontSize, LINE_HEIGHT),
+    ...getTextSize(typography.input.fontSize, LINE_HEIGHT),
     paddingVertical: space.md,
     verticalAlign: 'top',
   },
   code: {
     minHeight: 64,
-    ...textSize(28),
+    ...getTextSize(28),
     fontWeight: '600',
     letterSpacing: 8,
     textAlign: 'center',

@@ -31,7 +31,7 @@ export function UnitChooser<Value>({
           onPress={() => setOpen(true)}
           style={styles.chooser}
         >
-          <Text variant="strong" color="accent" align="right" numberOfLines={2}>
+          <Text variant="strong" color="accent" align="right">
             {shown}
           </Text>
           <Icon icon={ChevronDown} color="accent" size={18} />

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Modal, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { NoFontScaleLimit } from '../theme/font-scale-limit';
 import { themedStyles } from '../theme/themed-styles';
 
 interface BackdropProps {
@@ -34,7 +35,7 @@ export function Backdrop({ label, covered, onClose, children }: BackdropProps): 
             onClose();
           }}
         />
-        {children}
+        <NoFontScaleLimit>{children}</NoFontScaleLimit>
       </SafeAreaProvider>
     </Modal>
   );

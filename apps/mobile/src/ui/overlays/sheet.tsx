@@ -7,6 +7,7 @@ import { IconButton } from '../icon-button';
 import { Row, Stack } from '../layout';
 import { KeyboardAvoidingView } from '../screen/keyboard';
 import { Text } from '../text';
+import { BarFontScaleLimit } from '../theme/font-scale-limit';
 import { radius, space } from '../theme/metrics';
 import { themedStyles } from '../theme/themed-styles';
 import { useIsWide } from '../use-is-wide';
@@ -84,7 +85,7 @@ function Panel({
         )}
         {footer ? (
           <Stack gap="sm" paddingX="lg" paddingY="md" style={styles.footer}>
-            {footer}
+            <BarFontScaleLimit>{footer}</BarFontScaleLimit>
           </Stack>
         ) : null}
       </Animated.View>

@@ -7,7 +7,7 @@ import { IconButton } from '../icon-button';
 import { Row, Stack } from '../layout';
 import { Text } from '../text';
 import { space } from '../theme/metrics';
-import { useTextRoom } from '../theme/text-size';
+import { useMinTextWidth } from '../theme/text-size';
 import { goBack } from './go-back';
 
 /** What the header of the screen in front shows under its title, such as being offline. */
@@ -26,11 +26,11 @@ export interface HeaderProps {
 export function Header({ title, subtitle, back, large = !back, actions }: HeaderProps): ReactNode {
   const { t } = useTranslation();
   const notice = useContext(HeaderNoticeContext);
-  const inFront = useIsFocused();
-  const room = useTextRoom(110);
+  const isFocused = useIsFocused();
+  const minTextWidth = useMinTextWidth(large ? 130 : 110);
   return (
     <>
-      {Platform.OS === 'web' && inFront && <title>{`${title} · ${t('appName')}`}</title>}
+      {Platform.OS === 'web' && isFocused && <title>{`${title} · ${t('appName')}`}</title>}
       <Row gap="none" paddingY="sm" style={[styles.header, !back && styles.withoutBack]}>
         {back && (
           <IconButton
@@ -40,7 +40,7 @@ export function Header({ title, subtitle, back, large = !back, actions }: Header
           />
         )}
         <Row grow wrap gap="none" justify="space-between">
-          <Stack style={room}>
+          <Stack style={minTextWidth}>
             <Text
               role="heading"
               variant={large ? 'display' : 'title'}
@@ -58,7 +58,7 @@ export function Header({ title, subtitle, back, large = !back, actions }: Header
           <Row gap="xs">{actions}</Row>
         </Row>
       </Row>
-      {inFront && notice}
+      {isFocused && notice}
     </>
   );
 }

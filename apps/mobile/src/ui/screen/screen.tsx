@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Stack } from '../layout';
+import { BarFontScaleLimit } from '../theme/font-scale-limit';
 import { maxWidths, space } from '../theme/metrics';
 import { themedStyles } from '../theme/themed-styles';
 import { Header, type HeaderProps } from './header';
@@ -34,7 +35,9 @@ export function Screen({
   return (
     <View style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
       <View style={column}>
-        <Header {...header} />
+        <BarFontScaleLimit>
+          <Header {...header} />
+        </BarFontScaleLimit>
         {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
       </View>
       {body === 'fixed' ? (
@@ -62,7 +65,7 @@ export function Screen({
             style={column}
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           >
-            {footer}
+            <BarFontScaleLimit>{footer}</BarFontScaleLimit>
           </Stack>
         </KeyboardStickyView>
       ) : null}

@@ -13,6 +13,7 @@ export function SystemTheme(): ReactNode {
       html { color-scheme: light dark; background: ${ground}; -webkit-font-smoothing: antialiased; }
       :focus-visible { outline: 2px solid ${accent}; outline-offset: 2px; }
       input { text-overflow: ellipsis; }
+      textarea { field-sizing: content; }
       input:focus-visible, textarea:focus-visible { outline: none; }
     `}</style>
   );

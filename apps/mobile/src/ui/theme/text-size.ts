@@ -1,14 +1,17 @@
 import { useWindowDimensions, type TextStyle, type ViewStyle } from 'react-native';
+import { useFontScaleLimit } from './font-scale-limit';
 
-/** In a wrapping row, takes the room that is left, and at least `width` for text of the usual size. */
-export function useTextRoom(
+/** Fills a wrapping row, which wraps rather than give it less than `width` times the font scale. */
+export function useMinTextWidth(
   width: number,
 ): Pick<ViewStyle, 'flexGrow' | 'flexShrink' | 'flexBasis'> {
-  return { flexGrow: 1, flexShrink: 1, flexBasis: width * useWindowDimensions().fontScale };
+  const fontScale = Math.min(useWindowDimensions().fontScale, useFontScaleLimit());
+  return { flexGrow: 1, flexShrink: 1, flexBasis: width * fontScale };
 }
 
-/** Sizes that follow the user's setting, up to `most` times. A phone sees to that by itself. */
-export const textSize: (fontSize: number, lineHeight?: number, most?: number) => TextStyle = (
-  fontSize,
-  lineHeight,
-) => ({ fontSize, lineHeight });
+/** Sizes that follow the font scale up to `maxScale`. A phone applies the scale natively. */
+export const getTextSize: (
+  fontSize: number,
+  lineHeight?: number,
+  maxScale?: number,
+) => TextStyle = (fontSize, lineHeight) => ({ fontSize, lineHeight });

@@ -1,16 +1,23 @@
 import type { CSSProperties } from 'react';
+import { useFontScaleLimit } from './font-scale-limit';
 
-/** A browser's text size setting reaches only what is measured in rem. */
-function rem(size: number): string {
-  return `${size / 16}rem`;
+/** A browser's font size setting applies only to lengths in rem. */
+function toScaledLength(pixels: number, maxScale = Infinity): string {
+  const rem = `${pixels / 16}rem`;
+  return maxScale === Infinity ? rem : `min(${rem}, ${pixels * maxScale}px)`;
 }
 
-export function useTextRoom(width: number): CSSProperties {
-  return { flexGrow: 1, flexShrink: 1, flexBasis: rem(width) };
+export function useMinTextWidth(width: number): CSSProperties {
+  return { flexGrow: 1, flexShrink: 1, flexBasis: toScaledLength(width, useFontScaleLimit()) };
 }
 
-export function textSize(fontSize: number, lineHeight?: number, most?: number): CSSProperties {
-  const scaled = (size: number): string =>
-    most ? `min(${rem(size)}, ${size * most}px)` : rem(size);
-  return { fontSize: scaled(fontSize), lineHeight: lineHeight && scaled(lineHeight) };
+export function getTextSize(
+  fontSize: number,
+  lineHeight?: number,
+  maxScale?: number,
+): CSSProperties {
+  return {
+    fontSize: toScaledLength(fontSize, maxScale),
+    lineHeight: lineHeight && toScaledLength(lineHeight, maxScale),
+  };
 }

@@ -16,3 +16,12 @@ export const typography = {
   // Safari zooms the page into any field whose text is under 16.
   input: { ...regular, fontSize: 16, lineHeight: undefined },
 } satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof typography;
+
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.3, title: 1.7 };
+
+/** The large variants scale less than body text, so that a long word fits a phone's width. */
+export function getMaxFontScale(variant: TextVariant): number {
+  return MAX_FONT_SCALES[variant] ?? Infinity;
+}

@@ -1,5 +1,5 @@
 import type { Contact } from '@dealbook/domain/contacts/contact';
-import { formatPhone } from '@dealbook/domain/contacts/phone';
+import { formatNonBreakingPhone } from '@dealbook/domain/contacts/phone';
 import { router } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Phone from 'lucide-react-native/icons/phone';
@@ -18,7 +18,10 @@ export function PartyCard({ contact }: { contact: Contact }): ReactNode {
   return (
     <Card>
       <FactRow label={t('fields.name')} value={contact.firm && contact.name} />
-      <FactRow label={t('fields.phone')} value={phone ? formatPhone(phone) : t('noNumber')} />
+      <FactRow
+        label={t('fields.phone')}
+        value={phone ? formatNonBreakingPhone(phone) : t('noNumber')}
+      />
       <FactRow label={t('fields.addressLine')} value={contact.addressLine} />
       <FactRow label={t('fields.taxId')} value={contact.taxId} />
       <FactRow label={t('fields.notes')} value={contact.notes} />

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../../i18n/use-language';
 import { Card } from '../../../ui/card';
+import { FittedAmount } from '../../../ui/fitted-amount';
 import { Text } from '../../../ui/text';
 import { useTotalsQuery } from '../../reports/use-totals-query';
 
@@ -17,9 +18,7 @@ export function PartyTotals({ contactId }: { contactId: string }): ReactNode {
       <Text variant="caption" color="muted">
         {`${t(`party.side.${side}`)} · ${t('party.count', { count: deals })}`}
       </Text>
-      <Text variant="title" figures>
-        {unvalued === deals ? '—' : formatRupees(valuePaise)}
-      </Text>
+      <FittedAmount variant="title" text={unvalued === deals ? '—' : formatRupees(valuePaise)} />
       <Text>{quantities.map((quantity) => formatQuantity(quantity, language)).join(' · ')}</Text>
       {unvalued > 0 && (
         <Text variant="caption" color="warning">

@@ -8,7 +8,9 @@ import { useDates } from '../../../i18n/use-dates';
 import { Card } from '../../../ui/card';
 import { Divider } from '../../../ui/divider';
 import { FactRow } from '../../../ui/fact-row';
-import { Row, Stack } from '../../../ui/layout';
+import { FittedAmount } from '../../../ui/fitted-amount';
+import { Stack } from '../../../ui/layout';
+import { SplitRow } from '../../../ui/split-row';
 import { Text } from '../../../ui/text';
 import { useBook } from '../../session/book-context';
 import { StatusBadge } from '../status-badge';
@@ -21,12 +23,11 @@ export function TermsCard({ deal }: { deal: NamedDeal }): ReactNode {
   const words = useDealWords();
   return (
     <Card>
-      <Row align="baseline">
-        <Text grow selectable role="heading" aria-level={2} variant="title">
+      <SplitRow align="baseline" trailing={<StatusBadge status={deal.status} />}>
+        <Text selectable role="heading" aria-level={2} variant="title">
           {words.goods(deal)}
         </Text>
-        <StatusBadge status={deal.status} />
-      </Row>
+      </SplitRow>
       <Text selectable>{words.bargain(deal)}</Text>
       <Total deal={deal} />
       <Divider />
@@ -51,9 +52,11 @@ function Total({ deal }: { deal: Deal }): ReactNode {
   const paise = dealValue(deal);
   return (
     <Stack accessible>
-      <Text selectable variant="display" color={paise === null ? 'muted' : 'text'}>
-        {paise === null ? '—' : formatRupees(paise)}
-      </Text>
+      <FittedAmount
+        selectable
+        color={paise === null ? 'muted' : 'text'}
+        text={paise === null ? '—' : formatRupees(paise)}
+      />
       <Text variant="caption" color="muted">
         {t(paise === null ? 'detail.needsWeight' : 'detail.total')}
       </Text>
