@@ -2,7 +2,7 @@ import { billsTable, type Bill } from '@dealbook/domain/bills/bill';
 import {
   billLinesTable,
   changedLines,
-  inBillOrder,
+  compareLines,
   type Line,
 } from '@dealbook/domain/bills/bill-line';
 import type { CalendarDate } from '@dealbook/domain/dates/calendar-date';
@@ -38,7 +38,7 @@ async function hasClash({ db }: Book, { id, series, serial }: Bill): Promise<boo
 }
 
 async function examine(book: Book, bill: Bill): Promise<IssuedBill> {
-  const lines = (await readRows(book.db, billLinesTable, [bill.id], 'billId')).sort(inBillOrder);
+  const lines = (await readRows(book.db, billLinesTable, [bill.id], 'billId')).sort(compareLines);
   if (bill.cancelledAt !== null) {
     return { bill, lines, duePaise: 0, changed: new Map(), clashes: false };
   }

@@ -48,6 +48,7 @@ export async function createDealsStatement(
     .selectAll()
     .where('status', '!=', 'cancelled')
     .orderBy('dealDate')
+    .orderBy('sortNo')
     .orderBy('id')
     .execute();
   const named = await nameDeals(

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { dealBrokerage } from '../brokerage/brokerage';
 import { brokerageRateSchema } from '../brokerage/brokerage-rate';
 import { dealSchema, type Deal } from '../deals/deal';
+import { compareDeals } from '../deals/deal-order';
 import { tradedGoods, type Truckload } from '../deliveries/goods';
 import { onlyOffered, type SyncedRow, type SyncedTable } from '../sync/synced-table';
 import { boundedText, idSchema } from '../text/fields';
@@ -70,13 +71,13 @@ function buildLine(deal: Deal, partyId: string, { deliveries, names }: Trade): L
   };
 }
 
-export function inBillOrder(one: Line, other: Line): number {
-  return one.dealDate + one.dealId < other.dealDate + other.dealId ? -1 : 1;
+export function compareLines(left: Line, right: Line): number {
+  return compareDeals({ ...left, id: left.dealId }, { ...right, id: right.dealId });
 }
 
 /** A line for each of these deals on which the party owes an amount. */
 export function linesFor(partyId: string, trade: Trade): Line[] {
-  return trade.deals.flatMap((deal) => buildLine(deal, partyId, trade) ?? []).sort(inBillOrder);
+  return trade.deals.flatMap((deal) => buildLine(deal, partyId, trade) ?? []).sort(compareLines);
 }
 
 /** What makes a line another line. A deal's number or a firm's spelling does not. */
