@@ -67,3 +67,15 @@ test('brokerage: a seller sees what it owes each broker', async ({ page }) => {
   await expect(button(page, /^Sales/)).toContainText('₹14,62,500');
   await expect(card(page, 'Brokerage owed')).toContainText('Sharma Brokers1 deal₹2,500');
 });
+
+test('brokerage: Reports leads a broker with no rates to set them, and then to bills', async ({
+  page,
+}) => {
+  await onboard(page);
+  await tab(page, 'Reports').click();
+  await button(page, /^Set your brokerage rates/).click();
+  await fillRate(page, 'Seller pays', '10');
+  await button(page, 'Save').click();
+  await expect(button(page, /^To bill/)).toBeVisible();
+  await expect(button(page, /^Set your brokerage rates/)).toBeHidden();
+});

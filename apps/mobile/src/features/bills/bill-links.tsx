@@ -10,7 +10,7 @@ import { ListRow } from '../../ui/list-row';
 import { AccountRow } from '../receipts/account-row';
 import { useTotalsQuery } from '../reports/use-totals-query';
 import { StatementRow } from './statement-row';
-import { useShowsBills } from './use-shows-bills';
+import { useBillingStatus } from './use-billing-status';
 
 export function ToBillRow({ period }: { period: DateRange }): ReactNode {
   const { t } = useTranslation('bills');
@@ -25,9 +25,20 @@ export function ToBillRow({ period }: { period: DateRange }): ReactNode {
   );
 }
 
+export function SetUpBillingRow(): ReactNode {
+  const { t } = useTranslation('brokerage', { keyPrefix: 'setUp' });
+  return (
+    <ListRow
+      title={t('title')}
+      subtitle={t('hint')}
+      onPress={() => router.push('/settings/brokerage')}
+    />
+  );
+}
+
 /** For a party's page. */
 export function PartyPapers({ contact }: { contact: Contact }): ReactNode {
-  const showsBills = useShowsBills();
+  const showsBills = useBillingStatus() === 'ready';
   return (
     <RowsCard>
       <StatementRow of="deals" contact={contact} />

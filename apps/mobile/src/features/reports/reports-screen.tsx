@@ -3,8 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowsCard } from '../../ui/card';
 import { Screen } from '../../ui/screen/screen';
-import { ToBillRow } from '../bills/bill-links';
-import { useShowsBills } from '../bills/use-shows-bills';
+import { SetUpBillingRow, ToBillRow } from '../bills/bill-links';
+import { useBillingStatus } from '../bills/use-billing-status';
 import { ToDeliverRow } from '../deliveries/to-deliver-links';
 import { ToCollectRow } from '../receipts/to-collect-row';
 import { useBook } from '../session/book-context';
@@ -15,7 +15,7 @@ import { Report } from './report';
 export function ReportsScreen(): ReactNode {
   const { t } = useTranslation();
   const book = useBook();
-  const showsBills = useShowsBills();
+  const billingStatus = useBillingStatus();
   const [period, setPeriod] = useState(() => financialYear(book.today()));
   return (
     <Screen
@@ -25,8 +25,9 @@ export function ReportsScreen(): ReactNode {
       <AfterRestore>
         <Report period={period}>
           <RowsCard>
-            {showsBills && <ToBillRow period={period} />}
-            {showsBills && <ToCollectRow />}
+            {billingStatus === 'unconfigured' && <SetUpBillingRow />}
+            {billingStatus === 'ready' && <ToBillRow period={period} />}
+            {billingStatus === 'ready' && <ToCollectRow />}
             <ToDeliverRow />
           </RowsCard>
         </Report>

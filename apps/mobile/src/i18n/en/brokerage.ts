@@ -22,6 +22,7 @@ export const brokerage = {
   },
   apply: 'Apply {{rate}}',
   billedElsewhere: 'Already billed before it was imported',
+  setUp: { title: 'Set your brokerage rates', hint: 'To see your earnings and make bills' },
   defaults: {
     intro: 'These rates go on each new deal by themselves. Deals already in your book keep theirs.',
     exceptions: 'A rate on a contact comes before these, and any one deal can have its own.',
