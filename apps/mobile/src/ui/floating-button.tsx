@@ -7,7 +7,10 @@ import { BarFontScaleLimit } from './theme/font-scale-limit';
 import { space } from './theme/metrics';
 import { themedStyles } from './theme/themed-styles';
 
-/** A screen's main action. It floats in the lower right corner of its parent: put it after the List. */
+/**
+ * A screen's main action, in the lower right corner of its parent. Put it before the List, so that
+ * Tab reaches it without passing every row.
+ */
 export function FloatingButton({ label, icon, onPress }: Offer & { icon: Glyph }): ReactNode {
   const styles = useStyles();
   return (
@@ -25,6 +28,7 @@ export function FloatingButton({ label, icon, onPress }: Offer & { icon: Glyph }
 const useStyles = themedStyles((colors) => ({
   button: {
     position: 'absolute',
+    zIndex: 1,
     right: space.lg,
     bottom: space.lg,
     minHeight: 56,

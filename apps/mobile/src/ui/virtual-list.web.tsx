@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useContext, useImperativeHandle, useRef, type ReactNode } from 'react';
 import { Freeze } from 'react-freeze';
 import { FlatList } from 'react-native';
-import { CoveredContext } from './screen/covered';
+import { PaneContext } from './screen/pane-context';
 import type { VirtualListProps } from './virtual-list-props';
 
 /** In viewport heights: the visible one, and two on each side of it. */
@@ -14,7 +14,7 @@ const WINDOW_SIZE = 5;
  */
 export function VirtualList<Item>({ ref, ...props }: VirtualListProps<Item>): ReactNode {
   const isFocused = useIsFocused();
-  const isCovered = useContext(CoveredContext);
+  const isPaneHidden = useContext(PaneContext) === 'hidden';
   const list = useRef<FlatList<Item>>(null);
   useImperativeHandle(ref, () => ({
     scrollToOffset: (target) => list.current?.scrollToOffset(target),
@@ -23,7 +23,7 @@ export function VirtualList<Item>({ ref, ...props }: VirtualListProps<Item>): Re
 
   // A hidden list is frozen because each of its rows would measure zero, which requests every page.
   return (
-    <Freeze freeze={isCovered || !isFocused}>
+    <Freeze freeze={isPaneHidden || !isFocused}>
       <FlatList
         {...props}
         ref={list}

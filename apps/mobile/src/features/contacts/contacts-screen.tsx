@@ -91,6 +91,7 @@ export function ContactsScreen(): ReactNode {
       toolbar={toolbar}
       actions={importing && <IconButton {...importing} />}
     >
+      {query.rows && (!hasNoRows || isSearching) && <FloatingButton {...adding} />}
       <List
         key={only}
         data={query.rows}
@@ -108,7 +109,6 @@ export function ContactsScreen(): ReactNode {
           secondaryAction: only ? undefined : [...fromPhonebook, fromFile],
         }}
       />
-      {query.rows && (!hasNoRows || isSearching) && <FloatingButton {...adding} />}
     </Screen>
   );
 }

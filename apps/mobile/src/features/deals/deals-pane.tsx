@@ -58,7 +58,6 @@ export function DealsPane(list: Omit<FilteredDealListProps, 'onShowAll'>): React
       }
     >
       <DraftReminder />
-      <FilteredDealList {...list} onShowAll={() => setFilter({})} />
       {(!isEmpty || restore) && (
         <FloatingButton
           icon={Plus}
@@ -66,6 +65,7 @@ export function DealsPane(list: Omit<FilteredDealListProps, 'onShowAll'>): React
           onPress={() => router.push('/deals/new')}
         />
       )}
+      <FilteredDealList {...list} onShowAll={() => setFilter({})} />
     </Screen>
   );
 }

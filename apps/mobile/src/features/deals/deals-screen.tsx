@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { EmptyState } from '../../ui/empty-state';
 import { useIsWide } from '../../ui/use-is-wide';
 import { DealsPane } from './deals-pane';
@@ -16,7 +17,9 @@ export function DealsScreen(): ReactNode {
       icon={FileText}
       tone="neutral"
       title={t('desk.title')}
-      message={t('desk.message')}
+      message={
+        Platform.OS === 'web' ? `${t('desk.message')}\n${t('desk.keys')}` : t('desk.message')
+      }
     />
   ) : (
     <DealsPane filter={filter} />

@@ -8,6 +8,7 @@ import { Columns } from '../../ui/columns';
 import { FormDateField, FormTextField } from '../../ui/form/form-fields';
 import { leadsTo } from '../../ui/form/leads-to';
 import { Row, Stack } from '../../ui/layout';
+import { useIsWide } from '../../ui/use-is-wide';
 
 interface ReceiptFieldsProps {
   form: UseFormReturn<TypedReceipt, unknown, ReceiptEntry>;
@@ -18,6 +19,7 @@ interface ReceiptFieldsProps {
 
 export function ReceiptFields({ form, due, onDone }: ReceiptFieldsProps): ReactNode {
   const { t } = useTranslation('receipts', { keyPrefix: 'receipt' });
+  const isWide = useIsWide();
   const { control } = form;
   const money = { control, prefix: '₹', inputMode: 'decimal' } as const;
   // A receipt may be all TDS or all discount, and then it needs no amount.
@@ -33,7 +35,13 @@ export function ReceiptFields({ form, due, onDone }: ReceiptFieldsProps): ReactN
             <Chip label={t('whole', { amount: formatRupees(due) })} onPress={takeAll} />
           </Row>
         )}
-        <FormTextField {...money} name="amount" label={t('amount')} {...leadsTo(form, 'tds')} />
+        <FormTextField
+          {...money}
+          name="amount"
+          label={t('amount')}
+          autoFocus={isWide}
+          {...leadsTo(form, 'tds')}
+        />
       </Stack>
       <Columns>
         <FormTextField

@@ -7,6 +7,7 @@ import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { FormTextField } from '../../ui/form/form-fields';
 import { Stack } from '../../ui/layout';
+import { useIsWide } from '../../ui/use-is-wide';
 import { useSignInAction } from './use-sign-in-action';
 
 interface EmailFormProps {
@@ -20,6 +21,7 @@ export function EmailForm({ email, sendCode }: EmailFormProps): ReactNode {
     resolver: zodResolver(codeRequestSchema),
     defaultValues: { email },
   });
+  const isWide = useIsWide();
   const send = useSignInAction(sendCode);
   const submit = (): void => void handleSubmit((request) => send.run(request.email))();
   return (
@@ -29,6 +31,7 @@ export function EmailForm({ email, sendCode }: EmailFormProps): ReactNode {
         name="email"
         label={t('email.label')}
         placeholder={t('email.placeholder')}
+        autoFocus={isWide}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"

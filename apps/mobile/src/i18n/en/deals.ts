@@ -24,7 +24,11 @@ export const deals = {
     message: 'Check the spelling, or try fewer words and filters.',
     showAll: 'Show all deals',
   },
-  desk: { title: 'No deal open', message: 'Choose a deal from the list to see it here.' },
+  desk: {
+    title: 'No deal open',
+    message: 'Choose a deal from the list to see it here.',
+    keys: 'Alt+N: new deal',
+  },
   filter: {
     title: 'Filters',
     all: 'All deals',

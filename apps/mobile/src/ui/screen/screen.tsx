@@ -7,6 +7,7 @@ import { maxWidths, space } from '../theme/metrics';
 import { themedStyles } from '../theme/themed-styles';
 import { Header, type HeaderProps } from './header';
 import { KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
+import { useScreenFocus } from './use-screen-focus';
 
 interface ScreenProps extends HeaderProps {
   /** Stays under the header while the body scrolls: a search field, filter chips. */
@@ -28,12 +29,16 @@ export function Screen({
   ...header
 }: ScreenProps): ReactNode {
   const styles = useStyles();
+  const screenRef = useScreenFocus();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const column: ViewStyle = { width: '100%', maxWidth: maxWidths[width], alignSelf: 'center' };
   const endInset = footer ? 0 : bottom;
   return (
-    <View style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+    <View
+      ref={screenRef}
+      style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+    >
       <View style={column}>
         <BarFontScaleLimit>
           <Header {...header} />

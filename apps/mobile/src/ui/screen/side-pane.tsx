@@ -1,20 +1,20 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { themedStyles } from '../theme/themed-styles';
-import { CoveredContext } from './covered';
+import { PaneContext, type PaneState } from './pane-context';
 
 /** The column of a list that stands beside its details. Hiding it keeps its state. */
 export function SidePane({
-  hidden,
+  state,
   children,
 }: {
-  hidden: boolean;
+  state: PaneState;
   children: ReactNode;
 }): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.pane, hidden && styles.hidden]}>
-      <CoveredContext value={hidden}>{children}</CoveredContext>
+    <View style={[styles.pane, state === 'hidden' && styles.hidden]}>
+      <PaneContext value={state}>{children}</PaneContext>
     </View>
   );
 }

@@ -11,10 +11,10 @@ export function SystemTheme(): ReactNode {
       @font-face { font-family: Inter; font-weight: 400; font-display: swap; src: url("${Inter_400Regular}"); }
       @font-face { font-family: Inter; font-weight: 600; font-display: swap; src: url("${Inter_600SemiBold}"); }
       html { color-scheme: light dark; background: ${ground}; -webkit-font-smoothing: antialiased; }
-      :focus-visible { outline: 2px solid ${accent}; outline-offset: 2px; }
+      :where(:focus-visible) { outline: 2px solid ${accent}; outline-offset: 2px; }
       input { text-overflow: ellipsis; }
       textarea { field-sizing: content; }
-      input:focus-visible, textarea:focus-visible { outline: none; }
+      h1:focus-visible, input:focus-visible, textarea:focus-visible { outline: none; }
     `}</style>
   );
 }

@@ -50,6 +50,7 @@ export function PartyScreen(): ReactNode {
       body="fixed"
       actions={actions}
     >
+      {!contact.archived && <StartDeal contact={contact} />}
       <DealList
         deals={deals.rows}
         query={deals}
@@ -66,7 +67,6 @@ export function PartyScreen(): ReactNode {
           </Stack>
         }
       />
-      {!contact.archived && <StartDeal contact={contact} />}
     </Screen>
   );
 }
