@@ -12,12 +12,12 @@ import {
   markDelivered,
   recordDelivery,
   SECOND_TRUCK,
-  setUsualBrokerage,
+  signUpWithBrokerage,
 } from './support/deliveries';
 import { button, field, picker, recordDeal } from './support/entry';
-import { expect, newEmail, test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 import { listedBook, ownersBook } from './support/listed-book';
-import { onboard, signIn, tab } from './support/sign-in';
+import { signIn, tab } from './support/sign-in';
 
 async function openBills(page: Page) {
   await tab(page, 'Reports').click();
@@ -56,9 +56,7 @@ test('bill: 500 bags go from contract through two trucks to a bill and its recei
   page,
   backend,
 }) => {
-  await signIn(page, backend, newEmail());
-  await onboard(page);
-  await setUsualBrokerage(page);
+  await signUpWithBrokerage(page, backend);
   await recordDeal(page);
   await recordDelivery(page, FIRST_TRUCK);
   await recordDelivery(page, SECOND_TRUCK);

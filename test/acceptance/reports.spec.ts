@@ -7,7 +7,7 @@ import {
   markDelivered,
   recordDelivery,
   SECOND_TRUCK,
-  setUsualBrokerage,
+  signUpWithBrokerage,
 } from './support/deliveries';
 import { button, picker, recordDeal, type DealFields } from './support/entry';
 import { expect, newEmail, test } from './support/fixtures';
@@ -32,9 +32,7 @@ test("report: a broker's figures follow deliveries and open the deals behind the
   page,
   backend,
 }) => {
-  await signIn(page, backend, newEmail());
-  await onboard(page);
-  await setUsualBrokerage(page);
+  await signUpWithBrokerage(page, backend);
   await tab(page, 'Reports').click();
   await expect(page.getByText('No deals in this period')).toBeVisible();
   await tab(page, 'Deals').click();

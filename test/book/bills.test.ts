@@ -22,6 +22,7 @@ import {
   TERMS,
 } from '../support/billing';
 import { addContact, addDeal, addParties, chanaDeal } from '../support/entries';
+import { manualClock } from '../support/manual-clock';
 import { amend } from '../support/sending';
 import { testBook } from '../support/test-book';
 import { TWO_TRUCKS, USUAL_BROKERAGE } from '../support/trucks';
@@ -54,6 +55,24 @@ test("a bill covers a party's buying and selling in the period, and nothing canc
   expect((await previewFor(book, sellerId, { withUndelivered: false })).head.totalPaise).toBe(
     250_000,
   );
+});
+
+test("a preview orders one day's deals by number, although a device synced late", async () => {
+  const clock = manualClock();
+  const book = await testBook({ clock });
+  const parties = await addParties(book);
+  await book.sync();
+  const staffBook = await book.staffBook();
+  for (const device of [staffBook, book]) {
+    await addDeal(device, { ...parties, brokerage: USUAL_BROKERAGE });
+    await addDeal(device, parties);
+    await clock.advance(60_000);
+  }
+  for (const device of [book, staffBook, book]) await device.sync();
+  expect(await previewFor(book, parties.sellerId)).toMatchObject({
+    lines: [{ dealNo: 1 }, { dealNo: 3 }],
+    unpriced: [{ deal: { dealNo: 2 } }, { deal: { dealNo: 4 } }],
+  });
 });
 
 test('a side with no rate or no weight is listed, and one that does not pay is not', async () => {

@@ -1,6 +1,8 @@
 import { expect, type Page } from '@playwright/test';
+import { newEmail } from '../../support/people';
+import type { Backend } from './backend';
 import { button, field, picker } from './entry';
-import { tab } from './sign-in';
+import { onboard, signIn, tab } from './sign-in';
 
 interface Truck {
   quantity: string;
@@ -41,6 +43,13 @@ export async function setUsualBrokerage(page: Page) {
   await button(page, 'Save').click();
   await expect(page.getByText('Brokerage rates saved')).toBeVisible();
   await tab(page, 'Deals').click();
+}
+
+/** From Sign-in to the Deals list of a new broker's workspace that has the usual brokerage. */
+export async function signUpWithBrokerage(page: Page, backend: Backend) {
+  await signIn(page, backend, newEmail());
+  await onboard(page);
+  await setUsualBrokerage(page);
 }
 
 /** From Deal Detail to the filled form. */

@@ -7,6 +7,7 @@ import {
 import type { PayingSide } from '@dealbook/domain/brokerage/brokerage';
 import { contactsTable } from '@dealbook/domain/contacts/contact';
 import type { Deal } from '@dealbook/domain/deals/deal';
+import { compareDeals } from '@dealbook/domain/deals/deal-order';
 import { dealsTable } from '@dealbook/domain/deals/deals-table';
 import type { Book } from '../book';
 import { findRow, readRows } from '../store/read-rows';
@@ -42,12 +43,13 @@ export async function previewBill(
   const sides = await listUnbilledSides(book, terms, partyId);
   const priced = sides.filter(({ paise }) => paise !== null);
   const unpricedIds = sides.flatMap(({ dealId, paise }) => (paise === null ? dealId : []));
+  const unpricedDeals = await readRows(book.db, dealsTable, unpricedIds);
   const lines = await readCurrentLines(book, partyId, priced.slice(0, MAX_BILL_LINES));
   const choices = getBillChoices(terms);
   return {
     ...draftBill(profile, party, lines, choices),
     choices,
-    unpriced: (await readRows(book.db, dealsTable, unpricedIds)).map((deal) => ({
+    unpriced: unpricedDeals.sort(compareDeals).map((deal) => ({
       deal,
       side: deal.sellerId === partyId ? 'seller' : 'buyer',
     })),

@@ -33,7 +33,8 @@ function buildSidesQuery(
   partyId?: string,
 ): RawBuilder<unknown> {
   const select = (side: PayingSide): RawBuilder<unknown> => sql`
-    select id as dealId, dealDate, ${side} as side, brokerage ->> ${side} is not null as hasRate,
+    select id as dealId, dealDate, sortNo,
+      ${side} as side, brokerage ->> ${side} is not null as hasRate,
       ${sql.id(`${side}Id`)} as payerId, ${sql.id(`${side}BrokeragePaise`)} as paise
     from deals
     where dealDate between ${period.from} and ${period.to} and deleted = 0
@@ -75,7 +76,7 @@ export async function listUnbilledSides(
 ): Promise<UnbilledSide[]> {
   const { rows } = await sql<UnbilledSide>`
     select dealId, side, payerId as partyId, paise, hasRate
-    from ${buildSidesQuery(scope, partyId)} order by dealDate, dealId`.execute(db);
+    from ${buildSidesQuery(scope, partyId)} order by dealDate, sortNo, dealId`.execute(db);
   return rows;
 }
 
