@@ -10,13 +10,13 @@ import type { VirtualListProps } from './virtual-list-props';
 /** The padding lets the last row scroll clear of a floating button. */
 const CONTENT_STYLE = { paddingBottom: 88 };
 
-interface ListProps<Item> extends Omit<VirtualListProps<Item>, 'ListEmptyComponent'> {
+interface ListProps<Item> extends Omit<VirtualListProps<Item>, 'dataKey' | 'ListEmptyComponent'> {
   empty: EmptyStateProps;
   /** A search or a filter is narrowing the list, so having no rows means "no match". */
   filtered?: boolean;
   noMatch?: Partial<EmptyStateProps>;
   /** The read behind the list: its failure is shown, with a way to try again. */
-  query?: { isError: boolean; refetch: () => unknown };
+  query?: { isError: boolean; refetch: () => unknown; dataKey?: string };
 }
 
 export function List<Item>({
@@ -36,6 +36,7 @@ export function List<Item>({
     : empty;
   return (
     <VirtualList
+      dataKey={query?.dataKey}
       ItemSeparatorComponent={Divider}
       ListEmptyComponent={props.data ? <EmptyState {...emptyState} /> : null}
       contentContainerStyle={CONTENT_STYLE}

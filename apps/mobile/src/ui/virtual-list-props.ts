@@ -10,6 +10,8 @@ export interface ListHandle<Item> {
 export interface VirtualListProps<Item> {
   /** Undefined until it has been read. */
   data: readonly Item[] | undefined;
+  /** Changes when `data` becomes the result of another search or filter. */
+  dataKey?: string;
   keyExtractor: (item: Item, index: number) => string;
   renderItem: (info: { item: Item }) => ReactElement | null;
   /** On a phone, a row is recycled only for an item of the same type. */

@@ -1,5 +1,6 @@
 import type { Book } from '@dealbook/book/book';
 import {
+  hashKey,
   keepPreviousData,
   useInfiniteQuery,
   useQuery,
@@ -44,13 +45,20 @@ interface Page<Row, Cursor> {
 
 interface PagedRows<Row> {
   rows: Row[] | undefined;
+  /** The hash of the `key` that `rows` were read for, which lags `key` during a read. */
+  dataKey: string | undefined;
   loadMore: () => void;
   isError: boolean;
   refetch: () => unknown;
 }
 
-function allRows<Row>({ pages }: InfiniteData<Page<Row, unknown>>): Row[] {
-  return pages.flatMap((page) => page.rows);
+function mergePages<Row>({
+  pages,
+}: InfiniteData<Page<Row, unknown> & { dataKey: string }>): Pick<
+  PagedRows<Row>,
+  'rows' | 'dataKey'
+> {
+  return { rows: pages.flatMap((page) => page.rows), dataKey: pages[0]?.dataKey };
 }
 
 /** The paged twin of `useBookQuery`. The first page's cursor is null. */
@@ -63,13 +71,16 @@ export function usePagedBookQuery<Row, Cursor>(
   const { data, isError, isRefetching, refetch, fetchNextPage, hasNextPage } = useInfiniteQuery({
     ...LOCAL_READ,
     queryKey: [BOOK_KEY, 'paged', ...key],
-    queryFn: ({ pageParam }) => read(book, pageParam.cursor),
+    queryFn: async ({ pageParam }) => ({
+      ...(await read(book, pageParam.cursor)),
+      dataKey: hashKey(key),
+    }),
     // Each commit rereads every loaded page, so a long list waits until it is in sight again.
     enabled: ({ state }) => inFront || (state.data?.pages.length ?? 0) <= 1,
     initialPageParam: { cursor: null as Cursor | null },
     getNextPageParam: ({ next }) => (next === null ? null : { cursor: next }),
     placeholderData: keepPreviousData,
-    select: allRows<Row>,
+    select: mergePages<Row>,
   });
 
   async function loadMore(): Promise<void> {
@@ -79,5 +90,11 @@ export function usePagedBookQuery<Row, Cursor>(
     await fetchNextPage({ cancelRefetch: false });
   }
 
-  return { rows: data, loadMore: () => void loadMore(), isError, refetch };
+  return {
+    rows: data?.rows,
+    dataKey: data?.dataKey,
+    loadMore: () => void loadMore(),
+    isError,
+    refetch,
+  };
 }
