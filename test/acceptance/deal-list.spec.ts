@@ -61,7 +61,9 @@ test('the five filters combine with search, and go along to Export', async ({ pa
   await button(page, 'Filters').click();
   await button(page, 'Clear all').click();
   await button(page, 'Contact: Any contact').click();
+  await expect(button(page, 'Malwa Agro')).toBeVisible();
   await page.getByRole('searchbox', { name: 'Search contacts' }).fill('ramesh');
+  await expect(button(page, 'Malwa Agro')).toBeHidden();
   await button(page, 'रमेश ट्रेडर्स').click();
   await expect(button(page, 'Show 2 deals')).toBeVisible();
   await button(page, 'Item: Any item').click();
