@@ -69,13 +69,14 @@ function refusal(reason: string, line: number | null = null): Preview {
   return { rows: [], problems: [{ line, reason }] };
 }
 
-/** What the app would ask or point out, and the JSON has no place for. */
-function warn(plan: Plan, { headings, columns }: Layout): void {
+/** Prints to stderr the questions and warnings that the app would show and the JSON omits. */
+function printWarnings(plan: Plan, { headings, columns }: Layout): void {
   const names = headings.filter((heading, column) => heading && !columns[column]).join(', ');
   if (names) console.error(t('columns.leftOut', { names }));
   const { ask } = questioner({});
   for (const question of openQuestions(plan).filter((open) => open in CHOICES)) {
-    console.error(`The file leaves out ${question}; taking ${question}=${String(ask(question))}`);
+    const defaultAnswer = JSON.stringify(ask(question));
+    console.error(`The file leaves out ${question}; using the default ${defaultAnswer}`);
   }
   for (const { line } of plan.kind === 'deals' ? plan.doubted : []) {
     console.error(`Line ${line}: the file's total is not what its quantity and rate come to`);
@@ -113,7 +114,7 @@ async function preview(
       'Some dates seem to have the month first. Add dateOrder=monthFirst or dateOrder=dayFirst.',
     );
   }
-  warn(plan, layout);
+  printWarnings(plan, layout);
   const problems = plan.problems.map((problem) => ({
     line: problem.line,
     reason: rowReason(t, problem, ofKey(problem.message)),
