@@ -1,7 +1,9 @@
 import { deleteDeal, setDealStatus } from '@dealbook/book/deals/change-deal';
 import { itemChoices, partyChoices } from '@dealbook/book/deals/filter-choices';
 import { countDeals } from '@dealbook/book/deals/filtered-deals';
+import { isBookEmpty } from '@dealbook/book/deals/is-book-empty';
 import { listDeals, type DealCursor } from '@dealbook/book/deals/list-deals';
+import { saveSyncState } from '@dealbook/book/sync/sync-state';
 import { contactsTable } from '@dealbook/domain/contacts/contact';
 import { addDays } from '@dealbook/domain/dates/calendar-date';
 import { dealsTable } from '@dealbook/domain/deals/deals-table';
@@ -215,5 +217,18 @@ describe('the order within a day', () => {
       after = next;
     }
     expect(items).toEqual(['Fourth', 'Third', 'Second', 'First']);
+  });
+});
+
+describe('a book without deals', () => {
+  it('is empty once it has been restored', async () => {
+    expect(await isBookEmpty(await testBook())).toBe(true);
+  });
+
+  it('is not empty before its restore has finished', async () => {
+    const book = await testBook();
+    await saveSyncState(book.db, { cursor: null });
+
+    expect(await isBookEmpty(book)).toBe(false);
   });
 });

@@ -1,5 +1,5 @@
 import { filterToParams, isFiltered, type DealFilter } from '@dealbook/book/deals/deal-filter';
-import { countDeals } from '@dealbook/book/deals/filtered-deals';
+import { isBookEmpty } from '@dealbook/book/deals/is-book-empty';
 import { router } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import Plus from 'lucide-react-native/icons/plus';
@@ -12,7 +12,6 @@ import { Screen } from '../../ui/screen/screen';
 import { DraftReminder } from '../deal-form/draft-reminder';
 import { ToDeliverChip } from '../deliveries/to-deliver-links';
 import { SendingChips } from '../sharing/sending-chips';
-import { useSyncStatus } from '../session/book-context';
 import { useBookQuery } from '../session/use-book-query';
 import { DealSearch } from './filter/deal-search';
 import { FilterChips } from './filter/filter-chips';
@@ -27,9 +26,7 @@ function setFilter(filter: DealFilter): void {
 export function DealsPane(list: Omit<FilteredDealListProps, 'onShowAll'>): ReactNode {
   const { t } = useTranslation('deals');
   const { filter } = list;
-  const { data: count } = useBookQuery(['anyDeal'], (book) => countDeals(book, {}, 1));
-  const { restore } = useSyncStatus();
-  const isEmpty = count === 0 && !isFiltered(filter);
+  const isEmpty = useBookQuery(['isBookEmpty'], isBookEmpty).data === true && !isFiltered(filter);
   return (
     <Screen
       title={t('title')}
@@ -58,7 +55,7 @@ export function DealsPane(list: Omit<FilteredDealListProps, 'onShowAll'>): React
       }
     >
       <DraftReminder />
-      {(!isEmpty || restore) && (
+      {!isEmpty && (
         <FloatingButton
           icon={Plus}
           label={t('newDeal')}
