@@ -10,11 +10,12 @@ import { STAFF, WORKSPACE } from './people';
 
 /** A real book, restored through the client. It syncs only when `sync` is called. */
 export async function openTestBook(client, membership, clock) {
-  const book = await openBook({ database: openSqlite(':memory:'), membership, clock, randomBytes });
+  const database = openSqlite(':memory:');
+  const book = await openBook({ database, membership, clock, randomBytes });
   onTestFinished(book.close);
   const link = createLink(book, client);
   await syncOnce(link);
-  return { ...book, client, sync: () => syncOnce(link) };
+  return { ...book, client, database, sync: () => syncOnce(link) };
 }
 
 /**

@@ -10,6 +10,7 @@ import type { DealFigures } from '../store/derived-columns';
 export const dealFigures: Derivation<Deal, DealFigures> = {
   table: dealsTable,
   columns: ['sortNo', 'itemKey', 'weightGrams', 'valuePaise'],
+  numberColumns: ['sortNo'],
   compute(deals) {
     const getItemKey = memoize(nameKey);
     return deals.map((deal) => {

@@ -13,6 +13,8 @@ export interface BookTransaction {
 export interface Derivation<Row extends SyncedRow = SyncedRow, Derived extends object = object> {
   table: SyncedTable<Row, object>;
   columns: readonly string[];
+  /** Those of `columns` that change when the server assigns the table's `numberField`. */
+  numberColumns?: readonly string[];
   /** Tables whose rows hang on this one by their `parentField`. Writing them computes it anew. */
   dependsOn?: readonly SyncedTable[];
   /** If given, a write to `dependsOn` recomputes only the rows that meet this SQL condition. */

@@ -73,30 +73,24 @@ export async function rewriteRows(
   table: SyncedTable,
   rows: readonly SyncedRow[],
 ): Promise<void> {
-  const stamps = ['version', 'updatedAt', 'savedAt'].concat(table.numberField ?? []);
-  const stamped = await executeInBatches(
-    transaction,
-    rows,
-    getFullLayout(table),
-    (columns, values) => {
-      const rest = columns.filter((column) => !stamps.includes(column));
-      return `
+  const layout = getFullLayout(table);
+  const serverColumns = ['version', 'updatedAt', 'savedAt'].concat(
+    table.numberField ?? [],
+    layout.derived.flatMap(({ numberColumns = [] }) => numberColumns),
+  );
+  const writtenIds = await executeInBatches(transaction, rows, layout, (columns, values) => {
+    const otherColumns = columns.filter((column) => !serverColumns.includes(column));
+    return `
       insert into "${table.name}" (${formatColumnList(columns)}) ${values}
-      on conflict (id) do update set ${formatAssignments(stamps, 'excluded')}
-      where excluded.version >= version and (${formatColumnList(rest)}) is (${formatColumnList(rest, 'excluded.')})
+      on conflict (id) do update set ${formatAssignments(serverColumns, 'excluded')}
+      where excluded.version >= version
+        and (${formatColumnList(otherColumns)}) is (${formatColumnList(otherColumns, 'excluded.')})
       returning id`;
-    },
-  );
-  await refreshParents(
-    transaction,
-    table,
-    rows.filter(({ id }) => stamped.has(id)),
-  );
-  await writeRows(
-    transaction,
-    table,
-    rows.filter(({ id }) => !stamped.has(id)),
-  );
+  });
+  const writtenRows = rows.filter(({ id }) => writtenIds.has(id));
+  const remainingRows = rows.filter(({ id }) => !writtenIds.has(id));
+  await refreshParents(transaction, table, writtenRows);
+  await writeRows(transaction, table, remainingRows);
 }
 
 /** For rows that the server does not have. A row deleted by a user stays, as a tombstone. */
