@@ -29,7 +29,10 @@ async function createContacts(
 ): Promise<Map<Party, string | undefined>> {
   const ids = new Map<Party, string | undefined>();
   await inSlices(planned, progress, async (slice) => {
-    const rows = slice.map((row) => ({ idSeed: getContactIdSeed(row), entry: row.contact }));
+    const rows = slice.map(({ contact, line }) => ({
+      idSeed: getContactIdSeed(contact, line),
+      entry: contact,
+    }));
     const createdIds = await createImportedRows(writer, contactsTable, rows, takenIds);
     slice.forEach(({ contact }, index) => ids.set(contact, createdIds[index]));
   });

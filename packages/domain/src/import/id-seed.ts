@@ -1,5 +1,5 @@
+import type { NewContact } from '../contacts/contact';
 import type { WrittenDeal } from './deal-rows';
-import type { PlannedContact } from './plan';
 
 /** The input from which an imported row's id is derived. It depends on the file alone. */
 export interface IdSeed {
@@ -8,7 +8,7 @@ export interface IdSeed {
   content: unknown[];
 }
 
-export function getContactIdSeed({ line, contact }: PlannedContact): IdSeed {
+export function getContactIdSeed(contact: NewContact, line: number): IdSeed {
   return { timestamp: line, content: [contact.name, contact.firm, contact.city, contact.phone] };
 }
 
